@@ -1,0 +1,43 @@
+// Packages that publish only ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify',
+  '@formatjs',
+  '@maplibre',
+  '@mapbox',
+  'd3-',
+  'internmap',
+  'fast-png',
+  'iobuffer',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
+const NODE_TEST_DIRECTORIES = ['lib', 'db', 'native'].map((name) => `<rootDir>/test/${name}/`);
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: NODE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: NODE_TEST_DIRECTORIES,
+      resolver: '<rootDir>/test/support/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+      transformIgnorePatterns,
+    },
+  ],
+};
