@@ -1,0 +1,34 @@
+import type { ImageService } from '../../src/services/images';
+
+export type FakeImagesOptions = {
+  /** What the photo picker returns; null cancels it. */
+  libraryUri?: string | null;
+  isDecodable?: boolean;
+  /** Temporary files that exist before the app starts. */
+  leftoverUris?: string[];
+};
+
+export type FakeImages = ImageService & { getTemporaryUris: () => string[] };
+
+export function createFakeImages(options: FakeImagesOptions = {}): FakeImages {
+  const { libraryUri = 'file:///cache/ImagePicker/1.jpg', isDecodable = true, leftoverUris = [] } = options;
+  const temporaryUris = new Set(leftoverUris);
+  let importCount = 0;
+
+  return {
+    async pickFromLibrary() {
+      if (libraryUri) temporaryUris.add(libraryUri);
+      return libraryUri;
+    },
+    async importPhoto(sourceUri) {
+      temporaryUris.delete(sourceUri);
+      if (!isDecodable) throw new Error(`Cannot decode ${sourceUri}`);
+      const uri = `file:///cache/ImageManipulator/${++importCount}.jpg`;
+      temporaryUris.add(uri);
+      return { uri, widthPx: 1200, heightPx: 1600 };
+    },
+    deleteTemporaryImage: (uri) => void temporaryUris.delete(uri),
+    deleteAllTemporaryImages: () => temporaryUris.clear(),
+    getTemporaryUris: () => [...temporaryUris],
+  };
+}
