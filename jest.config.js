@@ -7,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@gorhom',
   '@shopify',
-  '@formatjs',
   '@maplibre',
   '@mapbox',
   'd3-',

@@ -1,0 +1,1 @@
+export const CONVERSIONS_SCHEMA = ``;

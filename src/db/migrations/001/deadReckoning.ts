@@ -1,0 +1,1 @@
+export const DEAD_RECKONING_SCHEMA = ``;

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type AssistantParamList = Record<never, undefined>;
+
+export const assistantRoutes: RouteDefinitions<AssistantParamList> = {};

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type SettingsParamList = Record<never, undefined>;
+
+export const settingsRoutes: RouteDefinitions<SettingsParamList> = {};

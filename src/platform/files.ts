@@ -1,0 +1,49 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FilesService } from '../services/files';
+
+function createParentDirectory(file: File): void {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+async function writeAtomically(uri: string, content: Uint8Array | string): Promise<void> {
+  const temporaryFile = new File(`${uri}.partial`);
+  createParentDirectory(temporaryFile);
+  try {
+    temporaryFile.write(content);
+    temporaryFile.moveSync(new File(uri), { overwrite: true });
+  } catch (error) {
+    deleteIfPresent(new File(`${uri}.partial`));
+    throw error;
+  }
+}
+
+export function createFilesService(): FilesService {
+  return {
+    getDataUri: (relativePath) => Paths.join(Paths.document, relativePath),
+    getCacheUri: (relativePath) => Paths.join(Paths.cache, relativePath),
+    getSizeBytes: async (uri) => {
+      const file = new File(uri);
+      return file.exists ? file.size : null;
+    },
+    readBytes: (uri) => new File(uri).bytes(),
+    write: writeAtomically,
+    copy: async (sourceUri, destinationUri) => {
+      const destination = new File(destinationUri);
+      createParentDirectory(destination);
+      await new File(sourceUri).copy(destination, { overwrite: true });
+    },
+    deleteFile: async (uri) => deleteIfPresent(new File(uri)),
+    deleteDirectory: async (uri) => deleteIfPresent(new Directory(uri)),
+    listFileNames: async (directoryUri) => {
+      const directory = new Directory(directoryUri);
+      const entries = directory.exists ? directory.list() : [];
+      return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+    },
+    getFreeSpaceBytes: async () => Paths.availableDiskSpace,
+  };
+}

@@ -1,0 +1,30 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../services';
+import { createDatabaseFileService } from './database';
+import { createAppStateService } from './appState';
+import { createClipboardService } from './clipboard';
+import { createFilesService } from './files';
+import { createFlagsService } from './flags';
+import { createHapticsService } from './haptics';
+import { createLinksService } from './links';
+import { createLocaleService } from './locale';
+import { createShareService } from './share';
+import { createSystemService } from './system';
+
+export function createPlatformServices(): Services {
+  return {
+    clock: { getNowMs: Date.now },
+    databaseFile: createDatabaseFileService(),
+    ids: { createId: randomUUID },
+    appState: createAppStateService(),
+    clipboard: createClipboardService(),
+    files: createFilesService(),
+    flags: createFlagsService(),
+    haptics: createHapticsService(),
+    links: createLinksService(),
+    locale: createLocaleService(),
+    share: createShareService(),
+    system: createSystemService(),
+  };
+}

@@ -1,0 +1,44 @@
+import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
+import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { loadAsync } from 'expo-font';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { NavigationBar } from 'expo-navigation-bar';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Linking, Platform } from 'react-native';
+
+import type { SystemBarsStyle, SystemService } from '../services/system';
+
+function setAppearance(barsStyle: SystemBarsStyle, backgroundColor: string): void {
+  const isHidden = barsStyle === 'hidden';
+  const contentStyle = barsStyle === 'dark-content' ? 'dark' : 'light';
+  StatusBar.setStyle(contentStyle);
+  StatusBar.setHidden(isHidden);
+  if (Platform.OS === 'android') {
+    NavigationBar.setStyle(contentStyle);
+    NavigationBar.setHidden(isHidden);
+  }
+  void setBackgroundColorAsync(backgroundColor);
+}
+
+function keepScreenAwake(): () => void {
+  const tag = randomUUID();
+  void activateKeepAwakeAsync(tag);
+  return () => void deactivateKeepAwake(tag);
+}
+
+/** Also holds the splash screen until `hideSplashScreen` is called. */
+export function createSystemService(): SystemService {
+  void SplashScreen.preventAutoHideAsync();
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    openSettings: () => Linking.openSettings(),
+    loadFonts: () => loadAsync({ JetBrainsMono_500Medium, JetBrainsMono_700Bold }),
+    hideSplashScreen: () => SplashScreen.hide(),
+    setAppearance,
+    keepScreenAwake,
+  };
+}

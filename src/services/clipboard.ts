@@ -1,0 +1,4 @@
+export type ClipboardService = {
+  getText: () => Promise<string>;
+  setText: (text: string) => Promise<void>;
+};

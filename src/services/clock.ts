@@ -1,0 +1,4 @@
+export type ClockService = {
+  /** Returns the time in milliseconds since the Unix epoch. */
+  getNowMs: () => number;
+};

@@ -1,0 +1,4 @@
+export type IdsService = {
+  /** Returns a random UUID. */
+  createId: () => string;
+};

@@ -1,0 +1,28 @@
+import type { AppStateService } from './appState';
+import type { ClipboardService } from './clipboard';
+import type { ClockService } from './clock';
+import type { DatabaseFileService } from './database';
+import type { FilesService } from './files';
+import type { FlagsService } from './flags';
+import type { HapticsService } from './haptics';
+import type { IdsService } from './ids';
+import type { LinksService } from './links';
+import type { LocaleService } from './locale';
+import type { ShareService } from './share';
+import type { SystemService } from './system';
+
+/** Everything that touches the device. */
+export type Services = {
+  appState: AppStateService;
+  clipboard: ClipboardService;
+  clock: ClockService;
+  databaseFile: DatabaseFileService;
+  files: FilesService;
+  flags: FlagsService;
+  haptics: HapticsService;
+  ids: IdsService;
+  links: LinksService;
+  locale: LocaleService;
+  share: ShareService;
+  system: SystemService;
+};

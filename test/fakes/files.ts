@@ -1,0 +1,34 @@
+import type { FilesService } from '../../src/services/files';
+
+export function createFakeFiles({ freeSpaceBytes = 8e9 } = {}) {
+  const contents = new Map<string, Uint8Array>();
+
+  async function readBytes(uri: string) {
+    const bytes = contents.get(uri);
+    if (!bytes) throw new Error(`File ${uri} does not exist.`);
+    return bytes;
+  }
+
+  function listRelativePaths(directoryUri: string) {
+    const prefix = directoryUri.replace(/\/?$/, '/');
+    return [...contents.keys()].filter((uri) => uri.startsWith(prefix)).map((uri) => uri.slice(prefix.length));
+  }
+
+  const service: FilesService = {
+    getDataUri: (relativePath) => `file:///data/${relativePath}`,
+    getCacheUri: (relativePath) => `file:///cache/${relativePath}`,
+    getSizeBytes: async (uri) => contents.get(uri)?.length ?? null,
+    readBytes,
+    write: async (uri, content) => {
+      contents.set(uri, typeof content === 'string' ? new TextEncoder().encode(content) : content);
+    },
+    copy: async (sourceUri, destinationUri) => void contents.set(destinationUri, await readBytes(sourceUri)),
+    deleteFile: async (uri) => void contents.delete(uri),
+    deleteDirectory: async (uri) => {
+      listRelativePaths(uri).forEach((path) => contents.delete(uri.replace(/\/?$/, '/') + path));
+    },
+    listFileNames: async (uri) => listRelativePaths(uri).filter((path) => !path.includes('/')),
+    getFreeSpaceBytes: async () => freeSpaceBytes,
+  };
+  return { ...service, contents };
+}
