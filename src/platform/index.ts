@@ -1,14 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../services';
+import { createCameraService } from './camera';
 import { createDatabaseFileService } from './database';
 import { createAppStateService } from './appState';
 import { createClipboardService } from './clipboard';
 import { createFilesService } from './files';
 import { createFlagsService } from './flags';
 import { createHapticsService } from './haptics';
+import { createImageService } from './images';
 import { createLinksService } from './links';
 import { createLocaleService } from './locale';
+import { createRecognizer } from './recognizer';
 import { createShareService } from './share';
 import { createSystemService } from './system';
 
@@ -26,5 +29,8 @@ export function createPlatformServices(): Services {
     locale: createLocaleService(),
     share: createShareService(),
     system: createSystemService(),
+    camera: createCameraService(),
+    images: createImageService(),
+    recognizer: createRecognizer(),
   };
 }

@@ -1,4 +1,5 @@
 import type { AppStateService } from './appState';
+import type { CameraService } from './camera';
 import type { ClipboardService } from './clipboard';
 import type { ClockService } from './clock';
 import type { DatabaseFileService } from './database';
@@ -6,8 +7,10 @@ import type { FilesService } from './files';
 import type { FlagsService } from './flags';
 import type { HapticsService } from './haptics';
 import type { IdsService } from './ids';
+import type { ImageService } from './images';
 import type { LinksService } from './links';
 import type { LocaleService } from './locale';
+import type { Recognizer } from './recognizer';
 import type { ShareService } from './share';
 import type { SystemService } from './system';
 
@@ -25,4 +28,7 @@ export type Services = {
   locale: LocaleService;
   share: ShareService;
   system: SystemService;
+  camera: CameraService;
+  images: ImageService;
+  recognizer: Recognizer;
 };

@@ -1,3 +1,4 @@
+import { createFakeCamera } from './camera';
 import { createFakeDatabaseFile } from './database';
 import {
   createFakeAppState,
@@ -12,6 +13,8 @@ import {
   createFakeSystem,
 } from './device';
 import { createFakeFiles } from './files';
+import { createFakeImages } from './images';
+import { createFakeRecognizer } from './recognizer';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -31,5 +34,8 @@ export function createFakeServices() {
     locale: createFakeLocale(),
     share: createFakeShare(),
     system: createFakeSystem(),
+    camera: createFakeCamera(),
+    images: createFakeImages(),
+    recognizer: createFakeRecognizer(),
   };
 }

@@ -22,6 +22,7 @@ export type Settings = {
   isVoiceEnabled: boolean;
   language: Language | 'system';
   paceCountPer100m: number;
+  waypointSortOrder: 'distance' | 'name' | 'date';
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -36,4 +37,5 @@ export const DEFAULT_SETTINGS: Settings = {
   isVoiceEnabled: false,
   language: 'system',
   paceCountPer100m: 65,
+  waypointSortOrder: 'distance',
 };
