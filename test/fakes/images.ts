@@ -8,12 +8,22 @@ export type FakeImagesOptions = {
   leftoverUris?: string[];
 };
 
-export type FakeImages = ImageService & { getTemporaryUris: () => string[] };
+export type FakeImages = ImageService & {
+  /** Creates a temporary file, as the camera does, and returns its URI. */
+  addTemporaryImage: () => string;
+  getTemporaryUris: () => string[];
+};
 
 export function createFakeImages(options: FakeImagesOptions = {}): FakeImages {
   const { libraryUri = 'file:///cache/ImagePicker/1.jpg', isDecodable = true, leftoverUris = [] } = options;
   const temporaryUris = new Set(leftoverUris);
-  let importCount = 0;
+  let fileCount = 0;
+
+  function addTemporaryImage(): string {
+    const uri = `file:///cache/images/${++fileCount}.jpg`;
+    temporaryUris.add(uri);
+    return uri;
+  }
 
   return {
     async pickFromLibrary() {
@@ -23,12 +33,11 @@ export function createFakeImages(options: FakeImagesOptions = {}): FakeImages {
     async importPhoto(sourceUri) {
       temporaryUris.delete(sourceUri);
       if (!isDecodable) throw new Error(`Cannot decode ${sourceUri}`);
-      const uri = `file:///cache/ImageManipulator/${++importCount}.jpg`;
-      temporaryUris.add(uri);
-      return { uri, widthPx: 1200, heightPx: 1600 };
+      return { uri: addTemporaryImage(), widthPx: 1200, heightPx: 1600 };
     },
     deleteTemporaryImage: (uri) => void temporaryUris.delete(uri),
     deleteAllTemporaryImages: () => temporaryUris.clear(),
+    addTemporaryImage,
     getTemporaryUris: () => [...temporaryUris],
   };
 }

@@ -21,6 +21,12 @@ export function layOutLines(texts: string[]): LocatedLine[] {
   });
 }
 
+export function createPendingRecognition(): { promise: Promise<string[]>; resolve: (texts: string[]) => void } {
+  let resolve!: (texts: string[]) => void;
+  const promise = new Promise<string[]>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
 /** Returns `results` one per call, and then repeats the last. */
 export function createFakeRecognizer({ results = [[]] }: { results?: FakeRecognition[] } = {}): Recognizer {
   let callCount = 0;

@@ -34,10 +34,12 @@ export function getTextAngleRad([topStart, topEnd, bottomEnd, bottomStart]: Quad
   );
 }
 
-export function getBoxCorners({ center, width, height, angleRad }: TextBox): Point[] {
-  return convertRectToQuad({ left: -width / 2, top: -height / 2, width, height })
-    .map((corner) => rotatePoint(corner, angleRad))
-    .map(({ x, y }) => ({ x: center.x + x, y: center.y + y }));
+export function getBoxCorners({ center, width, height, angleRad }: TextBox): Quad {
+  const getCorner = (xSign: number, ySign: number): Point => {
+    const offset = rotatePoint({ x: (xSign * width) / 2, y: (ySign * height) / 2 }, angleRad);
+    return { x: center.x + offset.x, y: center.y + offset.y };
+  };
+  return [getCorner(-1, -1), getCorner(1, -1), getCorner(1, 1), getCorner(-1, 1)];
 }
 
 /** Returns the part of `quad` between two fractions of its length. */

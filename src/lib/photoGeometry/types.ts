@@ -9,6 +9,3 @@ export type LocatedWord = { text: string; corners: Quad };
 
 /** A recognised line in the pixels of an upright photo. `words` may be empty. */
 export type LocatedLine = { text: string; frame: Rect; corners: Quad; words: LocatedWord[] };
-
-/** Maps a point to `point * scale + offset`. */
-export type ViewTransform = { scale: number; offset: Point };

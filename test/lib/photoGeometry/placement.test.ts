@@ -1,0 +1,85 @@
+import fc from 'fast-check';
+
+import { getPhotoBox, placeBox, placeCrop, placeOverview } from '../../../src/lib/photoGeometry/placement';
+import { getBoxCorners, type TextBox } from '../../../src/lib/photoGeometry/quad';
+import type { Size } from '../../../src/lib/photoGeometry/types';
+
+const SEED = { seed: 20_270_614 };
+const sizeArbitrary = fc.record({
+  width: fc.integer({ min: 200, max: 4000 }),
+  height: fc.integer({ min: 200, max: 4000 }),
+});
+const fractionArbitrary = fc.double({ min: 0.1, max: 0.9, noNaN: true });
+const boxArbitrary = fc.record({
+  center: fc.record({ x: fc.integer({ min: 0, max: 4000 }), y: fc.integer({ min: 0, max: 4000 }) }),
+  width: fc.integer({ min: 20, max: 3000 }),
+  height: fc.integer({ min: 8, max: 300 }),
+  angleRad: fc.double({ min: -Math.PI, max: Math.PI, noNaN: true }),
+});
+
+function isInsideView(placedBox: TextBox, view: Size): boolean {
+  return getBoxCorners(placedBox).every(
+    ({ x, y }) => Math.abs(x) <= view.width / 2 + 1e-6 && Math.abs(y) <= view.height / 2 + 1e-6,
+  );
+}
+
+describe('placeOverview', () => {
+  const photo = { width: 3000, height: 4000 };
+  const view = { width: 300, height: 200 };
+
+  it('shows the whole photo when there are no boxes', () => {
+    expect(placeBox(getPhotoBox(photo), placeOverview(photo, view, []))).toMatchObject({ width: 150, height: 200 });
+  });
+
+  it('moves to a box at the top without leaving the photo', () => {
+    const box = { center: { x: 1000, y: 300 }, width: 1000, height: 50, angleRad: 0 };
+    // At scale 0.1 the box is 100 from the view's left edge and 30 from its top.
+    expect(placeBox(box, placeOverview(photo, view, [box])).center).toEqual({ x: -50, y: -70 });
+  });
+
+  it('keeps every box in view for any aspect ratio of photo and view', () => {
+    const centersArbitrary = fc.array(fc.tuple(fractionArbitrary, fractionArbitrary), { minLength: 1 });
+    fc.assert(
+      fc.property(sizeArbitrary, sizeArbitrary, centersArbitrary, (photoSize, viewSize, centers) => {
+        const boxes = centers.map(([x, y]) => ({
+          center: { x: x * photoSize.width, y: y * photoSize.height },
+          width: photoSize.width * 0.2,
+          height: photoSize.height * 0.02,
+          angleRad: 0,
+        }));
+        const placement = placeOverview(photoSize, viewSize, boxes);
+        return boxes.every((box) => isInsideView(placeBox(box, placement), viewSize));
+      }),
+      SEED,
+    );
+  });
+});
+
+describe('placeCrop', () => {
+  it('sets short text at the start of the strip, at the maximum height', () => {
+    const box = { center: { x: 500, y: 500 }, width: 200, height: 40, angleRad: 0 };
+    const [topStart, , bottomEnd] = getBoxCorners(placeBox(box, placeCrop(box, 300, 20).placement));
+    expect([topStart, bottomEnd]).toEqual([
+      { x: -126, y: -10 },
+      { x: -26, y: 10 },
+    ]);
+  });
+
+  it('levels text at any angle', () => {
+    fc.assert(
+      fc.property(boxArbitrary, (box) => placeBox(box, placeCrop(box, 300, 24).placement).angleRad === 0),
+      SEED,
+    );
+  });
+
+  it('shows the text and one more character at each end', () => {
+    fc.assert(
+      fc.property(boxArbitrary, (box) => {
+        const { placement, viewHeight } = placeCrop(box, 300, 24);
+        const extendedBox = { ...box, width: box.width + 2 * box.height };
+        return isInsideView(placeBox(extendedBox, placement), { width: 300, height: viewHeight });
+      }),
+      SEED,
+    );
+  });
+});
