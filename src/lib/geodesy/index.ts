@@ -1,0 +1,13 @@
+export * from './angles';
+export * from './builtInDatums';
+export * from './convergence';
+export * from './datumShift';
+export * from './ellipsoids';
+export * from './geodesic';
+export * from './gridZones';
+export * from './localGrid';
+export * from './localGridPresets';
+export * from './polarStereographic';
+export * from './position';
+export type * from './types';
+export * from './utm';
