@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles, useAppTheme, withOpacity } from '../theme';
+
+type NightTintProps = { style?: StyleProp<ViewStyle>; children?: ReactNode };
+
+const HAS_BLEND_MODES = Platform.OS !== 'android' || Platform.Version >= 29;
+
+/**
+ * Dims a photo or camera view and keeps only the night theme's channel. Multiplying removes the other channels;
+ * where blend modes are unavailable (Android 9 and older) the tint is drawn as a translucent layer instead.
+ */
+export function NightTint({ style = StyleSheet.absoluteFill, children }: NightTintProps): ReactElement {
+  const styles = useStyles();
+  const { isNight } = useAppTheme();
+  return (
+    <View style={[styles.container, style]}>
+      {children}
+      {isNight && <View style={[StyleSheet.absoluteFill, styles.tint, !HAS_BLEND_MODES && styles.translucent]} />}
+      {isNight && <View style={[StyleSheet.absoluteFill, styles.dimmer]} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { isolation: 'isolate', overflow: 'hidden' },
+  tint: { backgroundColor: colors.primary, mixBlendMode: 'multiply', pointerEvents: 'none' },
+  translucent: { opacity: 0.6 },
+  dimmer: { backgroundColor: withOpacity(colors.scrim, 0.45), pointerEvents: 'none' },
+}));

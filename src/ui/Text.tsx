@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+
+import {
+  isMonospaceVariant,
+  MAX_FONT_SCALES,
+  typography,
+  useAppTheme,
+  type ColorName,
+  type TextVariant,
+} from '../theme';
+import { getCoordinateDirectionStyle, isRightToLeft } from './direction';
+
+export type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'start' | 'center' | 'end';
+  children: ReactNode;
+};
+
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+function getDirectionStyle(variant: TextVariant, align: TextProps['align']): TextStyle {
+  const isMonospace = isMonospaceVariant(variant);
+  const style: TextStyle = isMonospace ? getCoordinateDirectionStyle() : { textAlign: 'auto' };
+  if (align === 'center') return { ...style, textAlign: 'center' };
+  // React Native mirrors 'right' in a right-to-left layout, except in text that is forced left to right.
+  if (align === 'end') return { ...style, textAlign: isMonospace && isRightToLeft() ? 'left' : 'right' };
+  return style;
+}
+
+export function Text({ variant = 'body', color, align, style, ...textProps }: TextProps): ReactElement {
+  const { colors } = useAppTheme();
+  const colorName = color ?? (variant === 'label' ? 'textSecondary' : 'text');
+  return (
+    <PaperText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        getDirectionStyle(variant, align),
+        { color: colors[colorName], flexShrink: 1 },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
