@@ -1,0 +1,4 @@
+export * from './folders';
+export * from './records';
+export * from './types';
+export * from './validation';
