@@ -26,15 +26,15 @@ function formatAngle(angleDeg: number, letters: 'NS' | 'EW', format: AngleFormat
   const stepsPerDegree = UNITS_PER_DEGREE[format] * stepsPerUnit;
   const stepCount = Math.round(Math.abs(angleDeg) * stepsPerDegree);
   const letter = letters[angleDeg < 0 && stepCount > 0 ? 1 : 0];
-  if (format === 'dd') return `${(stepCount / stepsPerDegree).toFixed(decimalCount)}° ${letter}`;
+  if (format === 'dd') return `${(stepCount / stepsPerDegree).toFixed(decimalCount)}°${letter}`;
 
   const degrees = Math.floor(stepCount / stepsPerDegree);
   const stepsPerSixty = 60 * stepsPerUnit;
   const lastComponent = formatSexagesimal((stepCount % stepsPerSixty) / stepsPerUnit, decimalCount);
-  if (format === 'ddm') return `${degrees}° ${lastComponent}′ ${letter}`;
+  if (format === 'ddm') return `${degrees}°${lastComponent}′${letter}`;
 
   const minutes = Math.floor((stepCount % stepsPerDegree) / stepsPerSixty);
-  return `${degrees}° ${formatSexagesimal(minutes, 0)}′ ${lastComponent}″ ${letter}`;
+  return `${degrees}°${formatSexagesimal(minutes, 0)}′${lastComponent}″${letter}`;
 }
 
 export function encodeLatitudeLongitude(

@@ -1,10 +1,10 @@
 // Transformations to WGS 84 from the EPSG Geodetic Parameter Dataset v10.076 (© IOGP).
 import { ELLIPSOIDS } from './ellipsoids';
-import type { DatumConvention, Ellipsoid } from './types';
+import type { DatumConvention, DatumRegion, Ellipsoid } from './types';
 
 type Operation = readonly [
   epsgCode: number,
-  region: string,
+  region: DatumRegion,
   accuracyM: number | null,
   bounds: readonly [west: number, south: number, east: number, north: number],
   parameters: readonly number[],

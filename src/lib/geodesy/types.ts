@@ -9,6 +9,40 @@ export type Ellipsoid = { semiMajorAxisM: number; inverseFlattening: number };
 /** `position_vector` is EPSG method 9606 and `coordinate_frame` is 9607; their rotations have opposite signs. */
 export type DatumConvention = 'translation' | 'position_vector' | 'coordinate_frame';
 
+export type DatumRegion =
+  | 'westernEurope'
+  | 'iberia'
+  | 'spain'
+  | 'turkey'
+  | 'finlandNorway'
+  | 'northSea'
+  | 'greece'
+  | 'cyprus'
+  | 'middleEast'
+  | 'egypt'
+  | 'contiguousUsa'
+  | 'easternUsa'
+  | 'westernUsa'
+  | 'alaska'
+  | 'canada'
+  | 'mexico'
+  | 'centralAmerica'
+  | 'westernAleutians'
+  | 'northAmerica'
+  | 'aleutians'
+  | 'hawaii'
+  | 'greatBritain'
+  | 'greatBritainShift'
+  | 'japanKorea'
+  | 'japan'
+  | 'southKorea'
+  | 'okinawa'
+  | 'formerUssr'
+  | 'russia'
+  | 'russiaShift'
+  | 'kazakhstan'
+  | 'latvia';
+
 /** A geodetic datum together with one transformation to WGS 84. */
 export type Datum = {
   id: string;
@@ -22,8 +56,8 @@ export type Datum = {
   accuracyM: number | null;
   /** Bounding box of the area of use; null when unrestricted. */
   area: Area | null;
-  /** Locale key of the area of use; null for WGS 84 and custom datums. */
-  region: string | null;
+  /** The area of use; null for WGS 84 and custom datums. */
+  region: DatumRegion | null;
   isBuiltIn: boolean;
   /** Whether this is the general-purpose transformation among those with the same `name`. */
   isDefault: boolean;
