@@ -1,40 +1,32 @@
+import decodeQrCode from 'jsqr';
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
 import type { CameraPermission, CameraService, CameraViewProps } from '../../../src/services/camera';
+import { requestPermission, type SimulatedPermission, simulator } from '../simulator/simulator';
 import { createCanvas, saveTemporaryImage } from './images';
 
 const MAX_MAGNIFICATION = 4;
 const VIDEO_CONSTRAINTS = { facingMode: 'environment', width: { ideal: 1920 } };
-const PERMISSIONS: Record<PermissionState, CameraPermission> = {
+const QR_INTERVAL_MS = 300;
+const PERMISSIONS: Record<SimulatedPermission, CameraPermission> = {
   granted: 'granted',
-  prompt: 'askable',
-  denied: 'denied',
+  undetermined: 'askable',
+  denied: 'askable',
+  blocked: 'denied',
 };
 
-/** The webcam. It has no torch, and zooms by cropping. */
+/** The webcam, behind the simulator's permission. It has no torch, and zooms by cropping. */
 export function createWebcamCamera(): CameraService {
-  let isGranted = false;
   return {
-    async getPermission() {
-      return isGranted ? 'granted' : PERMISSIONS[(await navigator.permissions.query({ name: 'camera' })).state];
-    },
-    async requestPermission() {
-      try {
-        stopStream(await navigator.mediaDevices.getUserMedia({ video: true }));
-      } catch (error) {
-        // Any other error means that there is no camera, which the view reports.
-        if (error instanceof DOMException && error.name === 'NotAllowedError') return 'denied';
-      }
-      isGranted = true;
-      return 'granted';
-    },
+    getPermission: async () => PERMISSIONS[simulator.getState().cameraPermission],
+    requestPermission: async () => PERMISSIONS[requestPermission('cameraPermission')],
     View: WebcamView,
     supportsBlending: true,
     fieldOfView: { longSideDeg: 67, shortSideDeg: 53 },
   };
 }
 
-function WebcamView({ ref, zoom = 0, onReady, onUnavailable }: CameraViewProps): ReactElement {
+function WebcamView({ ref, zoom = 0, onReady, onUnavailable, onQrCode }: CameraViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   const magnification = 1 + zoom * (MAX_MAGNIFICATION - 1);
   const reportUnavailable = useEffectEvent(onUnavailable);
@@ -47,6 +39,15 @@ function WebcamView({ ref, zoom = 0, onReady, onUnavailable }: CameraViewProps):
       () => reportUnavailable(),
     );
     return () => void streamPromise.then(stopStream, () => undefined);
+  }, []);
+
+  const detectQrCode = useEffectEvent(() => {
+    const text = onQrCode && readQrCode(videoRef.current!);
+    if (text) onQrCode(text);
+  });
+  useEffect(() => {
+    const intervalId = setInterval(() => detectQrCode(), QR_INTERVAL_MS);
+    return () => clearInterval(intervalId);
   }, []);
 
   useImperativeHandle(ref, () => ({
@@ -72,6 +73,13 @@ function drawVideoFrame(video: HTMLVideoElement, magnification: number): Offscre
   const { canvas, context } = createCanvas(videoWidth / magnification, videoHeight / magnification);
   context.drawImage(video, (canvas.width - videoWidth) / 2, (canvas.height - videoHeight) / 2);
   return canvas;
+}
+
+function readQrCode(video: HTMLVideoElement): string | undefined {
+  if (video.videoWidth === 0) return undefined;
+  const frame = drawVideoFrame(video, 1);
+  const { data, width, height } = frame.getContext('2d')!.getImageData(0, 0, frame.width, frame.height);
+  return decodeQrCode(data, width, height)?.data;
 }
 
 function stopStream(stream: MediaStream): void {
