@@ -14,7 +14,12 @@ const config: ExpoConfig = {
   android: {
     package: 'app.romer.navigator',
     allowBackup: false,
-    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.WRITE_EXTERNAL_STORAGE'],
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   plugins: [
     '@maplibre/maplibre-react-native',
@@ -31,6 +36,14 @@ const config: ExpoConfig = {
       'expo-image-picker',
       { photosPermission: 'Romer opens only the photos that you choose.', microphonePermission: false },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Romer shows your grid, guides you and records tracks. Your location stays on this phone.',
+      },
+    ],
+    ['expo-sensors', { motionPermission: 'Romer uses the motion sensors for the compass.' }],
     './plugins/withMlKitMetricsBlocked',
   ],
 };

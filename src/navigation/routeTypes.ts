@@ -16,7 +16,7 @@ import type { WaypointParamList } from './routes/waypointRoutes';
 
 /** The first screen of each tab. */
 export type HomeParamList = {
-  Map: { position: Position; name?: string } | undefined;
+  Map: { position?: Position; name?: string } | undefined;
   Position: undefined;
   Compass: undefined;
   Convert: { text: string; datumId?: string } | undefined;

@@ -11,6 +11,9 @@ import { createHapticsService } from './haptics';
 import { createImageService } from './images';
 import { createLinksService } from './links';
 import { createLocaleService } from './locale';
+import { createLocationService } from './location';
+import { createMapViewService } from './mapView';
+import { createOrientationService } from './orientation';
 import { createRecognizer } from './recognizer';
 import { createShareService } from './share';
 import { createSystemService } from './system';
@@ -32,5 +35,8 @@ export function createPlatformServices(): Services {
     camera: createCameraService(),
     images: createImageService(),
     recognizer: createRecognizer(),
+    mapView: createMapViewService(),
+    location: createLocationService(),
+    orientation: createOrientationService(),
   };
 }

@@ -1,5 +1,6 @@
 import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { loadAsync } from 'expo-font';
@@ -36,7 +37,7 @@ export function createSystemService(): SystemService {
   return {
     appVersion: Constants.expoConfig?.version ?? '',
     openSettings: () => Linking.openSettings(),
-    loadFonts: () => loadAsync({ JetBrainsMono_500Medium, JetBrainsMono_700Bold }),
+    loadFonts: () => loadAsync({ JetBrainsMono_500Medium, JetBrainsMono_700Bold, ...MaterialCommunityIcons.font }),
     hideSplashScreen: () => SplashScreen.hide(),
     setAppearance,
     keepScreenAwake,

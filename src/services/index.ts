@@ -10,6 +10,9 @@ import type { IdsService } from './ids';
 import type { ImageService } from './images';
 import type { LinksService } from './links';
 import type { LocaleService } from './locale';
+import type { LocationService } from './location';
+import type { MapViewService } from './mapView';
+import type { OrientationService } from './orientation';
 import type { Recognizer } from './recognizer';
 import type { ShareService } from './share';
 import type { SystemService } from './system';
@@ -31,4 +34,7 @@ export type Services = {
   camera: CameraService;
   images: ImageService;
   recognizer: Recognizer;
+  mapView: MapViewService;
+  location: LocationService;
+  orientation: OrientationService;
 };

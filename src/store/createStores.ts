@@ -1,18 +1,63 @@
+import { createAveragingStore, type AveragingStore } from './averagingStore';
+import { createConversionStore, type ConversionStore } from './conversionStore';
 import type { StoreDependencies } from './dependencies';
+import { createFolderStore, type FolderStore } from './folderStore';
+import { createLayerStore, type LayerStore } from './layerStore';
+import { createLocationStore, type LocationStore } from './locationStore';
+import { createOrientationStore, type OrientationStore } from './orientationStore';
+import { createPhotoStore, type PhotoStore } from './photoStore';
+import { createReferenceSystemStore, type ReferenceSystemStore } from './referenceSystemStore';
+import { createScanRequestStore, type ScanRequestStore } from './scanRequestStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createWaypointStore, type WaypointStore } from './waypointStore';
 
 export type Stores = {
   settings: SettingsStore;
+  photos: PhotoStore;
+  waypoints: WaypointStore;
+  folders: FolderStore;
+  layers: LayerStore;
+  location: LocationStore;
+  orientation: OrientationStore;
+  averaging: AveragingStore;
+  scanRequest: ScanRequestStore;
+  referenceSystems: ReferenceSystemStore;
+  conversions: ConversionStore;
 };
 
 export function createStores(dependencies: StoreDependencies): Stores {
   const settings = createSettingsStore(dependencies);
+  const photos = createPhotoStore(dependencies);
+  const waypoints = createWaypointStore({ ...dependencies, photos });
+  const folders = createFolderStore({ ...dependencies, waypoints });
+  const layers = createLayerStore({ ...dependencies, waypoints });
+  const location = createLocationStore(dependencies);
+  const orientation = createOrientationStore(dependencies);
+  const averaging = createAveragingStore({ ...dependencies, locationStore: location });
+  const scanRequest = createScanRequestStore();
+  const referenceSystems = createReferenceSystemStore({ ...dependencies, settings });
+  const conversions = createConversionStore(dependencies);
   return {
     settings,
+    photos,
+    waypoints,
+    folders,
+    layers,
+    location,
+    orientation,
+    averaging,
+    scanRequest,
+    referenceSystems,
+    conversions,
   };
 }
 
 /** Reads the stored records into the stores, in the order of their dependencies. */
 export async function loadStores(stores: Stores): Promise<void> {
   await stores.settings.getState().load();
+  await stores.waypoints.getState().load();
+  await stores.folders.getState().load();
+  await stores.layers.getState().load();
+  await stores.referenceSystems.getState().load();
+  await stores.conversions.getState().load();
 }

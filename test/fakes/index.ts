@@ -14,6 +14,9 @@ import {
 } from './device';
 import { createFakeFiles } from './files';
 import { createFakeImages } from './images';
+import { createFakeLocation } from './location';
+import { createFakeMapView } from './mapView';
+import { createFakeOrientation } from './orientation';
 import { createFakeRecognizer } from './recognizer';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -37,5 +40,8 @@ export function createFakeServices() {
     camera: createFakeCamera(),
     images: createFakeImages(),
     recognizer: createFakeRecognizer(),
+    mapView: createFakeMapView(),
+    location: createFakeLocation({ clock }),
+    orientation: createFakeOrientation(),
   };
 }

@@ -23,6 +23,8 @@ export type Settings = {
   language: Language | 'system';
   paceCountPer100m: number;
   waypointSortOrder: 'distance' | 'name' | 'date';
+  lockedBearing: { bearingDeg: number; north: NorthReference } | null;
+  isKeypadPreferred: boolean;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -38,4 +40,6 @@ export const DEFAULT_SETTINGS: Settings = {
   language: 'system',
   paceCountPer100m: 65,
   waypointSortOrder: 'distance',
+  lockedBearing: null,
+  isKeypadPreferred: false,
 };

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { ErrorBoundary } from './src/features/errors/ErrorBoundary';
+import type { Services } from './src/services';
+import { AppNavigation } from './src/shell/AppNavigation';
+import { AppProviders } from './src/shell/AppProviders';
+import { getRuntime } from './src/shell/runtime';
+import { StartupGate } from './src/shell/StartupGate';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const runtime = getRuntime(services);
+  return (
+    <AppProviders runtime={runtime}>
+      <ErrorBoundary>
+        <StartupGate runtime={runtime}>
+          <AppNavigation />
+        </StartupGate>
+      </ErrorBoundary>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,10 @@
+import type { DetailParamList } from '../../navigation/routeTypes';
+import type { en } from '../../i18n/locales/en';
+import type { IconName } from '../../ui';
+
+type MoreStrings = (typeof en)['shell']['more'];
+
+type MoreRow = { key: Exclude<keyof MoreStrings, 'sections'>; icon: IconName; route: keyof DetailParamList };
+type MoreSection = { key: keyof MoreStrings['sections']; rows: MoreRow[] };
+
+export const MORE_SECTIONS: MoreSection[] = [];

@@ -1,0 +1,11 @@
+import { MoreScreen } from '../screens/MoreScreen';
+import type { IconName } from '../ui';
+import type { RouteDefinition } from './routeDefinition';
+import type { HomeName } from './routeTypes';
+
+export type HomeRoute = RouteDefinition & { name: HomeName; icon: IconName };
+
+/** The tabs, in order. The app opens on the first. */
+export const HOME_ROUTES: readonly HomeRoute[] = [
+  { name: 'More', icon: 'dots-horizontal', getComponent: () => MoreScreen },
+];

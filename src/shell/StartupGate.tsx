@@ -1,0 +1,52 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import type { Runtime } from './runtime';
+import { StartupFailure } from './StartupFailure';
+
+type StartupState = { phase: 'loading' | 'welcome' | 'ready' } | { phase: 'failed'; error: unknown };
+
+async function startApp({ services, start }: Runtime): Promise<StartupState> {
+  try {
+    const [hasSeenWelcome] = await Promise.all([
+      services.flags.isSet('hasSeenWelcome'),
+      services.system.loadFonts(),
+      start(),
+    ]);
+    return { phase: hasSeenWelcome ? 'ready' : 'welcome' };
+  } catch (error) {
+    return { phase: 'failed', error };
+  }
+}
+
+/** Holds the splash screen until the data has loaded, then shows the welcome page once, then `children`. */
+export function StartupGate({ runtime, children }: { runtime: Runtime; children: ReactNode }): ReactNode {
+  const { flags, system, images } = runtime.services;
+  const [state, setState] = useState<StartupState>({ phase: 'loading' });
+  const runStartup = useCallback(() => void startApp(runtime).then(setState), [runtime]);
+
+  useEffect(runStartup, [runStartup]);
+
+  useEffect(() => {
+    if (state.phase !== 'loading') system.hideSplashScreen();
+  }, [state.phase, system]);
+
+  // A process that was killed during a scan leaves its photos behind.
+  useEffect(() => void images.deleteAllTemporaryImages(), [images]);
+
+  function leaveWelcome(): void {
+    void flags.set('hasSeenWelcome');
+    setState({ phase: 'ready' });
+  }
+
+  switch (state.phase) {
+    case 'loading':
+      return null;
+    case 'failed':
+      return <StartupFailure error={state.error} onRetry={runStartup} />;
+    case 'welcome':
+      return <WelcomeScreen onStart={leaveWelcome} />;
+    case 'ready':
+      return children;
+  }
+}
