@@ -8,11 +8,18 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icons/icon.png',
+  backgroundColor: '#000000',
   ios: {
     bundleIdentifier: 'app.romer.navigator',
   },
   android: {
     package: 'app.romer.navigator',
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-foreground.png',
+      monochromeImage: './assets/icons/adaptive-monochrome.png',
+      backgroundColor: '#102a43',
+    },
     allowBackup: false,
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
@@ -22,6 +29,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    ['expo-splash-screen', { image: './assets/icons/splash.png', imageWidth: 160, backgroundColor: '#000000' }],
     '@maplibre/maplibre-react-native',
     [
       'expo-camera',

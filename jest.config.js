@@ -19,6 +19,8 @@ const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('
 const NODE_TEST_DIRECTORIES = ['lib', 'db', 'native'].map((name) => `<rootDir>/test/${name}/`);
 
 module.exports = {
+  globalSetup: '<rootDir>/test/support/globalSetup.js',
+  globalTeardown: '<rootDir>/test/support/globalTeardown.js',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [

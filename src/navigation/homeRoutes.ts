@@ -1,3 +1,4 @@
+import { CompassScreen } from '../screens/CompassScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 import type { IconName } from '../ui';
 import type { RouteDefinition } from './routeDefinition';
@@ -7,5 +8,6 @@ export type HomeRoute = RouteDefinition & { name: HomeName; icon: IconName };
 
 /** The tabs, in order. The app opens on the first. */
 export const HOME_ROUTES: readonly HomeRoute[] = [
+  { name: 'Compass', icon: 'compass-outline', getComponent: () => CompassScreen },
   { name: 'More', icon: 'dots-horizontal', getComponent: () => MoreScreen },
 ];
