@@ -30,6 +30,7 @@ export type SimulatorState = {
   microphonePermission: SimulatedPermission;
   notificationPermission: SimulatedPermission;
   isOnline: boolean;
+  isInForeground: boolean;
   /** Makes database and file writes fail. */
   isStorageFull: boolean;
   /** Makes opening the database fail. */
@@ -62,6 +63,7 @@ export const simulator = createStore<SimulatorState>(() => ({
   microphonePermission: 'granted',
   notificationPermission: 'granted',
   isOnline: true,
+  isInForeground: true,
   isStorageFull: false,
   isDatabaseBroken: false,
   clockOffsetMs: 0,

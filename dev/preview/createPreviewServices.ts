@@ -1,0 +1,46 @@
+import type { Services } from '../../src/services';
+import { getSimulatedNowMs } from './simulator/simulator';
+import { createPreviewDatabaseFile } from './standIns/database';
+import {
+  createPreviewAppState,
+  createPreviewClipboard,
+  createPreviewFlags,
+  createPreviewHaptics,
+  createPreviewLinks,
+  createPreviewShare,
+} from './standIns/device';
+import { createPreviewFiles } from './standIns/files';
+import type { FileStorage } from './standIns/fileStorage';
+import { createPreviewLocale } from './standIns/locale';
+import { createPreviewSystem } from './standIns/system';
+import { createWebcamCamera } from './standIns/camera';
+import { createBrowserImages } from './standIns/images';
+import { createTesseractRecognizer } from './standIns/recognizer';
+import { createMapViewStandIn } from './standIns/mapView';
+import { createLocationStandIn } from './standIns/location';
+import { createOrientationStandIn } from './standIns/orientation';
+
+export function createPreviewServices(storage: FileStorage): Services {
+  const clock = { getNowMs: getSimulatedNowMs };
+  const files = createPreviewFiles(storage);
+  return {
+    appState: createPreviewAppState(),
+    clipboard: createPreviewClipboard(),
+    clock,
+    databaseFile: createPreviewDatabaseFile(storage),
+    files,
+    flags: createPreviewFlags(),
+    haptics: createPreviewHaptics(),
+    ids: { createId: () => crypto.randomUUID() },
+    links: createPreviewLinks(),
+    locale: createPreviewLocale(),
+    share: createPreviewShare(files),
+    system: createPreviewSystem(),
+    camera: createWebcamCamera(),
+    images: createBrowserImages(),
+    recognizer: createTesseractRecognizer(),
+    mapView: createMapViewStandIn(files),
+    location: createLocationStandIn(),
+    orientation: createOrientationStandIn(),
+  };
+}
