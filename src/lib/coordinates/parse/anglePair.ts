@@ -1,0 +1,136 @@
+// Finds the two components that belong together, and judges how clearly they are a coordinate.
+import type { Angle } from './angle';
+import { readAngleComponents, type AngleComponent } from './angleComponent';
+import type { Evidence } from './candidate';
+import { getEnglishDirection, isLatitudeDirection, listDirectionPairs } from './hemispheres';
+import { compilePattern, matchAt } from './patterns';
+
+export type AnglePair = { first: AngleComponent; second: AngleComponent; separator: string };
+
+const SEPARATOR = compilePattern(/["']?\s?(?:[,;/|&]\s?)?(?:AND\s)?["']?/);
+/** After a hemisphere or before one, a hyphen is not a sign. */
+const DASH_SEPARATOR = compilePattern(/ ?- ?(?=[A-Z])|(?<=[A-Z])-|(?<=[A-Z]) - /);
+const PAIR_END = compilePattern(/(?![0-9A-Z]|[.:]\d|%)/);
+const SENTENCE_END = compilePattern(/ ?(?:$|[\n,;.)])/);
+
+/** Radio channels from 30 MHz upwards are multiples of 1.25 kHz. */
+const LOWEST_FREQUENCY_MHZ = 30;
+const CHANNEL_STEPS_PER_MHZ = 800;
+
+function countHemispheres({ first, second }: AnglePair): number {
+  return Number(first.hemisphere !== undefined) + Number(second.hemisphere !== undefined);
+}
+
+function hasSign({ first, second }: AnglePair): boolean {
+  return first.sign !== 'none' || second.sign !== 'none';
+}
+
+/** "40°N 74°30'W" may omit a field, but "3 52.4976N 4.5781E" starts with another number. */
+function areFieldCountsCompatible({ first, second }: AnglePair, text: string): boolean {
+  if (first.angle.fields.length === second.angle.fields.length) return true;
+  const [shorter, longer] = [first.angle, second.angle].sort((a, b) => a.fields.length - b.fields.length);
+  if (longer.style === 'compact' || (longer.style !== 'marks' && shorter.decimalCount > 0)) return false;
+  const isSecondClosed = second.angle.isClosed || second.suffixStart !== undefined;
+  return isSecondClosed || longer === first.angle || matchAt(SENTENCE_END, text, second.end) !== null;
+}
+
+function areHemispheresCompatible({ first, second }: AnglePair): boolean {
+  const firstDirection = first.hemisphere && getEnglishDirection(first.hemisphere);
+  const secondDirection = second.hemisphere && getEnglishDirection(second.hemisphere);
+  // One hemisphere counts only on its usual axis; otherwise it is the next or the previous word.
+  if (!second.hemisphere) return Boolean(firstDirection && isLatitudeDirection(firstDirection));
+  if (!first.hemisphere) return Boolean(secondDirection && !isLatitudeDirection(secondDirection));
+
+  const isPrecise = first.angle.style === 'marks' || first.angle.decimalCount >= 2 || first.angle.fields.length > 1;
+  if (firstDirection && secondDirection) return true;
+  return isPrecise && listDirectionPairs(first.hemisphere, second.hemisphere).length > 0;
+}
+
+/** Without a hemisphere or a label, only the likeness of the two angles tells where the first one ends. */
+function areAnglesAlike(pair: AnglePair): boolean {
+  const { first, second, separator } = pair;
+  const { style, fields, decimalCount } = first.angle;
+  if (style !== second.angle.style) return false;
+  if (style === 'marks') return fields.length === second.angle.fields.length || separator.includes(',');
+  if (fields.length !== second.angle.fields.length) return false;
+  if (style === 'compact') return first.sign !== 'none' && second.sign !== 'none' && separator === '';
+  const hasFractions = decimalCount > 0 && second.angle.decimalCount > 0;
+  if (style === 'punctuation') return fields.length === 3 ? hasSign(pair) || hasFractions : hasFractions;
+  if (fields.length > 1) return hasFractions || hasSign(pair) || /[,;]/.test(separator);
+  return decimalCount > 0 || second.angle.decimalCount > 0 || /^(?:[,;] ?| )$/.test(separator);
+}
+
+function isWellFormed(pair: AnglePair, text: string): boolean {
+  const { first, second } = pair;
+  if ((first.axis === undefined) !== (second.axis === undefined)) return false;
+  if (second.end === second.angle.end && !matchAt(PAIR_END, text, second.end)) return false;
+  const isCompact = first.angle.style === 'compact';
+  if (isCompact !== (second.angle.style === 'compact') || (isCompact && first.angle.fields[0].length > 2)) return false;
+
+  const hemisphereCount = countHemispheres(pair);
+  if (hemisphereCount > 0 && !areHemispheresCompatible(pair)) return false;
+  if (hemisphereCount === 2 || first.axis !== undefined) return areFieldCountsCompatible(pair, text);
+  return areAnglesAlike(pair);
+}
+
+/** Returns the pair at `start` that uses the most hemispheres and labels, and among those the longest. */
+function findBestPair(text: string, start: number): AnglePair | undefined {
+  let best: AnglePair | undefined;
+  let bestRank = -1;
+  for (const first of readAngleComponents(text, start)) {
+    const separator = (matchAt(DASH_SEPARATOR, text, first.end) ?? matchAt(SEPARATOR, text, first.end))![0];
+    for (const second of readAngleComponents(text, first.end + separator.length)) {
+      const pair = { first, second, separator };
+      const rank = countHemispheres(pair) + Number(first.axis !== undefined);
+      if (rank > bestRank && isWellFormed(pair, text)) [best, bestRank] = [pair, rank];
+    }
+  }
+  return best;
+}
+
+function measureDifference({ first: { angle: first }, second: { angle: second } }: AnglePair): number {
+  return (
+    10 * Math.abs(first.fields.length - second.fields.length) +
+    5 * Number(first.style !== second.style) +
+    Math.abs(first.decimalCount - second.decimalCount)
+  );
+}
+
+export function readAnglePair(text: string, start: number): AnglePair | undefined {
+  const pair = findBestPair(text, start);
+  if (pair?.first.suffixStart === undefined || measureDifference(pair) === 0) return pair;
+  // In "CP 2 N 52.1234 E 4.5678" the N starts the coordinate and does not follow the 2.
+  const laterPair = findBestPair(text, pair.first.suffixStart);
+  return laterPair && measureDifference(laterPair) < measureDifference(pair) ? undefined : pair;
+}
+
+function isRadioFrequency({ fields, decimalCount }: Angle): boolean {
+  const stepCount = Number(fields[0]) * CHANNEL_STEPS_PER_MHZ;
+  const isOnChannel = Math.abs(stepCount - Math.round(stepCount)) < 1e-6;
+  return decimalCount <= 4 && Number(fields[0]) >= LOWEST_FREQUENCY_MHZ && isOnChannel;
+}
+
+function judgeDecimalPair(pair: AnglePair): Evidence {
+  const { first, second, separator } = pair;
+  const fewestDecimals = Math.min(first.angle.decimalCount, second.angle.decimalCount);
+  const mostDecimals = Math.max(first.angle.decimalCount, second.angle.decimalCount);
+  const hasComma = separator.includes(',');
+  const hasMinus = first.sign === 'minus' || second.sign === 'minus';
+  if (!hasMinus && first.angle.style !== 'marks' && isRadioFrequency(first.angle) && isRadioFrequency(second.angle)) {
+    return hasComma || fewestDecimals === 4 ? 'plausible' : 'weak';
+  }
+  if (fewestDecimals >= 4 || (fewestDecimals >= 2 && first.angle.style === 'marks')) return 'strong';
+  if (hasComma && (fewestDecimals >= 3 || (fewestDecimals >= 1 && mostDecimals >= (hasMinus ? 2 : 5)))) return 'strong';
+  return fewestDecimals >= 3 || (hasComma && fewestDecimals >= 1) ? 'plausible' : 'weak';
+}
+
+export function judgePair(pair: AnglePair): Evidence {
+  const { style, fields, decimalCount } = pair.first.angle;
+  if (countHemispheres(pair) === 2 || pair.first.axis !== undefined) {
+    const isBareInteger = style === 'spaces' && fields.length === 1 && decimalCount === 0;
+    return isBareInteger && pair.second.angle.decimalCount === 0 ? 'plausible' : 'strong';
+  }
+  if (fields.length === 1) return judgeDecimalPair(pair);
+  if (style === 'marks' || (hasSign(pair) && pair.separator.includes(','))) return 'strong';
+  return decimalCount > 0 ? 'plausible' : 'weak';
+}

@@ -1,0 +1,2 @@
+export { MAX_TEXT_LENGTH, parseCoordinates } from './parseCoordinates';
+export type * from './types';

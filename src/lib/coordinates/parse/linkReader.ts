@@ -1,0 +1,77 @@
+// Map links and geo: URIs (RFC 5870). Their positions are on WGS 84, whatever the input datum.
+import { createRefusal, type Candidate, type ReaderContext } from './candidate';
+import { readLatitudeLongitude } from './latitudeLongitudeReader';
+import { readMgrs } from './mgrsReader';
+import { normalizeText } from './normalizeText';
+import { compilePattern, getMatchEnd, matchAt } from './patterns';
+
+const LINK = compilePattern(/(?:HTTPS?:\/\/|WWW\.|GEO:|MAPS\.|[A-Z]{2,20}:\/\/)[^\s<>]+/);
+
+const NUMBER = /([-+]?\d{1,3}(?:\.\d+)?)/.source;
+
+type NumberPattern = { pattern: RegExp; isLongitudeFirst?: boolean };
+
+/** Two numbers that mark a place. They take precedence over the centre of the view. */
+const MARKER_PATTERNS: NumberPattern[] = [
+  { pattern: new RegExp(`!3D${NUMBER}!4D${NUMBER}`) },
+  { pattern: new RegExp(`[?&#]MLAT=${NUMBER}&MLON=${NUMBER}`) },
+  { pattern: new RegExp(`^[^?]{0,30}YANDEX\\..*?(?:[?&]PT|\\[POINT\\])=${NUMBER},${NUMBER}`), isLongitudeFirst: true },
+  { pattern: new RegExp(`^[^?]{0,30}YANDEX\\..*?[?&]LL=${NUMBER},${NUMBER}`), isLongitudeFirst: true },
+];
+
+/** A parameter or a path segment that holds a coordinate as text. */
+const PLACE_TEXT =
+  /(?:[?&#](?:Q|QUERY|DESTINATION|DADDR|COORDINATE|PIN|MARKERS?|LOC)=(?:LOC:)?|\/(?:PLACE|SEARCH)\/)([^&/(]{3,80})/g;
+
+const VIEW_PATTERNS: NumberPattern[] = [
+  { pattern: new RegExp(`^GEO:(?!0,0\\?)${NUMBER}, ?${NUMBER}`) },
+  { pattern: new RegExp(`(?:@|[?&#](?:LL|SLL|CENTER|CP|MAP|TO)=(?:LL\\.)?)${NUMBER}[,~] ?${NUMBER}`) },
+  { pattern: new RegExp(`[?&#]LAT(?:ITUDE)?=${NUMBER}&(?:LON|LNG|LONG|LONGITUDE)=${NUMBER}`) },
+  { pattern: new RegExp(`[?&#](?:LON|LNG|LONG|LONGITUDE)=${NUMBER}&LAT(?:ITUDE)?=${NUMBER}`), isLongitudeFirst: true },
+  { pattern: new RegExp(`(?:#|MAP=)\\d\\d?(?:\\.\\d+)?/${NUMBER}/${NUMBER}`) },
+  { pattern: new RegExp(`[?&]LOC=\\d\\d?(?:\\.\\d+)?/${NUMBER}/${NUMBER}`), isLongitudeFirst: true },
+];
+
+function decodeLink(link: string): string {
+  try {
+    return normalizeText(decodeURIComponent(link)).text;
+  } catch {
+    // A malformed escape elsewhere in the link does not affect its numbers.
+    return link.replace(/%2C/g, ',');
+  }
+}
+
+function findNumbers(link: string, patterns: NumberPattern[]): Candidate | undefined {
+  for (const { pattern, isLongitudeFirst } of patterns) {
+    const match = pattern.exec(link);
+    if (!match) continue;
+    const [latitude, longitude] = isLongitudeFirst ? [match[2], match[1]] : [match[1], match[2]];
+    return readLatitudeLongitude({ text: `${latitude}, ${longitude}`, origins: [] }, 0);
+  }
+  return undefined;
+}
+
+function findPlaceText(link: string): Candidate | undefined {
+  for (const match of link.matchAll(PLACE_TEXT)) {
+    const text = match[1]
+      .replace(/^(-?\d+),(?=-?\d+$)/, '$1, ')
+      .replace(/[+ ]+/g, ' ')
+      .trim();
+    const context = { text, origins: [] };
+    const candidate = readMgrs(context, 0) ?? readLatitudeLongitude(context, 0);
+    if (candidate?.end === text.length) return candidate;
+  }
+  return undefined;
+}
+
+export function readLink({ text }: ReaderContext, start: number): Candidate | undefined {
+  const match = matchAt(LINK, text, start);
+  if (!match) return undefined;
+  const link = decodeLink(match[0]);
+  const end = getMatchEnd(match);
+  const candidate = findNumbers(link, MARKER_PATTERNS) ?? findPlaceText(link) ?? findNumbers(link, VIEW_PATTERNS);
+  if (candidate) return { ...candidate, end, evidence: 'strong' };
+  // "geo:51.5, -0.12" with a space is a label and a pair.
+  if (/^GEO:[-+\d.]+,$/.test(link)) return undefined;
+  return createRefusal(end, 'strong', { code: 'linkWithoutCoordinates', values: {} });
+}

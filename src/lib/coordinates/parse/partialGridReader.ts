@@ -1,0 +1,102 @@
+// References without a zone: "UJ 234 064", "GR 234064", "234 064", and the British "TQ 306 795".
+import { decodeBritishGrid } from '../britishGrid';
+import { checkSquareDigits } from '../squareDigits';
+import type { PrecisionDigits } from '../types';
+import { createCandidate, createRefusal, type Candidate, type Evidence, type ReaderContext } from './candidate';
+import { countDigits, readDigitGroups, type DigitGroups } from './digitGroups';
+import { completeSquare, completeZone, type CompletionOptions } from './gridCompletion';
+import { getLabelledFormats, isOnlyFormat } from './labels';
+import { getMgrsFormat } from './mgrsReader';
+import { compilePattern, getMatchEnd, matchAt } from './patterns';
+import { isNearAny, removeDuplicatePositions } from './proximity';
+import type { CoordinateReading, ParseError } from './types';
+
+const SQUARE = compilePattern(/[A-Z]{2}/);
+const MGRS_SQUARE = /^[A-HJ-NP-Z]{2}$/;
+
+/** "Grid reference". It is also a valid pair of square letters. */
+const GRID_REFERENCE_LABEL = 'GR';
+
+/** From this close to Great Britain, two letters and digits are as likely a British reference as a partial MGRS. */
+const BRITISH_GRID_REACH_M = 1_000_000;
+
+const NEEDS_POSITION: ParseError = { code: 'needsReferencePosition', values: {} };
+
+type Completer = (options: CompletionOptions) => CoordinateReading[];
+
+/** Returns the readings around the first origin that has any. */
+function completeFromOrigins(context: ReaderContext, start: number, complete: Completer): CoordinateReading[] {
+  const format = getMgrsFormat(context, start);
+  for (const origin of context.origins) {
+    const readings = complete({ origin, format, datum: context.datum });
+    if (readings.length > 0) return readings;
+  }
+  return [];
+}
+
+function readBritishSquare(square: string, digits: DigitGroups, evidence: Evidence): Candidate {
+  const { easting, northing } = digits;
+  return createCandidate(digits.end, evidence, [
+    {
+      result: decodeBritishGrid({ square, easting, northing }),
+      format: 'bng',
+      text: `${square} ${easting} ${northing}`,
+      precisionDigits: easting.length as PrecisionDigits,
+    },
+  ]);
+}
+
+/** Adds the British reading unless the text is an MGRS square near a user who is far from Great Britain. */
+function addBritishReading(readings: CoordinateReading[], british: Candidate, context: ReaderContext): void {
+  for (const reading of british.readings) {
+    if (readings.length === 0 || isNearAny(reading.position, context.origins, BRITISH_GRID_REACH_M)) {
+      readings.push(reading);
+    }
+  }
+}
+
+/** Whether the digits are grouped as only a grid reference is, so that a failure to complete it is worth reporting. */
+function hasGridShape(digits: DigitGroups): boolean {
+  return digits.easting.length === digits.northing.length && countDigits(digits) >= (digits.isSplit ? 6 : 8);
+}
+
+export function readLetteredGrid(context: ReaderContext, start: number): Candidate | undefined {
+  const match = matchAt(SQUARE, context.text, start);
+  const digits = match && readDigitGroups(context.text, getMatchEnd(match));
+  if (!digits) return undefined;
+  const [square] = match;
+  const isLabel = square === GRID_REFERENCE_LABEL && countDigits(digits) >= 4;
+  const evidence = isLabel ? 'strong' : countDigits(digits) >= 6 ? 'plausible' : 'weak';
+  if (isOnlyFormat(context, start, 'bng')) return readBritishSquare(square, digits, evidence);
+
+  const digitError = checkSquareDigits(digits);
+  if (digitError) return MGRS_SQUARE.test(square) ? createRefusal(digits.end, evidence, digitError) : undefined;
+
+  const readings = removeDuplicatePositions([
+    ...(isLabel ? completeFromOrigins(context, start, (options) => completeSquare(digits, options)) : []),
+    ...completeFromOrigins(context, start, (options) => completeZone(square, digits, options)),
+  ]);
+  const isMgrsOnly = isOnlyFormat(context, start, 'mgrs') || isOnlyFormat(context, start, 'usng');
+  if (!isMgrsOnly) addBritishReading(readings, readBritishSquare(square, digits, evidence), context);
+  if (readings.length > 0) return { end: digits.end, evidence, readings };
+
+  if (!MGRS_SQUARE.test(square)) return undefined;
+  const error: ParseError =
+    context.origins.length > 0 ? { code: 'squareNotNearby', values: { square } } : NEEDS_POSITION;
+  return createRefusal(digits.end, hasGridShape(digits) ? 'strong' : evidence, error);
+}
+
+export function readBareGrid(context: ReaderContext, start: number): Candidate | undefined {
+  const digits = readDigitGroups(context.text, start);
+  if (!digits || countDigits(digits) < 4 || countDigits(digits) > 10) return undefined;
+  const isLabelled = context.format !== undefined || getLabelledFormats(context.text, start).includes('mgrs');
+  // Unlabelled, "45 26" is a latitude and longitude, and "555-0123" is a telephone number.
+  if (!isLabelled && (countDigits(digits) < 6 || /[^\d\s]/.test(context.text.slice(start, digits.end)))) {
+    return undefined;
+  }
+  const digitError = checkSquareDigits(digits);
+  if (digitError) return isLabelled ? createRefusal(digits.end, 'weak', digitError) : undefined;
+
+  const readings = completeFromOrigins(context, start, (options) => completeSquare(digits, options));
+  return { end: digits.end, evidence: 'weak', readings, error: readings.length > 0 ? undefined : NEEDS_POSITION };
+}
