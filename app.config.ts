@@ -52,6 +52,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sensors', { motionPermission: 'Romer uses the motion sensors for the compass.' }],
+    './plugins/withAndroidBackupDisabled',
+    './plugins/withICloudBackupExcluded',
     './plugins/withMlKitMetricsBlocked',
   ],
 };

@@ -1,5 +1,6 @@
 import { CompassScreen } from '../screens/CompassScreen';
 import { MoreScreen } from '../screens/MoreScreen';
+import { PositionScreen } from '../screens/PositionScreen';
 import type { IconName } from '../ui';
 import type { RouteDefinition } from './routeDefinition';
 import type { HomeName } from './routeTypes';
@@ -8,6 +9,7 @@ export type HomeRoute = RouteDefinition & { name: HomeName; icon: IconName };
 
 /** The tabs, in order. The app opens on the first. */
 export const HOME_ROUTES: readonly HomeRoute[] = [
+  { name: 'Position', icon: 'crosshairs-gps', getComponent: () => PositionScreen },
   { name: 'Compass', icon: 'compass-outline', getComponent: () => CompassScreen },
   { name: 'More', icon: 'dots-horizontal', getComponent: () => MoreScreen },
 ];

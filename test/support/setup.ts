@@ -1,9 +1,15 @@
 import { configure } from '@testing-library/react-native';
 
 // A screen's modules are transformed on first use, which can take seconds with a cold cache.
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: process.env.CI ? 120_000 : 20_000 });
 
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The test renderer has no native view handles, so the bottom sheet library warns on each sheet that opens.
+const printWarning = console.warn;
+console.warn = (message, ...values) => {
+  if (!String(message).includes("Couldn't find the scrollable node handle id")) printWarning(message, ...values);
+};
