@@ -11,11 +11,11 @@ export function App({ services }: { services: Services }): ReactElement {
   const runtime = getRuntime(services);
   return (
     <AppProviders runtime={runtime}>
-      <ErrorBoundary>
-        <StartupGate runtime={runtime}>
+      <StartupGate runtime={runtime}>
+        <ErrorBoundary>
           <AppNavigation />
-        </StartupGate>
-      </ErrorBoundary>
+        </ErrorBoundary>
+      </StartupGate>
     </AppProviders>
   );
 }

@@ -1,4 +1,5 @@
 import { CompassScreen } from '../screens/CompassScreen';
+import { ConvertScreen } from '../screens/ConvertScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 import { PositionScreen } from '../screens/PositionScreen';
 import type { IconName } from '../ui';
@@ -11,5 +12,6 @@ export type HomeRoute = RouteDefinition & { name: HomeName; icon: IconName };
 export const HOME_ROUTES: readonly HomeRoute[] = [
   { name: 'Position', icon: 'crosshairs-gps', getComponent: () => PositionScreen },
   { name: 'Compass', icon: 'compass-outline', getComponent: () => CompassScreen },
+  { name: 'Convert', icon: 'swap-horizontal', getComponent: () => ConvertScreen },
   { name: 'More', icon: 'dots-horizontal', getComponent: () => MoreScreen },
 ];
