@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { PrecisionDigits } from '../lib/coordinates/types';
 import type { Position } from '../lib/geodesy/types';
 import type { AboutParamList } from './routes/aboutRoutes';
 import type { AssistantParamList } from './routes/assistantRoutes';
@@ -16,7 +17,7 @@ import type { WaypointParamList } from './routes/waypointRoutes';
 
 /** The first screen of each tab. */
 export type HomeParamList = {
-  Map: { position?: Position; name?: string } | undefined;
+  Map: { position?: Position; name?: string; precisionDigits?: PrecisionDigits } | undefined;
   Position: undefined;
   Compass: undefined;
   Convert: { text: string; datumId?: string } | undefined;

@@ -19,13 +19,14 @@ import { createShareService } from './share';
 import { createSystemService } from './system';
 
 export function createPlatformServices(): Services {
+  const files = createFilesService();
   return {
     clock: { getNowMs: Date.now },
     databaseFile: createDatabaseFileService(),
     ids: { createId: randomUUID },
     appState: createAppStateService(),
     clipboard: createClipboardService(),
-    files: createFilesService(),
+    files,
     flags: createFlagsService(),
     haptics: createHapticsService(),
     links: createLinksService(),
@@ -35,7 +36,7 @@ export function createPlatformServices(): Services {
     camera: createCameraService(),
     images: createImageService(),
     recognizer: createRecognizer(),
-    mapView: createMapViewService(),
+    mapView: createMapViewService(files),
     location: createLocationService(),
     orientation: createOrientationService(),
   };

@@ -4,6 +4,7 @@ import type { StoreDependencies } from './dependencies';
 import { createFolderStore, type FolderStore } from './folderStore';
 import { createLayerStore, type LayerStore } from './layerStore';
 import { createLocationStore, type LocationStore } from './locationStore';
+import { createMapStore, type MapStore } from './mapStore';
 import { createOrientationStore, type OrientationStore } from './orientationStore';
 import { createPhotoStore, type PhotoStore } from './photoStore';
 import { createReferenceSystemStore, type ReferenceSystemStore } from './referenceSystemStore';
@@ -23,6 +24,7 @@ export type Stores = {
   scanRequest: ScanRequestStore;
   referenceSystems: ReferenceSystemStore;
   conversions: ConversionStore;
+  map: MapStore;
 };
 
 export function createStores(dependencies: StoreDependencies): Stores {
@@ -37,6 +39,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
   const scanRequest = createScanRequestStore();
   const referenceSystems = createReferenceSystemStore({ ...dependencies, settings });
   const conversions = createConversionStore(dependencies);
+  const map = createMapStore(dependencies);
   return {
     settings,
     photos,
@@ -49,6 +52,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
     scanRequest,
     referenceSystems,
     conversions,
+    map,
   };
 }
 

@@ -25,6 +25,9 @@ export type Settings = {
   waypointSortOrder: 'distance' | 'name' | 'date';
   lockedBearing: { bearingDeg: number; north: NorthReference } | null;
   isKeypadPreferred: boolean;
+  isMapGridVisible: boolean;
+  isMapContoursVisible: boolean;
+  isMapHillshadeVisible: boolean;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -42,4 +45,7 @@ export const DEFAULT_SETTINGS: Settings = {
   waypointSortOrder: 'distance',
   lockedBearing: null,
   isKeypadPreferred: false,
+  isMapGridVisible: true,
+  isMapContoursVisible: true,
+  isMapHillshadeVisible: true,
 };
