@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { PaperProvider, useTheme } from 'react-native-paper';
+import { PaperProvider, ThemeProvider as PaperThemeProvider, useTheme } from 'react-native-paper';
 
 import type { ThemeName } from './palettes';
 import { THEMES, type AppTheme } from './themes';
@@ -21,4 +21,10 @@ export function ThemeProvider({ name, children }: { name: ThemeName; children: R
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
+}
+
+/** Renders `children` in the dark theme when the app's is light, as camera screens need. Other themes are kept. */
+export function DarkThemeScope({ children }: { children: ReactNode }): ReactElement {
+  const { name } = useAppTheme();
+  return <PaperThemeProvider theme={THEMES[name === 'light' ? 'dark' : name]}>{children}</PaperThemeProvider>;
 }

@@ -14,7 +14,7 @@ const monospaceTypography = {
   figureSmall: { fontFamily: fontFamilies.monoBold, fontSize: 56, lineHeight: 66 },
   coordinateLarge: { fontFamily: fontFamilies.monoBold, fontSize: 28, lineHeight: 36, letterSpacing: -0.5 },
   coordinateMedium: { fontFamily: fontFamilies.monoBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
-  coordinate: { fontFamily: fontFamilies.monoBold, fontSize: 17, lineHeight: 24, letterSpacing: -0.4 },
+  coordinate: { fontFamily: fontFamilies.monoBold, fontSize: 16, lineHeight: 24, letterSpacing: -0.4 },
   coordinateSmall: { fontFamily: fontFamilies.mono, fontSize: 13, lineHeight: 18, letterSpacing: -0.2 },
 } satisfies Record<string, TextStyle>;
 
@@ -40,7 +40,7 @@ export type TextVariant = keyof typeof typography;
 /** Text inputs set no lineHeight, which moves the text off centre on iOS. */
 export const inputTypography = {
   text: { fontSize: 16 },
-  monospace: { fontFamily: fontFamilies.mono, fontSize: 18, letterSpacing: -0.4 },
+  monospace: { fontFamily: fontFamilies.mono, fontSize: 17, letterSpacing: -0.5 },
 } satisfies Record<string, TextStyle>;
 
 /** Limits on the system text scale for variants that are already large. */

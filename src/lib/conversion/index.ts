@@ -1,0 +1,3 @@
+export * from './readings';
+export * from './recentConversion';
+export * from './rows';
