@@ -7,4 +7,9 @@ type MoreStrings = (typeof en)['shell']['more'];
 type MoreRow = { key: Exclude<keyof MoreStrings, 'sections'>; icon: IconName; route: keyof DetailParamList };
 type MoreSection = { key: keyof MoreStrings['sections']; rows: MoreRow[] };
 
-export const MORE_SECTIONS: MoreSection[] = [];
+export const MORE_SECTIONS: MoreSection[] = [
+  {
+    key: 'data',
+    rows: [{ key: 'settings', icon: 'cog-outline', route: 'Settings' }],
+  },
+];
