@@ -1,5 +1,8 @@
+import { AveragingScreen } from '../../screens/AveragingScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
-export type PositionParamList = Record<never, undefined>;
+export type PositionParamList = { Averaging: undefined };
 
-export const positionRoutes: RouteDefinitions<PositionParamList> = {};
+export const positionRoutes: RouteDefinitions<PositionParamList> = {
+  Averaging: { getComponent: () => AveragingScreen, isFullScreen: true },
+};

@@ -1,0 +1,4 @@
+export * from './angles';
+export * from './bearing';
+export * from './magneticField';
+export * from './northOffsets';

@@ -1,0 +1,17 @@
+import { computeAngleDifferenceDeg, normalizeBearingDeg } from '../geodesy';
+
+const FULL_RESPONSE_TURN_DEG = 5;
+const MIN_RESPONSE = 0.12;
+
+/** Low-pass filter that damps sensor noise and hand tremor, and follows a deliberate turn without lag. */
+export function smoothHeadingDeg(previousDeg: number | null, measuredDeg: number): number {
+  if (previousDeg === null) return measuredDeg;
+  const turnDeg = computeAngleDifferenceDeg(previousDeg, measuredDeg);
+  const response = Math.min(1, Math.max(MIN_RESPONSE, Math.abs(turnDeg) / FULL_RESPONSE_TURN_DEG));
+  return normalizeBearingDeg(previousDeg + response * turnDeg);
+}
+
+/** The angle equal to `headingDeg` that is nearest `previousDeg`, so that an animation from 359 goes to 361, not 1. */
+export function unwrapHeadingDeg(previousDeg: number, headingDeg: number): number {
+  return previousDeg + computeAngleDifferenceDeg(previousDeg, headingDeg);
+}

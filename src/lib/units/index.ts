@@ -1,0 +1,4 @@
+export * from './byteSize';
+export * from './duration';
+export * from './length';
+export * from './number';

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormatChips } from '../features/coordinates';
+import { useLocationStatus, useReferencePosition } from '../features/location/useLocation';
+import { DateTimeCard } from '../features/position/DateTimeCard';
+import { OwnPosition } from '../features/position/OwnPosition';
+import { useSaveOwnPosition } from '../features/position/useSaveOwnPosition';
+import { useSharePosition } from '../features/position/useSharePosition';
+import { hasPosition } from '../lib/location/locationStatus';
+import { useStores } from '../store/StoresContext';
+import { Button, ButtonRow, Screen } from '../ui';
+
+export function PositionScreen(): ReactElement {
+  const { t } = useTranslation('position');
+  const navigation = useNavigation();
+  const { location } = useStores();
+  const status = useLocationStatus();
+  const referencePosition = useReferencePosition();
+  const { shareFix } = useSharePosition();
+  const { saveOwnPosition, newWaypointSheet } = useSaveOwnPosition();
+
+  function shareCurrentFix(): void {
+    const { fix } = location.getState();
+    if (fix) shareFix(fix);
+  }
+
+  const buttons = (
+    <ButtonRow>
+      <Button
+        variant="tonal"
+        icon="crosshairs"
+        label={t('averaging.open')}
+        isDisabled={status === 'approximate'}
+        onPress={() => navigation.navigate('Averaging')}
+      />
+      <Button icon="map-marker-plus-outline" label={t('saveWaypoint')} onPress={saveOwnPosition} />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={
+        hasPosition(status) ? [{ icon: 'share-variant-outline', label: t('share'), onPress: shareCurrentFix }] : []
+      }
+      footer={hasPosition(status) && buttons}
+    >
+      <FormatChips position={referencePosition} />
+      <OwnPosition />
+      <DateTimeCard />
+      {newWaypointSheet}
+    </Screen>
+  );
+}
