@@ -1,4 +1,4 @@
-import { getBoundingRect, getBoxCorners, rotatePoint, type TextBox } from './quad';
+import { getBoundingRect, getBoxCorners, getDistanceToBox, rotatePoint, type TextBox } from './quad';
 import type { Point, Size } from './types';
 
 /** Shows a photo in a view: scaled, rotated clockwise, and with the photo's point `focus` at the view's centre. */
@@ -62,4 +62,10 @@ export function placeCrop(
 function clampFocus(focus: number, photoLength: number, visibleLength: number): number {
   if (visibleLength >= photoLength) return photoLength / 2;
   return Math.min(Math.max(focus, visibleLength / 2), photoLength - visibleLength / 2);
+}
+
+/** Returns the index of the box nearest to `point`, or -1 if none is within `maxDistance`. */
+export function findNearestBoxIndex(point: Point, boxes: TextBox[], maxDistance: number): number {
+  const distances = boxes.map((box) => getDistanceToBox(point, box));
+  return distances.indexOf(Math.min(maxDistance, ...distances));
 }

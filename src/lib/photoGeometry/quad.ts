@@ -61,3 +61,9 @@ export function rotatePoint({ x, y }: Point, angleRad: number): Point {
 function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
 }
+
+/** Returns the distance from `point` to the edge of `box`, or 0 inside it. */
+export function getDistanceToBox(point: Point, { center, width, height, angleRad }: TextBox): number {
+  const { x, y } = rotatePoint({ x: point.x - center.x, y: point.y - center.y }, -angleRad);
+  return Math.hypot(Math.max(0, Math.abs(x) - width / 2), Math.max(0, Math.abs(y) - height / 2));
+}

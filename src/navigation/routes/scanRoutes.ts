@@ -1,5 +1,11 @@
+import { ScanScreen } from '../../screens/ScanScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
-export type ScanParamList = Record<never, undefined>;
+/** `standalone` leads to Convert or to saved waypoints. The others return to the screen that called `useScanner`. */
+export type ScanMode = 'standalone' | 'pickOne' | 'pickMany';
 
-export const scanRoutes: RouteDefinitions<ScanParamList> = {};
+export type ScanParamList = { Scan: { mode?: ScanMode; datumId?: string } | undefined };
+
+export const scanRoutes: RouteDefinitions<ScanParamList> = {
+  Scan: { getComponent: () => ScanScreen, isFullScreen: true },
+};

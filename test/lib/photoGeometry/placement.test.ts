@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { getPhotoBox, placeBox, placeCrop, placeOverview } from '../../../src/lib/photoGeometry/placement';
+import {
+  findNearestBoxIndex,
+  getPhotoBox,
+  placeBox,
+  placeCrop,
+  placeOverview,
+} from '../../../src/lib/photoGeometry/placement';
 import { getBoxCorners, type TextBox } from '../../../src/lib/photoGeometry/quad';
 import type { Size } from '../../../src/lib/photoGeometry/types';
 
@@ -81,5 +87,17 @@ describe('placeCrop', () => {
       }),
       SEED,
     );
+  });
+});
+
+describe('findNearestBoxIndex', () => {
+  const boxes = [0, 14].map((y) => ({ center: { x: 0, y }, width: 100, height: 10, angleRad: 0 }));
+
+  it('tells apart lines that are closer than the maximum distance', () => {
+    expect([6, 8].map((y) => findNearestBoxIndex({ x: 40, y }, boxes, 24))).toEqual([0, 1]);
+  });
+
+  it('finds no box beyond the maximum distance', () => {
+    expect(findNearestBoxIndex({ x: 80, y: 0 }, boxes, 24)).toBe(-1);
   });
 });

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { placeCrop } from '../../lib/photoGeometry/placement';
+import { locateRow } from '../../lib/scanReview/locateRows';
+import type { ScanRow } from '../../lib/scanReview/scanRow';
+import { createStyles, radii, spacing } from '../../theme';
+import { NightTint } from '../../ui';
+import type { Capture } from './createScanSession';
+import { PlacedPhoto } from './PlacedPhoto';
+import { useViewSize } from './useViewSize';
+
+/** About the height of the reading's digits, so that the two can be compared at a glance. */
+const TEXT_HEIGHT = 22;
+
+/** The part of the photo that a row was read from, levelled: one strip for each line or distant table cell. */
+export function RowCrop({
+  row,
+  name,
+  captures,
+}: {
+  row: ScanRow;
+  name: string;
+  captures: Capture[];
+}): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslation('scan');
+  const { fontScale } = useWindowDimensions();
+  const [size, handleLayout] = useViewSize();
+  if (row.sources.length === 0) return null;
+
+  const { captureIndex } = row.sources[0];
+  const { image, lines } = captures[captureIndex];
+  const crops = size
+    ? locateRow(row, captureIndex, lines).map((box) => placeCrop(box, size.width, TEXT_HEIGHT * fontScale))
+    : [];
+
+  return (
+    <View accessible role="img" accessibilityLabel={t('crop', { name })} onLayout={handleLayout} style={styles.strips}>
+      {crops.map(({ placement, viewHeight }, index) => (
+        <NightTint key={index} style={[styles.strip, { height: viewHeight }]}>
+          <PlacedPhoto image={image} placement={placement} />
+        </NightTint>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  strips: { minHeight: TEXT_HEIGHT, gap: spacing.xs },
+  strip: { borderRadius: radii.small, backgroundColor: colors.camera },
+}));

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinCaption } from '../../i18n/coordinateNames';
+import { getFormatDatum } from '../../lib/coordinates';
+import { type Datum, isOutsideDatumArea, WGS84_DATUM } from '../../lib/geodesy';
+import type { CharacterMark } from '../../lib/scan/types';
+import type { DistanceFlags } from '../../lib/scanReview/rowStatus';
+import type { ValidScanRow } from '../../lib/scanReview/scanRow';
+import { Text } from '../../ui';
+import { useCoordinateNames } from '../coordinates';
+import { useReferencePosition } from '../location/useLocation';
+import { useFormatters } from '../units/useFormatters';
+
+type RowNotesProps = { row: ValidScanRow; flags: DistanceFlags; datum: Datum };
+
+/** A reading's format, precision and range, and then each reason to doubt it. */
+export function RowNotes({ row, flags, datum }: RowNotesProps): ReactElement {
+  const { t } = useTranslation(['scan', 'coordinateInput', 'coordinates']);
+  const names = useCoordinateNames();
+  const formatters = useFormatters();
+  const userPosition = useReferencePosition();
+  const { reading } = row;
+
+  function describeMark(mark: CharacterMark): string[] {
+    const character = row.text[mark.index];
+    if (mark.kind === 'completed') return [];
+    if (mark.kind === 'disputed') return mark.others.map((other) => t('note.disputed', { character, other }));
+    return [t(mark.original ? 'note.repaired' : 'note.inserted', { original: mark.original, character })];
+  }
+
+  const readingDatum = getFormatDatum({ ...reading, datum });
+  const range = userPosition && formatters.formatRangeAndBearing(userPosition, reading.position);
+  const facts = joinCaption(
+    names.getFormatName(reading),
+    names.getPrecisionName(reading.precisionDigits),
+    (readingDatum !== WGS84_DATUM || datum !== WGS84_DATUM) && names.describeDatum({ ...reading, datum }),
+    range && t('fromUser', { distance: range.distance.text, bearing: range.bearing.text }),
+  );
+  const assumptions = joinCaption(
+    reading.completedPrefix && t('note.completed', { prefix: reading.completedPrefix }),
+    row.alternatives.length > 0 &&
+      reading.interpretation &&
+      t(`coordinateInput:interpretations.${reading.interpretation}`),
+  );
+  const warnings = joinCaption(
+    ...new Set(row.marks.flatMap(describeMark)),
+    flags.isFarFromUser && t('note.farFromUser'),
+    flags.isFarFromOthers && t('note.farFromOthers'),
+    isOutsideDatumArea(reading.position, readingDatum) &&
+      t('coordinates:outsideAreaNotice', { datum: names.getDatumName(readingDatum) }),
+    row.isContradicted && t('note.contradicted'),
+  );
+
+  return (
+    <>
+      <Text variant="caption" color="textSecondary">
+        {facts}
+      </Text>
+      {assumptions !== '' && (
+        <Text variant="caption" color="primary">
+          {assumptions}
+        </Text>
+      )}
+      {warnings !== '' && (
+        <Text variant="captionStrong" color="warning">
+          {warnings}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { UprightImage } from '../../services/images';
+import { radii, spacing, TOUCH_TARGET } from '../../theme';
+import { Row } from '../../ui';
+import { PhotoOverview, type RowBox } from './PhotoOverview';
+
+type ScanStageProps = {
+  headerHeight: number;
+  image: UprightImage | null;
+  rowBoxes?: RowBox[];
+  onPressRow?: (rowId: number) => void;
+  /** Floats over the bottom of the photo. */
+  controls?: ReactNode;
+};
+
+const MIN_PHOTO_SHARE = '30%';
+const CONTROLS_HEIGHT = TOUCH_TARGET + spacing.lg;
+
+/** The area above the panel. It shows the photo, or else lets the camera behind it show. */
+export function ScanStage({ headerHeight, image, rowBoxes, onPressRow, controls }: ScanStageProps): ReactElement {
+  const insets = { top: headerHeight, bottom: radii.sheet + (controls ? CONTROLS_HEIGHT - spacing.xl : 0) };
+  return (
+    <View style={styles.stage}>
+      {image && <PhotoOverview image={image} rowBoxes={rowBoxes} insets={insets} onPressRow={onPressRow} />}
+      <Row isWrapping style={styles.controls}>
+        {controls}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The photo continues behind the panel's rounded corners.
+  stage: { flexGrow: 1, minHeight: MIN_PHOTO_SHARE, justifyContent: 'flex-end', marginBottom: -radii.sheet },
+  controls: {
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+    paddingBottom: radii.sheet + spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,57 @@
+import type { DatumName } from '../coordinates/parse/types';
+import type { Datum, LocalGrid, Position } from '../geodesy/types';
+import { analyzePage } from '../scan';
+import type { PageAnalysis, RecognizedLine } from '../scan/types';
+import { changeRowDatum, setRowsSelected } from './editRows';
+import { mergeAnalysis } from './mergeAnalysis';
+import type { ScanRow } from './scanRow';
+
+export type ReviewOptions = { datum: Datum; localGrid?: LocalGrid; referencePosition?: Position };
+
+/** The confirmation list of one scan, and what it was read from. */
+export type Review = {
+  options: ReviewOptions;
+  captures: RecognizedLine[][];
+  rows: ScanRow[];
+  /** The datum that the page names. */
+  pageDatumName?: DatumName;
+  /** The user has chosen a datum for this page, so the page's own is no longer proposed. */
+  isDatumChosen: boolean;
+};
+
+export function createReview(options: ReviewOptions): Review {
+  return { options, captures: [], rows: [], isDatumChosen: false };
+}
+
+/**
+ * Reads `captures` into the review. `referencePosition` is adopted only if the review has none, so that
+ * a partial grid is not completed anew as the user moves. When no capture will follow, a lone row is selected.
+ */
+export function updateReview(
+  review: Review,
+  captures: RecognizedLine[][],
+  { isFinal, referencePosition }: { isFinal: boolean; referencePosition?: Position },
+): Review {
+  const options = { ...review.options, referencePosition: review.options.referencePosition ?? referencePosition };
+  const analysis = analyzeCaptures(captures, options);
+  const rows = mergeAnalysis(review.rows, analysis);
+  const isLoneRow = isFinal && rows.length === 1 && !rows[0].isLocked;
+  return {
+    ...review,
+    options,
+    captures,
+    rows: isLoneRow ? setRowsSelected(rows, [rows[0].id], true) : rows,
+    pageDatumName: analysis.datumName ?? review.pageDatumName,
+  };
+}
+
+export function chooseDatum(review: Review, datum: Datum): Review {
+  if (datum.id === review.options.datum.id) return { ...review, isDatumChosen: true };
+  const options = { ...review.options, datum };
+  const rows = changeRowDatum(review.rows, analyzeCaptures(review.captures, options), datum);
+  return { ...review, options, rows, isDatumChosen: true };
+}
+
+function analyzeCaptures(captures: RecognizedLine[][], options: ReviewOptions): PageAnalysis {
+  return captures.length > 0 ? analyzePage(captures, options) : { matches: [], invalidCandidates: [] };
+}

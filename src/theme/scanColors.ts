@@ -1,0 +1,15 @@
+import type { AppTheme } from './themes';
+
+/** Mid tones, which stand out on white paper and on a dark screen alike. */
+const DAY_BOX_COLORS = {
+  neutral: '#64748b',
+  primary: '#1385d6',
+  success: '#12935a',
+  warning: '#d47f00',
+  error: '#e5392e',
+} as const;
+
+/** Returns the colour of a box drawn over a scanned photo. */
+export function getScanBoxColor(tone: keyof typeof DAY_BOX_COLORS, theme: AppTheme): string {
+  return theme.isNight ? theme.colors.text : DAY_BOX_COLORS[tone];
+}
