@@ -9,6 +9,10 @@ type MoreSection = { key: keyof MoreStrings['sections']; rows: MoreRow[] };
 
 export const MORE_SECTIONS: MoreSection[] = [
   {
+    key: 'navigation',
+    rows: [{ key: 'waypoints', icon: 'map-marker-multiple-outline', route: 'Waypoints' }],
+  },
+  {
     key: 'data',
     rows: [{ key: 'settings', icon: 'cog-outline', route: 'Settings' }],
   },
