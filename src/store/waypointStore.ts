@@ -26,6 +26,8 @@ type WaypointCollection = {
   waypointsById: ReadonlyMap<string, Waypoint>;
 };
 
+type GetChanges = (waypoint: Waypoint) => WaypointChanges;
+
 export type WaypointState = WaypointCollection & {
   /** Purges the deletions of the previous launch, then reads waypoints and photos. */
   load: () => Promise<void>;
@@ -34,8 +36,8 @@ export type WaypointState = WaypointCollection & {
   createWaypoint: (draft: WaypointDraft, photoChanges?: PhotoChanges) => Promise<Waypoint>;
   createWaypoints: (drafts: readonly WaypointDraft[]) => Promise<Waypoint[]>;
   /** Rejects when the waypoint no longer exists. */
-  updateWaypoint: (id: string, changes: WaypointChanges, photoChanges?: PhotoChanges) => Promise<void>;
-  updateWaypoints: (ids: readonly string[], changes: WaypointChanges) => Promise<void>;
+  updateWaypoint: (id: string, changes: WaypointChanges, photoChanges?: PhotoChanges) => Promise<Waypoint>;
+  updateWaypoints: (ids: readonly string[], getChanges: GetChanges) => Promise<void>;
   deleteWaypoints: (ids: readonly string[]) => Promise<void>;
   /** Undoes `deleteWaypoints`. */
   restoreWaypoints: (ids: readonly string[]) => Promise<void>;
@@ -55,9 +57,11 @@ export function createWaypointStore({ database, clock, ids, files, photos }: Dep
   async function writeChanges(
     transaction: SqlExecutor,
     storedWaypoints: readonly Waypoint[],
-    changes: WaypointChanges,
+    getChanges: GetChanges,
   ): Promise<Waypoint[]> {
-    const waypoints = storedWaypoints.map((waypoint) => applyWaypointChanges(waypoint, changes, clock.getNowMs()));
+    const waypoints = storedWaypoints.map((waypoint) =>
+      applyWaypointChanges(waypoint, getChanges(waypoint), clock.getNowMs()),
+    );
     await writeWaypoints(transaction, waypoints);
     return waypoints;
   }
@@ -105,15 +109,20 @@ export function createWaypointStore({ database, clock, ids, files, photos }: Dep
       async updateWaypoint(id, changes, photoChanges = {}) {
         let updatedWaypoints: Waypoint[] = [];
         await photos.getState().savePhotos(id, photoChanges, async (transaction) => {
-          updatedWaypoints = await writeChanges(transaction, await readWaypointsByIds(transaction, [id]), changes);
+          updatedWaypoints = await writeChanges(
+            transaction,
+            await readWaypointsByIds(transaction, [id]),
+            () => changes,
+          );
           if (updatedWaypoints.length === 0) throw new Error(`No waypoint has id ${id}.`);
         });
         mergeWaypoints(updatedWaypoints);
+        return updatedWaypoints[0];
       },
 
-      async updateWaypoints(waypointIds, changes) {
+      async updateWaypoints(waypointIds, getChanges) {
         const updatedWaypoints = await database.runTransaction(async (transaction) =>
-          writeChanges(transaction, await readWaypointsByIds(transaction, waypointIds), changes),
+          writeChanges(transaction, await readWaypointsByIds(transaction, waypointIds), getChanges),
         );
         mergeWaypoints(updatedWaypoints);
       },
@@ -131,7 +140,7 @@ export function createWaypointStore({ database, clock, ids, files, photos }: Dep
           return writeChanges(
             transaction,
             deletedWaypoints.filter((waypoint) => restoredIds.has(waypoint.id)),
-            {},
+            () => ({}),
           );
         });
         mergeWaypoints(restoredWaypoints);

@@ -78,3 +78,8 @@ export function listRecentSymbolCodes(waypoints: readonly Waypoint[], maximumCou
     .slice(0, maximumCount)
     .map(([symbolCode]) => symbolCode);
 }
+
+/** Keeps the order of `ids` and skips those of deleted waypoints. */
+export function resolveWaypoints(ids: Iterable<string>, waypointsById: ReadonlyMap<string, Waypoint>): Waypoint[] {
+  return [...ids].flatMap((id) => waypointsById.get(id) ?? []);
+}
