@@ -32,7 +32,7 @@ const BUILT_IN_CHOICES: FormatChoice[] = POSITION_FORMATS.flatMap((format) => (f
 /** Greenwich, which every built-in format covers. */
 const EXAMPLE_POSITION: Position = { latitude: 51.4778, longitude: -0.0014 };
 
-/** Lists the formats and local grids, each with `position` written in it. `value` is the entry for `options`. */
+/** Lists the formats and local grids, flagging those that do not cover `position`. `value` is the entry for `options`. */
 export function useFormatList(
   options: FormatOptions,
   position: Position | null,
@@ -45,13 +45,12 @@ export function useFormatList(
     ...localGrids.map((localGrid): FormatChoice => ({ format: 'local', localGrid })),
   ];
 
-  function getExample(choice: FormatChoice): string | undefined {
-    if (position === null && choice.localGrid) return undefined;
-    const examplePosition = position ?? EXAMPLE_POSITION;
-    const exampleOptions = { ...options, ...choice };
-    const isCovered = canFormatPosition(examplePosition, exampleOptions);
+  function describeChoice(choice: FormatChoice): string {
+    const choiceOptions = { ...choice, precisionDigits: options.precisionDigits };
+    if (position && !canFormatPosition(position, choiceOptions)) return t('outsideGrid');
+    if (choice.localGrid) return names.describeDatum(choice);
     // U+2066 and U+2069 keep the groups in order within right-to-left text.
-    return isCovered ? `\u2066${formatPosition(examplePosition, exampleOptions)}\u2069` : t('outsideGrid');
+    return t('example', { text: `\u2066${formatPosition(EXAMPLE_POSITION, choiceOptions)}\u2069` });
   }
 
   return {
@@ -60,7 +59,7 @@ export function useFormatList(
     options: choices.map((choice) => ({
       value: choice,
       label: names.getFormatName(choice),
-      description: getExample(choice),
+      description: describeChoice(choice),
       section: choice.localGrid && t('localGrids'),
     })),
   };

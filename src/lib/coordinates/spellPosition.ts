@@ -15,3 +15,8 @@ export function spellPosition(position: Position, options: FormatOptions): strin
   const text = formatPosition(position, options);
   return ['dd', 'ddm', 'dms'].includes(options.format) ? text : spellGrid(text);
 }
+
+/** Like `spellPosition`, for a coordinate that is already in standard spelling. */
+export function spellCoordinate(text: string): string {
+  return text.includes('°') ? text : spellGrid(text);
+}

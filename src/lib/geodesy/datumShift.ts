@@ -6,7 +6,7 @@ import type { Datum, Ellipsoid, Position } from './types';
 
 export type EllipsoidalPosition = Position & { heightM: number };
 
-type Vector = { x: number; y: number; z: number };
+export type Vector = { x: number; y: number; z: number };
 /** `rotationRad` follows the position vector convention. */
 type Helmert = { translationM: Vector; rotationRad: Vector; scale: number };
 
@@ -16,7 +16,8 @@ const LATITUDE_ITERATION_COUNT = 5;
 /** Each iteration gains at least four digits of the height. */
 const HEIGHT_ITERATION_COUNT = 2;
 
-function toGeocentric({ latitude, longitude }: Position, heightM: number, ellipsoid: Ellipsoid): Vector {
+/** Returns Earth-centred coordinates in metres. */
+export function toGeocentric({ latitude, longitude }: Position, heightM: number, ellipsoid: Ellipsoid): Vector {
   const eccentricitySquared = computeEccentricitySquared(ellipsoid);
   const sinLatitude = Math.sin(toRadians(latitude));
   const normalRadiusM = ellipsoid.semiMajorAxisM / Math.sqrt(1 - eccentricitySquared * sinLatitude * sinLatitude);
