@@ -1,5 +1,6 @@
 import { CompassScreen } from '../screens/CompassScreen';
 import { ConvertScreen } from '../screens/ConvertScreen';
+import { MapScreen } from '../screens/MapScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 import { PositionScreen } from '../screens/PositionScreen';
 import type { IconName } from '../ui';
@@ -10,6 +11,7 @@ export type HomeRoute = RouteDefinition & { name: HomeName; icon: IconName };
 
 /** The tabs, in order. The app opens on the first. */
 export const HOME_ROUTES: readonly HomeRoute[] = [
+  { name: 'Map', icon: 'map-outline', getComponent: () => MapScreen },
   { name: 'Position', icon: 'crosshairs-gps', getComponent: () => PositionScreen },
   { name: 'Compass', icon: 'compass-outline', getComponent: () => CompassScreen },
   { name: 'Convert', icon: 'swap-horizontal', getComponent: () => ConvertScreen },
