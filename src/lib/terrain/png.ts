@@ -1,0 +1,95 @@
+/**
+ * A PNG decoder (ISO/IEC 15948) for the 8-bit colour images that terrain servers produce. fast-png cannot be used:
+ * it creates a Latin-1 TextDecoder on import, which Hermes rejects, and it cannot be paused.
+ */
+import { Unzlib } from 'fflate';
+
+import type { SlicedTask } from '../map/slicedTask';
+
+/** `pixels` holds `channelCount` bytes per pixel, starting with red, green and blue. */
+export type RgbImage = { width: number; height: number; channelCount: number; pixels: Uint8Array };
+
+const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
+const CHANNEL_COUNTS_BY_COLOR_TYPE: Record<number, number | undefined> = { 2: 3, 6: 4 };
+const MAX_SIDE_PX = 1024;
+const INFLATE_STEP_BYTES = 2048;
+/** Length, type and checksum. */
+const CHUNK_OVERHEAD_BYTES = 12;
+
+function readHeader(bytes: Uint8Array, view: DataView): Omit<RgbImage, 'pixels'> {
+  if (SIGNATURE.some((byte, index) => bytes[index] !== byte)) throw new Error('The file has no PNG signature.');
+  const [width, height] = [view.getUint32(16), view.getUint32(20)];
+  const [bitDepth, colorType, , , interlaceMethod] = bytes.subarray(24, 29);
+  const channelCount = CHANNEL_COUNTS_BY_COLOR_TYPE[colorType];
+  if (channelCount === undefined || bitDepth !== 8 || interlaceMethod !== 0) {
+    throw new Error(
+      `Unsupported PNG: colour type ${colorType}, bit depth ${bitDepth}, interlace method ${interlaceMethod}.`,
+    );
+  }
+  if (width > MAX_SIDE_PX || height > MAX_SIDE_PX) {
+    throw new RangeError(`The PNG is ${width} × ${height} px; the limit is ${MAX_SIDE_PX} px per side.`);
+  }
+  return { width, height, channelCount };
+}
+
+function* inflateImageData(bytes: Uint8Array, view: DataView, expectedLength: number): SlicedTask<Uint8Array> {
+  const output = new Uint8Array(expectedLength);
+  let outputLength = 0;
+  const inflater = new Unzlib((chunk) => {
+    output.set(chunk, outputLength);
+    outputLength += chunk.length;
+  });
+  for (let offset = SIGNATURE.length; offset < bytes.length; offset += view.getUint32(offset) + CHUNK_OVERHEAD_BYTES) {
+    if (String.fromCharCode(...bytes.subarray(offset + 4, offset + 8)) !== 'IDAT') continue;
+    const data = bytes.subarray(offset + 8, offset + 8 + view.getUint32(offset));
+    for (let start = 0; start < data.length; start += INFLATE_STEP_BYTES) {
+      inflater.push(data.subarray(start, start + INFLATE_STEP_BYTES));
+      yield;
+    }
+  }
+  inflater.push(new Uint8Array(0), true);
+  if (outputLength !== expectedLength) throw new Error(`The PNG holds ${outputLength} of ${expectedLength} bytes.`);
+  return output;
+}
+
+function predictPaeth(left: number, above: number, aboveLeft: number): number {
+  const leftError = Math.abs(above - aboveLeft);
+  const aboveError = Math.abs(left - aboveLeft);
+  const aboveLeftError = Math.abs(left + above - 2 * aboveLeft);
+  if (leftError <= aboveError && leftError <= aboveLeftError) return left;
+  return aboveError <= aboveLeftError ? above : aboveLeft;
+}
+
+/** Indexed by filter type (section 9.2). */
+const PREDICTORS: ((left: number, above: number, aboveLeft: number) => number)[] = [
+  () => 0,
+  (left) => left,
+  (_left, above) => above,
+  (left, above) => (left + above) >> 1,
+  predictPaeth,
+];
+
+export function* decodePng(bytes: Uint8Array): SlicedTask<RgbImage> {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const { width, height, channelCount } = readHeader(bytes, view);
+  const rowLength = width * channelCount;
+  const filtered = yield* inflateImageData(bytes, view, (rowLength + 1) * height);
+
+  const pixels = new Uint8Array(rowLength * height);
+  let previousRow = new Uint8Array(rowLength);
+  for (let y = 0; y < height; y++) {
+    const start = y * (rowLength + 1);
+    const predict = PREDICTORS[filtered[start]];
+    if (!predict) throw new Error(`Row ${y} has the unknown filter type ${filtered[start]}.`);
+    const row = pixels.subarray(y * rowLength, (y + 1) * rowLength);
+    for (let index = 0; index < rowLength; index++) {
+      const hasLeft = index >= channelCount;
+      const left = hasLeft ? row[index - channelCount] : 0;
+      const aboveLeft = hasLeft ? previousRow[index - channelCount] : 0;
+      row[index] = filtered[start + 1 + index] + predict(left, previousRow[index], aboveLeft);
+    }
+    previousRow = row;
+    yield;
+  }
+  return { width, height, channelCount, pixels };
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MapChrome } from '../features/map/MapChrome';
+import { useMapController } from '../features/map/mapController';
+import { MAP_CONTROLS_WIDTH } from '../features/map/MapControls';
+import { MAP_PANEL_OVERLAP, MapPanel } from '../features/map/MapPanel';
+import { MapTabOverlays } from '../features/map/MapTabOverlays';
+import { TopoMap } from '../features/map/TopoMap';
+import { useMapFocus } from '../features/map/useMapFocus';
+import { useStartCamera } from '../features/map/useStartCamera';
+import { useNewWaypointSheet } from '../features/waypoints/useNewWaypointSheet';
+import type { Position } from '../lib/geodesy';
+import { useRouteParams } from '../navigation/useRouteParams';
+import { useServices } from '../services/ServicesContext';
+
+export function MapScreen(): ReactElement {
+  const params = useRouteParams<'Map'>();
+  const { haptics } = useServices();
+  const controller = useMapController(useStartCamera());
+  const focusControl = useMapFocus(controller);
+  const { pin, showPin, releaseFocus } = focusControl;
+  const { openNewWaypoint, newWaypointSheet } = useNewWaypointSheet();
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  useEffect(() => {
+    if (params?.position) showPin({ ...params, position: params.position });
+  }, [params, showPin]);
+
+  function handleLongPress(position: Position): void {
+    haptics.playTick();
+    openNewWaypoint({ position });
+  }
+
+  return (
+    <View style={styles.fill}>
+      <View style={styles.fill}>
+        <TopoMap
+          controller={controller}
+          insets={{ top: headerHeight, right: MAP_CONTROLS_WIDTH, bottom: MAP_PANEL_OVERLAP }}
+          onUserMove={releaseFocus}
+          onLongPress={handleLongPress}
+        >
+          <MapTabOverlays pin={pin} onPressPin={showPin} />
+        </TopoMap>
+        <MapChrome
+          controller={controller}
+          focusControl={focusControl}
+          onHeaderHeightChange={setHeaderHeight}
+          onSavePoint={openNewWaypoint}
+        />
+      </View>
+      <MapPanel />
+      {newWaypointSheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });
