@@ -1,16 +1,28 @@
 import * as Location from 'expo-location';
-import { DeviceMotion, type DeviceMotionMeasurement, Magnetometer, MagnetometerUncalibrated } from 'expo-sensors';
+import {
+  Accelerometer,
+  DeviceMotion,
+  type DeviceMotionMeasurement,
+  Magnetometer,
+  MagnetometerUncalibrated,
+} from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import { toDegrees } from '../lib/geodesy';
 import { type Attitude, createAttitude, type DeviceVector } from '../lib/orientation/attitude';
+import { createMagneticAttitude, smoothVector } from '../lib/orientation/magneticAttitude';
 import type { OrientationReading } from '../lib/orientation/orientationReading';
 import type { OrientationService } from '../services/orientation';
 
 type Subscription = { remove: () => void };
 
-const ATTITUDE_INTERVAL_MS = 33;
-const FIELD_INTERVAL_MS = 100;
+/** `getField` returns the magnetometer's latest sample. */
+type AttitudeSource = (
+  onAttitude: (attitude: Attitude | null) => void,
+  getField: () => DeviceVector | null,
+) => Subscription;
+
+const SAMPLE_INTERVAL_MS = 33;
 
 /**
  * Both platforms report anticlockwise z-x′-y″ rotations in radians. At `alpha` 0 Android's top edge points to
@@ -35,10 +47,31 @@ export function isAccuracyLevelLow(level: number, platform = Platform.OS): boole
   return level < (platform === 'ios' ? 3 : 2);
 }
 
-async function hasCompassSensors(): Promise<boolean> {
+const watchFusedAttitude: AttitudeSource = (onAttitude) => {
+  DeviceMotion.setUpdateInterval(SAMPLE_INTERVAL_MS);
+  return DeviceMotion.addListener(({ rotation }) => onAttitude(toAttitude(rotation)));
+};
+
+/** Android only: its accelerometer reads upwards at rest. Every iPhone has a gyroscope. */
+const watchMagneticAttitude: AttitudeSource = (onAttitude, getField) => {
+  let upward: DeviceVector | null = null;
+  let field: DeviceVector | null = null;
+  Accelerometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
+  return Accelerometer.addListener((acceleration) => {
+    const fieldSample = getField();
+    if (fieldSample === null) return;
+    upward = smoothVector(upward, acceleration);
+    field = smoothVector(field, fieldSample);
+    onAttitude(createMagneticAttitude(upward, field));
+  });
+};
+
+async function findAttitudeSource(): Promise<AttitudeSource | null> {
   // On iOS only the uncalibrated module asks for the magnetometer itself. Without one, the attitude has no north.
   const magnetometer = Platform.OS === 'ios' ? MagnetometerUncalibrated : Magnetometer;
-  return (await DeviceMotion.isAvailableAsync()) && (await magnetometer.isAvailableAsync());
+  if (!(await magnetometer.isAvailableAsync())) return null;
+  if (await DeviceMotion.isAvailableAsync()) return watchFusedAttitude;
+  return Platform.OS === 'android' && (await Accelerometer.isAvailableAsync()) ? watchMagneticAttitude : null;
 }
 
 /** expo-location's heading is too coarse to show, but it is the only source of the calibration level. */
@@ -47,17 +80,16 @@ async function watchAccuracyLevel(onLevel: (level: number) => void): Promise<Sub
   return granted ? Location.watchHeadingAsync(({ accuracy }) => onLevel(accuracy)) : null;
 }
 
-function startSensors(onReading: (reading: OrientationReading) => void): () => void {
+function startSensors(watchAttitude: AttitudeSource, onReading: (reading: OrientationReading) => void): () => void {
   let magneticFieldUt: DeviceVector | null = null;
   let isAccuracyLow = false;
 
-  DeviceMotion.setUpdateInterval(ATTITUDE_INTERVAL_MS);
-  Magnetometer.setUpdateInterval(FIELD_INTERVAL_MS);
+  Magnetometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
   const fieldSubscription = Magnetometer.addListener((field) => (magneticFieldUt = field));
-  const motionSubscription = DeviceMotion.addListener(({ rotation }) => {
-    const attitude = toAttitude(rotation);
-    if (attitude) onReading({ attitude, magneticFieldUt, isAccuracyLow });
-  });
+  const attitudeSubscription = watchAttitude(
+    (attitude) => attitude && onReading({ attitude, magneticFieldUt, isAccuracyLow }),
+    () => magneticFieldUt,
+  );
   // The compass works without the level.
   const levelSubscription = watchAccuracyLevel((level) => (isAccuracyLow = isAccuracyLevelLow(level))).catch(
     () => null,
@@ -65,7 +97,7 @@ function startSensors(onReading: (reading: OrientationReading) => void): () => v
 
   return () => {
     fieldSubscription.remove();
-    motionSubscription.remove();
+    attitudeSubscription.remove();
     void levelSubscription.then((subscription) => subscription?.remove());
   };
 }
@@ -73,8 +105,8 @@ function startSensors(onReading: (reading: OrientationReading) => void): () => v
 export function createOrientationService(): OrientationService {
   return {
     watchOrientation: (onReading, onUnavailable) => {
-      const started = hasCompassSensors()
-        .then((isAvailable) => (isAvailable ? startSensors(onReading) : onUnavailable()))
+      const started = findAttitudeSource()
+        .then((source) => (source ? startSensors(source, onReading) : onUnavailable()))
         .catch(onUnavailable);
       return () => void started.then((stopSensors) => stopSensors?.());
     },

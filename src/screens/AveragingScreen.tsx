@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AveragingPanel } from '../features/averaging/AveragingPanel';
 import { useAveragingSession } from '../features/averaging/useAveragingSession';
 import { LocationNotice } from '../features/location/LocationNotice';
 import { useAppStore } from '../store/StoresContext';
-import { Button, ButtonRow, Screen } from '../ui';
+import { spacing } from '../theme';
+import { Button, Row, Screen } from '../ui';
 
 export function AveragingScreen(): ReactElement {
   const { t } = useTranslation('position');
@@ -14,15 +16,22 @@ export function AveragingScreen(): ReactElement {
   const toggleCollecting = useAppStore('averaging', (state) => (state.isCollecting ? state.stop : state.start));
 
   const buttons = (
-    <ButtonRow>
+    <Row gap={spacing.md} isWrapping>
       <Button
         variant="tonal"
         icon={isCollecting ? 'stop' : 'play'}
         label={t(isCollecting ? 'averaging.stop' : 'averaging.resume')}
         onPress={toggleCollecting}
+        style={styles.button}
       />
-      <Button icon="map-marker-plus-outline" label={t('averaging.save')} isDisabled={!canSave} onPress={saveAverage} />
-    </ButtonRow>
+      <Button
+        icon="map-marker-plus-outline"
+        label={t('averaging.save')}
+        isDisabled={!canSave}
+        onPress={saveAverage}
+        style={styles.button}
+      />
+    </Row>
   );
 
   return (
@@ -37,3 +46,7 @@ export function AveragingScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1 },
+});

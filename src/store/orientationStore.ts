@@ -53,7 +53,7 @@ export function createOrientationStore({ orientation, appState, clock }: Depende
       const stop = orientation.watchOrientation(receiveReading, () => set({ status: 'unavailable', ...NO_READING }));
       return () => {
         stop();
-        set({ status: 'starting', ...NO_READING });
+        if (get().status !== 'unavailable') set({ status: 'starting', ...NO_READING });
       };
     });
 

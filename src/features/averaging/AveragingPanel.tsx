@@ -50,7 +50,7 @@ export function AveragingPanel(): ReactElement {
         <Readout
           label={t('averaging.count')}
           value={String(sampleCount)}
-          unit={samples.discardedCount > 0 ? t('averaging.discarded', { count: samples.discardedCount }) : undefined}
+          caption={samples.discardedCount > 0 ? t('averaging.discarded', { count: samples.discardedCount }) : undefined}
         />
         <Readout label={t('averaging.cep')} value={cep?.value ?? '–'} unit={cep?.unit} />
       </ReadoutRow>

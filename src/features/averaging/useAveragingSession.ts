@@ -8,7 +8,7 @@ import { useConfirm, useSnackbar } from '../../ui';
 import { useFormatters } from '../units/useFormatters';
 import { useNewWaypointSheet } from '../waypoints/useNewWaypointSheet';
 
-type AveragingSession = {
+type AveragingControls = {
   canSave: boolean;
   saveAverage: () => void;
   restart: () => Promise<void>;
@@ -16,7 +16,7 @@ type AveragingSession = {
 };
 
 /** Ties one average to the calling screen: it starts with the screen, stops behind another one and ends with it. */
-export function useAveragingSession(): AveragingSession {
+export function useAveragingSession(): AveragingControls {
   const { t } = useTranslation(['position', 'common']);
   const navigation = useNavigation();
   const { averaging } = useStores();

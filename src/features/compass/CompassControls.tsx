@@ -14,17 +14,16 @@ const ANGLE_UNITS: readonly AngleUnit[] = ['deg', 'mil'];
 export function CompassControls({ frame }: { frame: CompassFrame }): ReactElement {
   const { t } = useTranslation(['compass', 'units']);
   const updateSettings = useUpdateSettings();
+  const norths = frame.hasPosition ? NORTH_REFERENCES : [frame.north];
   return (
     <Row isWrapping>
-      {frame.hasPosition && (
-        <SegmentedControl
-          label={t('northReference')}
-          options={NORTH_REFERENCES.map((north) => ({ value: north, label: t(`units:north.${north}`) }))}
-          value={frame.north}
-          onChange={(northReference) => updateSettings({ northReference })}
-          style={styles.norths}
-        />
-      )}
+      <SegmentedControl
+        label={t('northReference')}
+        options={norths.map((north) => ({ value: north, label: t(`units:north.${north}`) }))}
+        value={frame.north}
+        onChange={(northReference) => frame.hasPosition && updateSettings({ northReference })}
+        style={styles.norths}
+      />
       <OptionChip
         title={t('angleUnit')}
         options={ANGLE_UNITS.map((unit) => ({ value: unit, label: t(`units:angleUnit.${unit}`) }))}

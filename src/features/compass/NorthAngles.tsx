@@ -32,7 +32,9 @@ export function NorthAngles({ offsets }: { offsets: NorthOffsets }): ReactElemen
           <View style={styles.text}>
             <Text variant="label">{t('diagram.angle')}</Text>
             <Text variant="readout">{formatEastWestAngle(gridMagneticAngleDeg).text}</Text>
-            <Text>{isNegligible ? t('diagram.equal') : t(`diagram.${rule}`, { angle: correction })}</Text>
+            <Text variant="captionStrong">
+              {isNegligible ? t('diagram.equal') : t(`diagram.${rule}`, { angle: correction })}
+            </Text>
             <Text variant="caption" color="textSecondary">
               {t('diagram.model')}
             </Text>

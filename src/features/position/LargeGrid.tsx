@@ -17,7 +17,7 @@ const AXES: Record<PositionFormat, Axis[]> = {
   dd: ['latitude', 'longitude'],
   ddm: ['latitude', 'longitude'],
   dms: ['latitude', 'longitude'],
-  georef: ['longitude', 'latitude'],
+  georef: ['easting', 'northing'],
   maidenhead: ['locator'],
 };
 
