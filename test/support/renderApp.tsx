@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { startRuntime, type RuntimeOptions } from './startRuntime';
@@ -15,15 +15,22 @@ export async function renderApp({ seed, ...options }: RenderOptions = {}) {
   await seed?.(runtime);
   render(<App services={runtime.services} />);
   await screen.findByRole('tab', { name: 'More' });
+  await act(async () => undefined);
   return runtime;
 }
 
-export async function openTab(name: string) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+/** The asynchronous `act` also covers the store updates that follow the press. */
+async function pressControl(role: string, name: string | RegExp) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+export function openTab(name: string) {
+  return pressControl('tab', name);
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
 }
 
 /** Opens a row of the More tab. */
