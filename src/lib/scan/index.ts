@@ -1,1 +1,3 @@
+export { analyzePage, extractCoordinates } from './analyzePage';
+export { flagDistantPositions, type DistanceFlags } from './distanceFlags';
 export type * from './types';

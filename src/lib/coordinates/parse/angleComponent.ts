@@ -1,6 +1,7 @@
 // One half of a latitude and longitude: an angle with its axis label, hemisphere and sign.
 import { readAngles, type Angle } from './angle';
 import { HEMISPHERE_WORDS } from './hemispheres';
+import { normalizeText } from './normalizeText';
 import { compilePattern, getMatchEnd, joinWords, matchAt, WORD_END } from './patterns';
 
 export type Axis = 'latitude' | 'longitude';
@@ -20,40 +21,15 @@ export type AngleComponent = {
   end: number;
 };
 
-const LATITUDE_WORDS = [
-  'LATITUDE',
-  'LATITUD',
-  'LATITUDINE',
-  'LAT',
-  'BREITE',
-  'BREITENGRAD',
-  'ШИРОТА',
-  '緯度',
-  '纬度',
-  '위도',
-  'Y',
-];
-const LONGITUDE_WORDS = [
-  'LONGITUDE',
-  'LONGITUD',
-  'LONGITUDINE',
-  'LONG',
-  'LON',
-  'LNG',
-  'LÄNGE',
-  'LÄNGENGRAD',
-  'ДОЛГОТА',
-  '経度',
-  '经度',
-  '경도',
-  'X',
-];
+const LATITUDE_WORDS = 'Latitude Latitud Latitudine Lat Breite Breitengrad Широта 緯度 纬度 위도 Y';
+const LONGITUDE_WORDS = 'Longitude Longitud Longitudine Long Lon Lng Länge Längengrad Долгота 経度 经度 경도 X';
 
-/** Normalization turns 度 and 도 into degree marks, in these words too. */
-const normalizeWords = (words: string[]): string => joinWords(words.map((word) => word.replace(/[度도]/, '°')));
-const AXIS_WORD = `(?:(${normalizeWords(LATITUDE_WORDS)})|${normalizeWords(LONGITUDE_WORDS)})${WORD_END}`;
+const [LATITUDE_WORD, LONGITUDE_WORD] = [LATITUDE_WORDS, LONGITUDE_WORDS].map((words) =>
+  joinWords(normalizeText(words).text.split(' ')),
+);
+const AXIS_WORD = `(?:(${LATITUDE_WORD})|${LONGITUDE_WORD})${WORD_END}`;
 
-const AXIS_LABEL = compilePattern(AXIS_WORD, /[."']?\s?[:=]?\s?["']?/);
+const AXIS_LABEL = compilePattern(AXIS_WORD, /(?: ?\((?:°?[NE]|°|DEG|DD)\))?[."']?\s?[:=]?\s?["']?/);
 const TRAILING_AXIS_LABEL = compilePattern(/ (?![XY])/, AXIS_WORD);
 const HEMISPHERE_PREFIX = compilePattern(`(${HEMISPHERE_WORDS})${WORD_END}`, /[.:]? ?/);
 const HEMISPHERE_SUFFIX = compilePattern(` ?(${HEMISPHERE_WORDS})${WORD_END}`);

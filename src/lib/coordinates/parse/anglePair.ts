@@ -57,6 +57,8 @@ function areAnglesAlike(pair: AnglePair): boolean {
   const hasFractions = decimalCount > 0 && second.angle.decimalCount > 0;
   if (style === 'punctuation') return fields.length === 3 ? hasSign(pair) || hasFractions : hasFractions;
   if (fields.length > 1) return hasFractions || hasSign(pair) || /[,;]/.test(separator);
+  // "11.30-12.45" is a range.
+  if (separator === '' && first.sign === 'none') return decimalCount >= 3;
   return decimalCount > 0 || second.angle.decimalCount > 0 || /^(?:[,;] ?| )$/.test(separator);
 }
 

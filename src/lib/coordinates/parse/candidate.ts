@@ -1,6 +1,6 @@
 import type { Datum, LocalGrid, Position } from '../../geodesy/types';
 import type { DecodeResult, PositionFormat, PrecisionDigits } from '../types';
-import type { CoordinateReading, ParseError } from './types';
+import type { CoordinateReading, Interpretation, ParseError } from './types';
 
 /**
  * How much the shape of the text says that it is a coordinate.
@@ -28,6 +28,10 @@ export type Reader = (context: ReaderContext, start: number) => Candidate | unde
 
 /** One way to read the text: the decoder's result and the rest of the reading. */
 export type Attempt = { result: DecodeResult } & Omit<CoordinateReading, 'position'>;
+
+export function addInterpretation(attempts: Attempt[], interpretation: Interpretation): Attempt[] {
+  return attempts.map((attempt) => ({ ...attempt, interpretation }));
+}
 
 /** Keeps the valid attempts; when there is none, the first one's refusal is the error. */
 export function createCandidate(end: number, evidence: Evidence, attempts: Attempt[]): Candidate {

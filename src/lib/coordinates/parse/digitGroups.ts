@@ -31,8 +31,9 @@ function readFourGroups(text: string, index: number): DigitGroups | undefined {
 /** Whether the number after an even group is a count or the next line's text, as in "2306 2 pax". */
 function isUnrelatedNumber(first: string, second: RegExpExecArray): boolean {
   const lengthDifference = Math.abs(first.length - second[1].length);
+  if (first.length > COMPLETE_GROUP_LENGTH) return true;
   if (first.length % 2 === 1 || lengthDifference === 0) return false;
-  if (/^[,\n]/.test(second[0])) return true;
+  if (first.length === COMPLETE_GROUP_LENGTH || /^[,\n]/.test(second[0])) return true;
   return lengthDifference >= 2 && matchAt(FOLLOWING_WORD, second.input, getMatchEnd(second)) !== null;
 }
 
@@ -43,15 +44,13 @@ export function readDigitGroups(text: string, index: number): DigitGroups | unde
   const first = firstMatch[1];
   const firstEnd = getMatchEnd(firstMatch);
 
-  if (first.length < COMPLETE_GROUP_LENGTH) {
-    const fourGroups = readFourGroups(text, index);
-    if (fourGroups) return fourGroups;
-    const second =
-      matchAt(SECOND_GROUP, text, firstEnd) ??
-      (first.length >= 4 ? matchAt(SECOND_GROUP_AFTER_POINT, text, firstEnd) : null);
-    if (second && !isUnrelatedNumber(first, second)) {
-      return { easting: first, northing: second[1], end: getMatchEnd(second), isSplit: true };
-    }
+  const fourGroups = first.length <= 3 ? readFourGroups(text, index) : undefined;
+  if (fourGroups) return fourGroups;
+  const second =
+    matchAt(SECOND_GROUP, text, firstEnd) ??
+    (first.length >= 4 ? matchAt(SECOND_GROUP_AFTER_POINT, text, firstEnd) : null);
+  if (second && !isUnrelatedNumber(first, second)) {
+    return { easting: first, northing: second[1], end: getMatchEnd(second), isSplit: true };
   }
   return matchAt(GROUP_END, text, firstEnd) ? splitGroup(first, firstEnd) : undefined;
 }

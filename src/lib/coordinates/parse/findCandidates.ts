@@ -44,6 +44,7 @@ const TOKEN = new RegExp(`[${LETTERS}]+(?:'[A-Z]+)?|\\d+(?:[.:]\\d+)*|[-+\\u3400
 const WORD_CHARACTER = /[0-9A-Z]/;
 /** Every notation has a digit within its first few words, except a link. */
 const DIGIT_OR_LINK_AHEAD = compilePattern(/\D{0,24}\d|[A-Z]{2,20}(?::|\.[A-Z])/);
+const SHORT_WORD = compilePattern(/[A-Z]{1,2} (?=[A-Z]{2})/);
 const CONTENT_CHARACTER = new RegExp(`[0-9${LETTERS}]`, 'g');
 
 function hasContentFrom(text: string, index: number): boolean {
@@ -64,6 +65,22 @@ function isAnnounced(context: ReaderContext, start: number, { formats }: Notatio
   return getLabelledFormats(context.text, start).some((format) => formats.includes(format));
 }
 
+function hasNearbyReading({ readings }: Candidate, origins: Position[]): boolean {
+  return readings.some(({ position }) => isNearAny(position, origins));
+}
+
+/** "a UJ 234 064" is also a polar reference and "PL KB 123 456" a GEOREF; a nearby partial grid is more likely. */
+function isWordBeforePartialGrid(context: ReaderContext, start: number, candidate: Candidate): boolean {
+  const word = matchAt(SHORT_WORD, context.text, start);
+  if (!word || context.format || getLabelledFormats(context.text, start).length > 0) return false;
+  const partialGrid = readLetteredGrid(context, getMatchEnd(word));
+  return (
+    partialGrid?.end === candidate.end &&
+    hasNearbyReading(partialGrid, context.origins) &&
+    !hasNearbyReading(candidate, context.origins)
+  );
+}
+
 /** Of a valid and an invalid candidate at the same start, the valid one wins unless it reads less of the text. */
 function readAt(context: ReaderContext, start: number, notations: Notation[], isFirst: boolean): Candidate | undefined {
   const startsWith = context.text[start] >= '0' && context.text[start] <= '9' ? 'digit' : 'letter';
@@ -79,15 +96,11 @@ function readAt(context: ReaderContext, start: number, notations: Notation[], is
       (isFirst && !hasContentFrom(context.text, candidate.end)) ||
       (candidate.evidence === 'plausible' && hasNearbyReading(candidate, context.origins)) ||
       isAnnounced(context, start, notation);
-    if (!isAccepted) continue;
+    if (!isAccepted || isWordBeforePartialGrid(context, start, candidate)) continue;
     if (candidate.readings.length > 0) return candidate;
     if (!refusal || candidate.end > refusal.end) refusal = candidate;
   }
   return refusal;
-}
-
-function hasNearbyReading({ readings }: Candidate, origins: Position[]): boolean {
-  return readings.some(({ position }) => isNearAny(position, origins));
 }
 
 /** Moves the readings near an origin to the front and otherwise keeps the notation's order. */

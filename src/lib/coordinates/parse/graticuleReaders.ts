@@ -8,7 +8,8 @@ import { compilePattern, getMatchEnd, matchAt, TOKEN_END } from './patterns';
 
 const GEOREF_LETTERS = compilePattern(/([A-Z]{2})[ -]?([A-Z]{2})/);
 const LOCATOR = compilePattern(/[A-Z]{2}\d\d(?:[A-Z]{2}(?:\d\d(?:[A-Z]{2})?)?)?/, TOKEN_END);
-const SPACED_LOCATOR = compilePattern(/[A-R]{2} ?\d\d(?: ?[A-X]{2}(?: ?\d\d)?)?/, TOKEN_END);
+/** It must end its sentence: in "QTH IO91 at noon" the next word is not a subsquare. */
+const SPACED_LOCATOR = compilePattern(/[A-R]{2} ?\d\d(?: ?[A-X]{2}(?: ?\d\d)?)?/, TOKEN_END, /(?! [0-9A-Z])/);
 
 const METRES_PER_MINUTE = 1852;
 
@@ -35,16 +36,10 @@ export function readGeoref(context: ReaderContext, start: number): Candidate | u
 }
 
 export function readMaidenhead(context: ReaderContext, start: number): Candidate | undefined {
-  const compactMatch = matchAt(LOCATOR, context.text, start);
   const spacedMatch = matchAt(SPACED_LOCATOR, context.text, start);
-  if (!compactMatch && !spacedMatch) return undefined;
-  const isAnnounced = isOnlyFormat(context, start, 'maidenhead');
-  const isSpacedLonger = spacedMatch !== null && spacedMatch[0].length > (compactMatch?.[0].length ?? 0);
-  // In "QTH IO91 at noon" the next word is not a subsquare, so spaces need the locator to end its sentence.
-  const match =
-    isAnnounced && isSpacedLonger && !/^ [A-Z]/.test(context.text.substr(getMatchEnd(spacedMatch), 2))
-      ? spacedMatch
-      : compactMatch;
+  const compactMatch = matchAt(LOCATOR, context.text, start);
+  const isAnnounced = (spacedMatch ?? compactMatch) !== null && isOnlyFormat(context, start, 'maidenhead');
+  const match = (isAnnounced ? spacedMatch : null) ?? compactMatch;
   if (!match) return undefined;
 
   const written = match[0].replace(/ /g, '');

@@ -4,11 +4,10 @@ import type { AngleFields } from '../types';
 import type { Angle } from './angle';
 import type { AngleComponent } from './angleComponent';
 import { judgePair, readAnglePair, type AnglePair } from './anglePair';
-import { createCandidate, createRefusal, getPrecisionDigits } from './candidate';
+import { addInterpretation, createCandidate, createRefusal, getPrecisionDigits } from './candidate';
 import type { Attempt, Candidate, ReaderContext } from './candidate';
 import { getEnglishDirection, isLatitudeDirection, listDirectionPairs, type Direction } from './hemispheres';
 import { isNearAny } from './proximity';
-import type { Interpretation } from './types';
 
 type DirectedAngle = { angle: Angle; direction: Direction };
 
@@ -77,10 +76,6 @@ function listAttempts(pair: AnglePair, directions: Direction[], context: ReaderC
       return attemptPair(angles, spelling, context);
     }),
   );
-}
-
-function addInterpretation(attempts: Attempt[], interpretation: Interpretation): Attempt[] {
-  return attempts.map((attempt) => ({ ...attempt, interpretation }));
 }
 
 /** Reads "58.51N 20.41E" as 58°51'N 20°41'E, as gazetteers and log books write it. */

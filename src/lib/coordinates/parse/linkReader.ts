@@ -7,7 +7,7 @@ import { compilePattern, getMatchEnd, matchAt } from './patterns';
 
 const LINK = compilePattern(/(?:HTTPS?:\/\/|WWW\.|GEO:|MAPS\.|[A-Z]{2,20}:\/\/)[^\s<>]+/);
 
-const NUMBER = /([-+]?\d{1,3}(?:\.\d+)?)/.source;
+const NUMBER = /([-+]?\d{1,3}(?:\.\d+)?)(?!\d)/.source;
 
 type NumberPattern = { pattern: RegExp; isLongitudeFirst?: boolean };
 
@@ -21,15 +21,19 @@ const MARKER_PATTERNS: NumberPattern[] = [
 
 /** A parameter or a path segment that holds a coordinate as text. */
 const PLACE_TEXT =
-  /(?:[?&#](?:Q|QUERY|DESTINATION|DADDR|COORDINATE|PIN|MARKERS?|LOC)=(?:LOC:)?|\/(?:PLACE|SEARCH)\/)([^&/(]{3,80})/g;
+  /(?:[?&#](?:Q|QUERY|DESTINATION|DADDR|COORDINATE|PIN|MARKERS?|LOC|PARAMS)=(?:LOC:)?|\/(?:PLACE|SEARCH)\/)([^&/(?#]{3,80})/g;
 
 const VIEW_PATTERNS: NumberPattern[] = [
   { pattern: new RegExp(`^GEO:(?!0,0\\?)${NUMBER}, ?${NUMBER}`) },
   { pattern: new RegExp(`(?:@|[?&#](?:LL|SLL|CENTER|CP|MAP|TO)=(?:LL\\.)?)${NUMBER}[,~] ?${NUMBER}`) },
   { pattern: new RegExp(`[?&#]LAT(?:ITUDE)?=${NUMBER}&(?:LON|LNG|LONG|LONGITUDE)=${NUMBER}`) },
-  { pattern: new RegExp(`[?&#](?:LON|LNG|LONG|LONGITUDE)=${NUMBER}&LAT(?:ITUDE)?=${NUMBER}`), isLongitudeFirst: true },
+  {
+    pattern: new RegExp(`[?&#](?:LON|LNG|LONG|LONGITUDE|X)=${NUMBER}&(?:LAT|LATITUDE|Y)=${NUMBER}`),
+    isLongitudeFirst: true,
+  },
   { pattern: new RegExp(`(?:#|MAP=)\\d\\d?(?:\\.\\d+)?/${NUMBER}/${NUMBER}`) },
   { pattern: new RegExp(`[?&]LOC=\\d\\d?(?:\\.\\d+)?/${NUMBER}/${NUMBER}`), isLongitudeFirst: true },
+  { pattern: /[/=](-?\d\d?\.\d{3,20}), ?(-?\d{1,3}\.\d{3,20})/ },
 ];
 
 function decodeLink(link: string): string {
@@ -55,7 +59,7 @@ function findPlaceText(link: string): Candidate | undefined {
   for (const match of link.matchAll(PLACE_TEXT)) {
     const text = match[1]
       .replace(/^(-?\d+),(?=-?\d+$)/, '$1, ')
-      .replace(/[+ ]+/g, ' ')
+      .replace(/[+_ ]+/g, ' ')
       .trim();
     const context = { text, origins: [] };
     const candidate = readMgrs(context, 0) ?? readLatitudeLongitude(context, 0);

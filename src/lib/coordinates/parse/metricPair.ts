@@ -14,34 +14,43 @@ export type MetricPair = GridPoint & {
 type Axis = 'E' | 'N';
 type MetricValue = { text: string; end: number; axis?: Axis };
 
-const PREFIX = /(?:(EASTING|NORTHING|EAST|NORTH|RECHTSWERT|HOCHWERT|[ENXY])\s?[:=]?\s?)/;
-const WHOLE_METRES = /(\d{1,2}[,. ']\d{3}[,. ']\d{3}|\d{3}[, ']\d{3}|\d{3}\.\d{3}(?![.,]?\d{4})|\d{1,8})/;
+const AXIS_PREFIX = /(?:EASTING|NORTHING|EAST|NORTH|RECHTSWERT|HOCHWERT|[ENXY])\s?[:=]?\s?/;
+const AXIS_SUFFIX = /(?: ?(EAST(?:ING)?|NORTH(?:ING)?|[EN]))?(?![A-Z])/;
+const MILLIONS = /\d{1,2}[,. ']\d{3}[,. ']\d{3}/.source;
+const THOUSANDS = /\d{3}[, ']\d{3}|\d{3}\.\d{3}(?![.,]?\d{4})/.source;
+const WHOLE_METRES = `(?:${MILLIONS}|${THOUSANDS}|\\d{1,8})`;
 const FRACTION = /(?:\.(\d+)|,(\d{1,3})(?![,.']?\d))?(?!\d)/;
 const UNIT = /(?: ?M(?![A-DF-MO-Z]))?/;
 
-const PREFIXED_VALUE = compilePattern(PREFIX, WHOLE_METRES, FRACTION, UNIT);
-const SUFFIXED_VALUE = compilePattern(
-  '()',
-  WHOLE_METRES,
-  FRACTION,
-  UNIT,
-  /(?: ?(EAST(?:ING)?|NORTH(?:ING)?|[EN]))?(?![A-Z])/,
-);
+/** Only a local grid has negative values, and they are written with their axis. */
+const PREFIXED_VALUE = compilePattern(AXIS_PREFIX, `((?:(?<= )-)?${WHOLE_METRES})`, FRACTION, UNIT);
+const SUFFIXED_VALUE = compilePattern(`(${WHOLE_METRES})`, FRACTION, UNIT, AXIS_SUFFIX);
+const UNSEPARATED_PAIR = compilePattern(/(\d{6,7})(\d{7})(?![0-9A-Z])/);
 const SEPARATOR = compilePattern(/\s?[-,;/]?\s?/);
 
-/** X and Y are absent: they mean easting and northing in most countries, and the reverse on Gauss-Krüger maps. */
+/** By initial. X and Y are absent: X is the easting in most countries, and the northing on Gauss-Krüger maps. */
 const AXES: Record<string, Axis | undefined> = { E: 'E', R: 'E', N: 'N', H: 'N' };
 
 function readValue(text: string, index: number): MetricValue | undefined {
   const match = matchAt(PREFIXED_VALUE, text, index) ?? matchAt(SUFFIXED_VALUE, text, index);
   if (!match) return undefined;
-  const [, prefix, wholeMetres, pointFraction, commaFraction, suffix] = match;
+  const [written, wholeMetres, pointFraction, commaFraction, suffix] = match;
   const fraction = pointFraction ?? commaFraction;
   return {
-    text: wholeMetres.replace(/\D/g, '') + (fraction === undefined ? '' : `.${fraction}`),
+    text: wholeMetres.replace(/[^-\d]/g, '') + (fraction === undefined ? '' : `.${fraction}`),
     end: getMatchEnd(match),
-    axis: AXES[(prefix || suffix || '').charAt(0)],
+    axis: AXES[(suffix ?? written)[0]],
   };
+}
+
+function createPair(eastingText: string, northingText: string, end: number, isLabelled: boolean): MetricPair {
+  return { eastingM: Number(eastingText), northingM: Number(northingText), eastingText, northingText, end, isLabelled };
+}
+
+/** Reads "03234874306483", which is only distinctive directly after a zone. */
+export function readUnseparatedPair(text: string, index: number): MetricPair | undefined {
+  const match = matchAt(UNSEPARATED_PAIR, text, index);
+  return match ? createPair(match[1], match[2], getMatchEnd(match), false) : undefined;
 }
 
 export function readMetricPair(text: string, index: number): MetricPair | undefined {
@@ -49,14 +58,7 @@ export function readMetricPair(text: string, index: number): MetricPair | undefi
   const second = first && readValue(text, getMatchEnd(matchAt(SEPARATOR, text, first.end)!));
   if (!second || (first.axis !== undefined && first.axis === second.axis)) return undefined;
   const [easting, northing] = first.axis === 'N' || second.axis === 'E' ? [second, first] : [first, second];
-  return {
-    end: second.end,
-    eastingM: Number(easting.text),
-    northingM: Number(northing.text),
-    eastingText: easting.text,
-    northingText: northing.text,
-    isLabelled: (first.axis ?? second.axis) !== undefined,
-  };
+  return createPair(easting.text, northing.text, second.end, (first.axis ?? second.axis) !== undefined);
 }
 
 /** Counts the digits before the decimal point. */
@@ -65,7 +67,6 @@ export function countWholeDigits(numberText: string): number {
   return pointIndex < 0 ? numberText.length : pointIndex;
 }
 
-export function swapAxes(pair: MetricPair): MetricPair {
-  const { eastingM, northingM, eastingText, northingText } = pair;
-  return { ...pair, eastingM: northingM, northingM: eastingM, eastingText: northingText, northingText: eastingText };
+export function swapAxes({ eastingText, northingText, end, isLabelled }: MetricPair): MetricPair {
+  return createPair(northingText, eastingText, end, isLabelled);
 }

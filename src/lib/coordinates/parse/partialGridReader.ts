@@ -1,4 +1,5 @@
 // References without a zone: "UJ 234 064", "GR 234064", "234 064", and the British "TQ 306 795".
+import type { Position } from '../../geodesy/types';
 import { decodeBritishGrid } from '../britishGrid';
 import { checkSquareDigits } from '../squareDigits';
 import type { PrecisionDigits } from '../types';
@@ -46,13 +47,15 @@ function readBritishSquare(square: string, digits: DigitGroups, evidence: Eviden
   ]);
 }
 
-/** Adds the British reading unless the text is an MGRS square near a user who is far from Great Britain. */
-function addBritishReading(readings: CoordinateReading[], british: Candidate, context: ReaderContext): void {
-  for (const reading of british.readings) {
-    if (readings.length === 0 || isNearAny(reading.position, context.origins, BRITISH_GRID_REACH_M)) {
-      readings.push(reading);
-    }
-  }
+/** The British reading is left out where a partial MGRS fits and the origins are far from Great Britain. */
+function listBritishReadings(british: Candidate, hasMgrsReading: boolean, origins: Position[]): CoordinateReading[] {
+  return british.readings.filter(
+    ({ position }) => !hasMgrsReading || isNearAny(position, origins, BRITISH_GRID_REACH_M),
+  );
+}
+
+function isInReach({ position }: CoordinateReading, origins: Position[]): boolean {
+  return origins.length === 0 || isNearAny(position, origins, BRITISH_GRID_REACH_M);
 }
 
 /** Whether the digits are grouped as only a grid reference is, so that a failure to complete it is worth reporting. */
@@ -77,8 +80,12 @@ export function readLetteredGrid(context: ReaderContext, start: number): Candida
     ...completeFromOrigins(context, start, (options) => completeZone(square, digits, options)),
   ]);
   const isMgrsOnly = isOnlyFormat(context, start, 'mgrs') || isOnlyFormat(context, start, 'usng');
-  if (!isMgrsOnly) addBritishReading(readings, readBritishSquare(square, digits, evidence), context);
-  if (readings.length > 0) return { end: digits.end, evidence, readings };
+  const british = readBritishSquare(square, digits, evidence);
+  if (!isMgrsOnly) readings.push(...listBritishReadings(british, readings.length > 0, context.origins));
+  if (readings.length > 0) {
+    const isDistinctive = digits.isSplit && hasGridShape(digits) && isInReach(readings[0], context.origins);
+    return { end: digits.end, evidence: isDistinctive ? 'strong' : evidence, readings };
+  }
 
   if (!MGRS_SQUARE.test(square)) return undefined;
   const error: ParseError =

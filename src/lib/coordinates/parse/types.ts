@@ -35,7 +35,8 @@ export type ParseError =
   | { code: 'squareNotNearby'; values: { square: string } }
   | { code: 'missingHemisphere'; values: Record<string, never> }
   | { code: 'sameAxisTwice'; values: Record<string, never> }
-  | { code: 'linkWithoutCoordinates'; values: Record<string, never> };
+  | { code: 'linkWithoutCoordinates'; values: Record<string, never> }
+  | { code: 'unreadableCharacters'; values: Record<string, never> };
 
 /** Text that has the shape of a coordinate but names no position. */
 export type Rejection = { span: TextSpan; error: ParseError };

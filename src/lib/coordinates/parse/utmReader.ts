@@ -5,10 +5,17 @@ import type { Datum, Hemisphere, LocalGrid } from '../../geodesy/types';
 import { decodeLocalGrid } from '../localGridReference';
 import { getPolarBand } from '../mgrsLettering';
 import { decodeUtm, formatGridZone } from '../utm';
-import { createCandidate, createRefusal, type Attempt, type Candidate, type ReaderContext } from './candidate';
+import {
+  addInterpretation,
+  createCandidate,
+  createRefusal,
+  type Attempt,
+  type Candidate,
+  type ReaderContext,
+} from './candidate';
 import { listNearbyZones } from './gridCompletion';
 import { isOnlyFormat } from './labels';
-import { countWholeDigits, readMetricPair, swapAxes, type MetricPair } from './metricPair';
+import { countWholeDigits, readMetricPair, readUnseparatedPair, swapAxes, type MetricPair } from './metricPair';
 import { compilePattern, getMatchEnd, matchAt, TOKEN_END, WORD_END } from './patterns';
 import { isNearAny, sortByDistance } from './proximity';
 
@@ -16,7 +23,8 @@ import { isNearAny, sortByDistance } from './proximity';
 type WrittenZone = { zone: number | null; letter?: string };
 
 const HEMISPHERE_NAME = /(?:NORTH|SOUTH)(?:ERN)?(?: HEMISPHERE)?/.source;
-const SEPARATOR = /\)?\s?[-,;:/]?\s?/;
+/** Tildes stand for the name of a datum. */
+const SEPARATOR = /\)?(?:,? \(?~+\)?)?\s?[-,;:/]?\s?/;
 const ZONE_WITH_LETTER = compilePattern(/(\d\d?),? ?\(?/, `(?:BAND:? )?(${HEMISPHERE_NAME}|[A-Z])`, SEPARATOR);
 const ZONE_ALONE = compilePattern(/(\d\d?)(?!\d)/, SEPARATOR);
 const POLAR_ZONE = compilePattern(`(?:UPS:? ?(${HEMISPHERE_NAME}|[NS])|([ABYZ]))`, WORD_END, SEPARATOR);
@@ -25,8 +33,14 @@ const TRAILING_ZONE = compilePattern(
   `(${HEMISPHERE_NAME}|[C-X])`,
   TOKEN_END,
 );
+/** In "18 E 500000 N 4500000" the E is an axis and not a band. */
+const ZONE_BEFORE_AXES = compilePattern(/\d\d?,? E:? ?[\d.,]{6,12}[ ,;M]{0,4}N/);
 const ZONE_LABEL = /(?:UTM|ZONE|ZONA|FUSEAU|HUSO)[\s:=]{0,3}$/;
 const LONGEST_ZONE_LABEL = 10;
+const EASTING_LIMIT_M = 1_000_000;
+
+/** Without a zone, "155.160 155.235" has decimal points and not thousands separators. */
+const DECIMAL_PAIR = /^\D*\d{3}[.,]\d{3}\D+\d{3}[.,]\d{3}\D*$/;
 
 /** An easting has six digits and a northing up to seven, with fewer only within 100 km north of the equator. */
 function hasUtmShape({ eastingText, northingText }: MetricPair): boolean {
@@ -67,20 +81,18 @@ function listAttempts({ zone, letter }: WrittenZone, pair: MetricPair, datum?: D
   ];
 }
 
-/** An unlabelled pair of seven and six digits whose first number is too large for an easting has its northing first. */
 function createUtmCandidate(zone: WrittenZone, pair: MetricPair, end: number, context: ReaderContext): Candidate {
   const attempts = listAttempts(zone, pair, context.datum);
-  const isSwapped = !pair.isLabelled && zone.zone !== null && pair.eastingM >= 1e6 && pair.northingText.length <= 7;
-  if (isSwapped && zone.letter !== undefined && pair.northingM < 1e6) {
-    for (const attempt of listAttempts(zone, swapAxes(pair), context.datum)) {
-      attempts.push({ ...attempt, interpretation: 'northingFirst' });
-    }
+  const canBeSwapped = !pair.isLabelled && zone.letter !== undefined && zone.zone !== null;
+  if (canBeSwapped && pair.eastingM >= EASTING_LIMIT_M && pair.northingM < EASTING_LIMIT_M) {
+    attempts.push(...addInterpretation(listAttempts(zone, swapAxes(pair), context.datum), 'northingFirst'));
   }
   return createCandidate(end, hasUtmShape(pair) ? 'strong' : 'weak', attempts);
 }
 
-function readPairAfter(match: RegExpExecArray | null, text: string): MetricPair | undefined {
-  const pair = match ? readMetricPair(text, getMatchEnd(match)) : undefined;
+function readPairAfter(zoneMatch: RegExpExecArray | null, text: string): MetricPair | undefined {
+  if (!zoneMatch) return undefined;
+  const pair = readMetricPair(text, getMatchEnd(zoneMatch)) ?? readUnseparatedPair(text, getMatchEnd(zoneMatch));
   return pair && countWholeDigits(pair.eastingText) >= 6 ? pair : undefined;
 }
 
@@ -89,12 +101,10 @@ export function readUtm(context: ReaderContext, start: number): Candidate | unde
   const zoneAlone = matchAt(ZONE_ALONE, text, start);
   if (!zoneAlone) return undefined;
   const zone = Number(zoneAlone[1]);
-  const withLetter = matchAt(ZONE_WITH_LETTER, text, start);
+  const withLetter = matchAt(ZONE_BEFORE_AXES, text, start) ? null : matchAt(ZONE_WITH_LETTER, text, start);
   const pairAfterLetter = readPairAfter(withLetter, text);
-  // In "18 E 500000 N 4500000" the E labels the easting and is not a band.
-  const isAxisLabel = withLetter?.[2] === 'E' && !withLetter[0].startsWith(`${zoneAlone[1]}E`);
-  if (pairAfterLetter && !(isAxisLabel && pairAfterLetter.isLabelled && !/[EN]$/.test(text[pairAfterLetter.end - 1]))) {
-    return createUtmCandidate({ zone, letter: withLetter![2] }, pairAfterLetter, pairAfterLetter.end, context);
+  if (withLetter && pairAfterLetter) {
+    return createUtmCandidate({ zone, letter: withLetter[2] }, pairAfterLetter, pairAfterLetter.end, context);
   }
 
   const pair = readPairAfter(zoneAlone, text);
@@ -107,13 +117,11 @@ export function readUtm(context: ReaderContext, start: number): Candidate | unde
 export function readUps(context: ReaderContext, start: number): Candidate | undefined {
   const match = matchAt(POLAR_ZONE, context.text, start);
   const pair = readPairAfter(match, context.text);
-  if (!pair || !hasUtmShape(pair)) return undefined;
-  const candidate = createUtmCandidate({ zone: null, letter: match![1] ?? match![2] }, pair, pair.end, context);
-  // "Y 500123 X 4512345" is a labelled pair, and "a" is a word.
-  if (candidate.error && !isOnlyFormat(context, start, 'utm') && /X/.test(context.text.slice(start, pair.end))) {
-    return undefined;
-  }
-  return candidate.error && match![1] === undefined ? { ...candidate, evidence: 'weak' } : candidate;
+  if (!match || !pair || !hasUtmShape(pair)) return undefined;
+  const [, hemisphere, band] = match;
+  const candidate = createUtmCandidate({ zone: null, letter: hemisphere ?? band }, pair, pair.end, context);
+  // A lone letter before invalid numbers may be a word, or the axis in "Y 500123 X 4512345".
+  return candidate.error && band !== undefined ? { ...candidate, evidence: 'weak' } : candidate;
 }
 
 function attemptLocalGrid(pair: MetricPair, localGrid: LocalGrid): Attempt {
@@ -150,10 +158,7 @@ export function readMetricGrid(context: ReaderContext, start: number): Candidate
     const { localGrid } = context;
     return localGrid && createCandidate(pair.end, 'weak', listLocalGridAttempts(pair, localGrid));
   }
-  // A thousands point cannot be told from a decimal point without a zone.
-  if (!hasUtmShape(pair) || /^\D*\d{3}[.,]\d{3}\D+\d{3}[.,]\d{3}\D*$/.test(context.text.slice(start, pair.end))) {
-    return undefined;
-  }
+  if (!hasUtmShape(pair) || DECIMAL_PAIR.test(context.text.slice(start, pair.end))) return undefined;
   if (isOnlyFormat(context, start, 'bng')) {
     return createCandidate(pair.end, 'weak', [attemptLocalGrid(pair, BRITISH_NATIONAL_GRID)]);
   }

@@ -1,0 +1,93 @@
+// A slot is one field of a coordinate. What it can hold decides how a look-alike in it is read.
+import { COSTS, LOOK_ALIKES, SPECKS } from './lookAlikes';
+
+export type Replacement = { text: string; cost: number };
+
+export type Slot = {
+  /** The readings of each recognized character. */
+  replacements: Map<string, Replacement[]>;
+  minimumLength: number;
+  maximumLength: number;
+  /** The readings of the slot when nothing was recognized in it. */
+  omissions: Replacement[];
+  /** Whether a space or a speck may interrupt it. */
+  isNumber?: boolean;
+  /** `leader` records its length, and the following `follower` must have the same. */
+  lengthRole?: 'leader' | 'follower';
+  /** Appended to the repaired text after the slot. */
+  terminator?: string;
+};
+
+function addReplacements(slot: Slot['replacements'], characters: string, text: string, cost: number): void {
+  for (const character of new Set(characters)) {
+    const replacements = slot.get(character) ?? [];
+    if (!replacements.some((other) => other.text === text)) slot.set(character, [...replacements, { text, cost }]);
+  }
+}
+
+function listReplacements(alphabet: string): Slot['replacements'] {
+  const replacements: Slot['replacements'] = new Map();
+  for (const printed of alphabet) {
+    addReplacements(replacements, printed + printed.toLowerCase(), printed, 0);
+    for (const [costName, recognized] of Object.entries(LOOK_ALIKES[printed] ?? {})) {
+      addReplacements(replacements, recognized, printed, COSTS[costName as keyof typeof COSTS]);
+    }
+  }
+  return replacements;
+}
+
+function createSlot(alphabet: string, omissions: Replacement[] = []): Slot {
+  return { replacements: listReplacements(alphabet), minimumLength: 1, maximumLength: 1, omissions };
+}
+
+function createGap(freeCharacters: string, terminator: string): Slot {
+  const replacements: Slot['replacements'] = new Map();
+  addReplacements(replacements, freeCharacters, '', 0);
+  // A hyphen in a gap of signed angles would be a lost sign, which `SIGN` prices.
+  addReplacements(replacements, terminator === ' ' ? SPECKS : SPECKS.replace('-', ''), '', COSTS.punctuation);
+  return { replacements, minimumLength: 0, maximumLength: 5, omissions: [], terminator };
+}
+
+function guessAny(alphabet: string): Replacement[] {
+  return [...alphabet].map((text) => ({ text, cost: COSTS.guess }));
+}
+
+const DIGIT = { ...createSlot('0123456789'), isNumber: true };
+
+export function createDigits(
+  minimumLength: number,
+  maximumLength = minimumLength,
+  lengthRole?: Slot['lengthRole'],
+): Slot {
+  return { ...DIGIT, minimumLength, maximumLength, lengthRole };
+}
+
+export function createLetters(alphabet: string, length: number): Slot {
+  return { ...createSlot(alphabet), minimumLength: length, maximumLength: length };
+}
+
+/** A letter that the text may have and that the grammar does not need, such as the "m" of "mE". */
+export function createOptionalLetter(letter: string): Slot {
+  return createSlot(letter, [{ text: '', cost: 0 }]);
+}
+
+export const GAP = createGap(' \t\n', ' ');
+export const PAIR_SEPARATOR = createGap(' \t\n,;/', ', ');
+
+export const DEGREE_MARK = createSlot('°', [{ text: '°', cost: COSTS.close }]);
+export const MINUTE_MARK = createSlot("'", [{ text: "'", cost: COSTS.punctuation }]);
+export const SECOND_MARK = createSlot('"', [{ text: '"', cost: COSTS.punctuation }]);
+export const OPTIONAL_DEGREE_MARK = createSlot('°', [{ text: '', cost: 0 }]);
+export const LATITUDE_LETTER = createSlot('NS', guessAny('NS'));
+export const LONGITUDE_LETTER = createSlot('EW', guessAny('EW'));
+
+export const DECIMAL_POINT = createSlot('.', guessAny('.'));
+addReplacements(DECIMAL_POINT.replacements, ' ', '.', COSTS.remote);
+
+/** A space on either side of a decimal point. */
+export const SPACE: Slot = { ...createSlot('', [{ text: '', cost: 0 }]) };
+addReplacements(SPACE.replacements, ' ', '', COSTS.punctuation);
+
+/** A minus sign can be lost, and the end of a table rule can look like one. */
+export const SIGN: Slot = { ...createSlot('-', [{ text: '', cost: 0 }, ...guessAny('-')]) };
+addReplacements(SIGN.replacements, '-', '', COSTS.guess);
