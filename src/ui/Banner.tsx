@@ -50,7 +50,7 @@ export function Banner({ message, title, tone = 'primary', icon, action, onDismi
         </View>
         {action && (
           <Touchable onPress={action.onPress} accessibilityLabel={action.label} style={styles.action}>
-            <Text variant="bodyStrong" color={content} style={styles.actionLabel}>
+            <Text variant="control" color={content} style={styles.actionLabel}>
               {action.label}
             </Text>
           </Touchable>
@@ -72,7 +72,7 @@ const useStyles = createStyles(({ colors, isNight }) => ({
   },
   neutral: { backgroundColor: colors.surface, borderColor: colors.outline },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  message: { flexGrow: 1, flexBasis: 200, flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
+  message: { flexGrow: 1, flexBasis: 220, flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
   text: { flex: 1 },
   action: {
     minHeight: TOUCH_TARGET,

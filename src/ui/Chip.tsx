@@ -44,7 +44,7 @@ export function Chip({
     >
       {dotColor && <View style={[styles.dot, { backgroundColor: toThemeColor(dotColor, theme) }]} />}
       {icon && <Icon name={icon} size={iconSizes.small} color={color} />}
-      <Text variant="bodyStrong" color={color}>
+      <Text variant="control" color={color}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={iconSizes.medium} color={color} />}

@@ -9,6 +9,8 @@ import {
 } from 'react';
 import type { HostInstance } from 'react-native';
 
+import { spacing } from '../theme';
+
 export type DockedKeypad = { element: ReactElement; fieldRef: RefObject<HostInstance | null> };
 
 type Dock = { show: (keypad: DockedKeypad) => void; hide: (keypad: DockedKeypad) => void };
@@ -23,6 +25,19 @@ export function useDock(): { dock: Dock; keypad: DockedKeypad | undefined } {
     [],
   );
   return { dock, keypad };
+}
+
+/** Reports the least scroll offset of `content` at which the keypad's field, and a message under it, are in view. */
+export function measureFieldOffset(
+  fieldRef: DockedKeypad['fieldRef'] | undefined,
+  content: HostInstance | null,
+  visibleHeight: number,
+  onMeasured: (minOffset: number) => void,
+): void {
+  if (!content) return;
+  fieldRef?.current?.measureLayout(content, (_x, y, _width, height) => {
+    onMeasured(Math.max(0, y + height + spacing.xxl - visibleHeight));
+  });
 }
 
 type KeypadDockProps = { fieldRef: DockedKeypad['fieldRef']; children: ReactElement };

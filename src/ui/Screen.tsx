@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
-import { DockContext, useDock } from './KeypadDock';
+import { DockContext, measureFieldOffset, useDock } from './KeypadDock';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 type ScreenProps = Partial<Omit<ScreenHeaderProps, 'color'>> & {
@@ -36,9 +36,7 @@ export function Screen({
   const scrollOffsetRef = useRef(0);
 
   function scrollToKeypadField(viewportHeight: number): void {
-    if (!contentRef.current) return;
-    keypad?.fieldRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
-      const minOffset = y + height + spacing.xxl - viewportHeight;
+    measureFieldOffset(keypad?.fieldRef, contentRef.current, viewportHeight, (minOffset) => {
       if (minOffset > scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y: minOffset });
     });
   }

@@ -37,7 +37,7 @@ export function SegmentedControl<Value>({
             style={[styles.segment, { minWidth }]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textSecondary'} align="center">
+              <Text variant="control" color={isSelected ? 'primary' : 'textSecondary'} align="center">
                 {option.label}
               </Text>
             </View>

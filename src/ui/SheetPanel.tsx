@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import {
   useCallback,
@@ -14,7 +14,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../theme';
-import { DockContext, useDock } from './KeypadDock';
+import { DockContext, measureFieldOffset, useDock } from './KeypadDock';
 import { useIsCovered } from './modalStack';
 import { IsInSheetContext } from './sheetContext';
 import { SheetBackground, SheetFooter, SheetHeader, SheetPartsContext, type SheetParts } from './SheetParts';
@@ -42,9 +42,20 @@ export function SheetPanel({ isPadded = true, children, ...parts }: SheetPanelPr
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const { dock, keypad } = useDock();
+  const [footerHeight, setFooterHeight] = useState(insets.bottom);
   const isScreenFocused = useIsScreenFocused();
   const isCovered = useIsCovered(isScreenFocused);
   useBackHandler(isScreenFocused && !isCovered && !keypad, parts.onClose);
+
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const fieldRef = keypad?.fieldRef;
+  useEffect(() => {
+    measureFieldOffset(fieldRef, contentRef.current, viewportHeight - footerHeight, (y) =>
+      scrollViewRef.current?.scrollTo({ y, animated: false }),
+    );
+  }, [fieldRef, viewportHeight, footerHeight]);
 
   // The keyboard of a field behind the sheet would cover it. An initializer runs before a child's autoFocus.
   useState(() => Keyboard.dismiss());
@@ -72,10 +83,10 @@ export function SheetPanel({ isPadded = true, children, ...parts }: SheetPanelPr
         aria-hidden
         accessible={false}
         onPress={() => parts.onClose()}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
+        style={[StyleSheet.absoluteFill, !isCovered && styles.backdrop]}
       />
       <IsInSheetContext value>
-        <SheetPartsContext value={{ ...parts, keypad: keypad?.element }}>
+        <SheetPartsContext value={{ ...parts, keypad: keypad?.element, onFooterHeight: setFooterHeight }}>
           <BottomSheet
             ref={sheetRef}
             accessible={false}
@@ -91,10 +102,17 @@ export function SheetPanel({ isPadded = true, children, ...parts }: SheetPanelPr
             footerComponent={SheetFooter}
             onClose={handleSwipeDown}
           >
-            <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView
+              ref={scrollViewRef}
+              onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+              keyboardShouldPersistTaps="handled"
+            >
               <DockContext value={dock}>
-                <View style={[styles.content, isPadded && styles.padded]}>{children}</View>
+                <View ref={contentRef} style={[styles.content, isPadded && styles.padded]}>
+                  {children}
+                </View>
               </DockContext>
+              <View style={{ height: footerHeight }} />
             </BottomSheetScrollView>
           </BottomSheet>
         </SheetPartsContext>

@@ -18,8 +18,10 @@ export type SheetParts = {
   onClose: () => void;
 };
 
+type SheetPartsValue = SheetParts & { keypad?: ReactElement; onFooterHeight: (height: number) => void };
+
 /** BottomSheet takes its handle and footer as component types, so their content arrives by context. */
-export const SheetPartsContext = createContext<(SheetParts & { keypad?: ReactElement }) | undefined>(undefined);
+export const SheetPartsContext = createContext<SheetPartsValue | undefined>(undefined);
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, useStyles().background]} />;
@@ -54,7 +56,10 @@ export function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
   const parts = useContext(SheetPartsContext);
   return (
     <BottomSheetFooter {...footerProps}>
-      <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+      <View
+        onLayout={(event) => parts?.onFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: insets.bottom }]}
+      >
         {parts?.footer ? <View style={styles.footerContent}>{parts.footer}</View> : null}
         {parts?.keypad}
       </View>

@@ -28,6 +28,8 @@ export type CoordinateFieldProps = {
 /** Every coordinate passes through these while it is typed, so they are hints until the field loses focus. */
 const INCOMPLETE_CODES: ParseError['code'][] = ['noCoordinates', 'missingDigits', 'unequalDigits', 'missingHemisphere'];
 const MIN_WIDTH_FOR_SCAN_LABEL = 375;
+/** A longer text needs the width of the Scan label. */
+const MAX_LENGTH_FOR_SCAN_LABEL = 18;
 const FIELD_HEIGHT = 54;
 
 function useKeypadMode(inputRef: { current: TextInput | null }): {
@@ -94,9 +96,10 @@ export function CoordinateField({
       <IconButton icon="close-circle" label={t('common:clear')} onPress={() => input.setText('')} {...iconProps} />
     );
 
+  const hasScanLabel = width / fontScale >= MIN_WIDTH_FOR_SCAN_LABEL && input.text.length <= MAX_LENGTH_FOR_SCAN_LABEL;
   const scanButton =
     onScan &&
-    (width / fontScale >= MIN_WIDTH_FOR_SCAN_LABEL ? (
+    (hasScanLabel ? (
       <Button isCompact icon="line-scan" label={t('scan')} onPress={onScan} style={{ minHeight: FIELD_HEIGHT }} />
     ) : (
       <IconButton

@@ -19,6 +19,7 @@ type CoordinateInputOptions = {
 /** A coordinate that the user has already confirmed, such as a scan result or a recent conversion. */
 export type KnownCoordinate = { text: string; datumId?: string; formatChoice?: FormatChoice };
 
+/** `datumId` belongs to the current text, so a change in Settings never moves a coordinate that is already entered. */
 type InputState = KnownCoordinate & { chosenText?: string };
 
 export type CoordinateInputState = ReadingSelection & {
@@ -40,15 +41,17 @@ export type CoordinateInputState = ReadingSelection & {
 /** Holds the state of a CoordinateInput and parses its text. */
 export function useCoordinateInput(options: CoordinateInputOptions = {}): CoordinateInputState {
   const { initialText = '', initialDatumId, selectsFirstCoordinate } = options;
-  const [initialState] = useState<InputState>({ text: initialText, chosenText: initialText, datumId: initialDatumId });
-  const [state, setState] = useState(initialState);
-  const { text, datumId, formatChoice, chosenText } = state;
-
   const userOptions = useFormatOptions();
+  const [chosenDatumId, setChosenDatumId] = useState(initialDatumId);
+  const defaultDatumId = chosenDatumId ?? userOptions.datum?.id ?? WGS84_DATUM.id;
+  const [initialState] = useState<InputState>({ text: initialText, chosenText: initialText, datumId: defaultDatumId });
+  const [state, setState] = useState(initialState);
+  const { text, formatChoice, chosenText } = state;
+
   const customDatums = useAppStore('referenceSystems', (systems) => systems.customDatums);
   const referencePosition = useReferencePosition({ isWatching: text !== '' });
-  const datum =
-    (datumId === undefined ? undefined : findDatum(datumId, customDatums)) ?? userOptions.datum ?? WGS84_DATUM;
+  const datumId = text === '' ? defaultDatumId : (state.datumId ?? defaultDatumId);
+  const datum = findDatum(datumId, customDatums) ?? WGS84_DATUM;
   const format = formatChoice?.format;
   const localGrid = formatChoice?.localGrid ?? userOptions.localGrid;
 
@@ -76,11 +79,14 @@ export function useCoordinateInput(options: CoordinateInputOptions = {}): Coordi
     referencePosition,
     isEdited:
       text !== initialState.text ||
-      datum.id !== (initialState.datumId ?? userOptions.datum?.id) ||
+      datum.id !== initialState.datumId ||
       formatChoice !== undefined ||
       (chosenText ?? text) !== initialState.text,
-    setText: (nextText) => updateState({ text: nextText, chosenText: undefined }),
-    setDatum: (nextDatum) => updateState({ datumId: nextDatum.id }),
+    setText: (nextText) => updateState({ text: nextText, datumId, chosenText: undefined }),
+    setDatum: (nextDatum) => {
+      setChosenDatumId(nextDatum.id);
+      updateState({ datumId: nextDatum.id });
+    },
     setFormatChoice: (nextChoice) => updateState({ formatChoice: nextChoice }),
     setCoordinate,
     chooseReading: (reading) => updateState({ chosenText: reading.text }),
