@@ -1,5 +1,10 @@
+import { AboutScreen } from '../../screens/AboutScreen';
+import { LicensesScreen } from '../../screens/LicensesScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
-export type AboutParamList = Record<never, undefined>;
+export type AboutParamList = { About: undefined; Licenses: undefined };
 
-export const aboutRoutes: RouteDefinitions<AboutParamList> = {};
+export const aboutRoutes: RouteDefinitions<AboutParamList> = {
+  About: { getComponent: () => AboutScreen },
+  Licenses: { getComponent: () => LicensesScreen },
+};
