@@ -3,12 +3,13 @@
 /** A repair's cost says how unlikely it is. The repairs of one coordinate add up. */
 export const COSTS = {
   /** A damaged mark or a speck between fields; the value does not depend on it. */
-  punctuation: 0.5,
+  punctuation: 0.25,
   close: 1,
   /** A space or a speck inside a number, or a word that touches the coordinate. */
   spacing: 1.5,
   remote: 2,
-  /** More than a coordinate can have unless it lies near the user or the rest of the page. */
+  /** This and `guess` are only accepted for a reading near the user or the rest of the page. */
+  lostPoint: 2.25,
   guess: 3,
 };
 
@@ -19,7 +20,7 @@ export const LOOK_ALIKES: Record<string, LookAlikes> = {
   '0': { close: 'OoQD@ØøÓÖöó', remote: 'CUe©' },
   '1': { close: 'Iil|!L', remote: 'Jjt[]/\\)' },
   '2': { close: 'Zz', remote: '?' },
-  '3': { remote: 'B' },
+  '3': { remote: 'BS' },
   '4': { close: 'A', remote: 'uHY' },
   '5': { close: 'Ss$§' },
   '6': { close: 'Gb', remote: 'é§' },
@@ -31,7 +32,7 @@ export const LOOK_ALIKES: Record<string, LookAlikes> = {
   B: { close: '8', remote: '63', guess: 'R' },
   C: { close: '(¢©', remote: '€0', guess: 'G' },
   D: { close: '0O', guess: 'Q' },
-  E: { close: '£€', guess: 'F' },
+  E: { close: '£€', remote: '&28', guess: 'F' },
   F: { guess: 'EP' },
   G: { close: '6', remote: '0O9', guess: 'C' },
   H: { guess: 'MN' },
@@ -54,7 +55,7 @@ export const LOOK_ALIKES: Record<string, LookAlikes> = {
   Y: { remote: '¥', guess: 'V' },
   Z: { close: '2', remote: '7' },
 
-  '°': { punctuation: `"'*^?®`, close: 'oO', remote: '09' },
+  '°': { punctuation: `"'*^?®`, close: 'oO', remote: '0972' },
   "'": { punctuation: '"°*!?', remote: '1' },
   '"': { punctuation: `'°*?` },
   '.': { punctuation: ',', close: `:·'-_` },

@@ -11,14 +11,20 @@ export type Cell = RecognizedLine & {
 export type Row = Cell[];
 
 /** How many lines, in order of height on the page, are compared with each line. */
-const NEIGHBOUR_COUNT = 8;
+const NEIGHBOUR_COUNT = 10;
 
 /** About 11°. */
 const MAXIMUM_SLOPE = 0.2;
+const SLOPE_TOLERANCE = 0.03;
+const MINIMUM_PAIR_COUNT = 3;
 
 /** In line heights. */
 const ROW_TOLERANCE = 0.55;
 const MAXIMUM_LINE_GAP = 2;
+
+function getCentreX({ left, width }: Frame): number {
+  return left + width / 2;
+}
 
 function getCentreY({ top, height }: Frame): number {
   return top + height / 2;
@@ -28,23 +34,37 @@ function getMedian(values: number[]): number {
   return [...values].sort((first, second) => first - second)[values.length >> 1];
 }
 
-/** Estimates the downward slope of the text from the lean of the left edges of lines that are stacked. */
-function estimateSlope(cells: Cell[]): number {
+function computeHorizontalOverlap(first: Frame, second: Frame): number {
+  return Math.min(first.left + first.width, second.left + second.width) - Math.max(first.left, second.left);
+}
+
+/** Returns the slopes between the centres of cells that are side by side, in ascending order. */
+function listNeighbourSlopes(cells: Cell[]): number[] {
   const frames = cells.filter(({ text }) => text.length >= 3).map(({ frame }) => frame);
   frames.sort((first, second) => first.top - second.top);
   const slopes: number[] = [];
-  frames.forEach((upper, index) => {
-    for (const lower of frames.slice(index + 1, index + NEIGHBOUR_COUNT)) {
-      const riseY = getCentreY(lower) - getCentreY(upper);
-      const slope = (upper.left - lower.left) / riseY;
-      if (riseY >= Math.min(upper.height, lower.height) && Math.abs(slope) <= MAXIMUM_SLOPE) slopes.push(slope);
+  frames.forEach((frame, index) => {
+    for (const other of frames.slice(index + 1, index + NEIGHBOUR_COUNT)) {
+      if (computeHorizontalOverlap(frame, other) > 0) continue;
+      const slope = (getCentreY(other) - getCentreY(frame)) / (getCentreX(other) - getCentreX(frame));
+      if (Math.abs(slope) <= MAXIMUM_SLOPE) slopes.push(slope);
     }
   });
-  return slopes.length >= 2 ? getMedian(slopes) : 0;
+  return slopes.sort((first, second) => first - second);
 }
 
-function computeHorizontalOverlap(first: Frame, second: Frame): number {
-  return Math.min(first.left + first.width, second.left + second.width) - Math.max(first.left, second.left);
+/** The slope of the text is the one that most pairs share: the cells of a row all agree, and those of two rows do not. */
+function estimateSlope(cells: Cell[]): number {
+  const slopes = listNeighbourSlopes(cells);
+  let best = { slope: 0, score: MINIMUM_PAIR_COUNT - 1 };
+  let end = 0;
+  slopes.forEach((lowestSlope, start) => {
+    while (end < slopes.length && slopes[end] <= lowestSlope + SLOPE_TOLERANCE) end++;
+    const slope = slopes[(start + end - 1) >> 1];
+    const score = (end - start) * (1 - Math.abs(slope));
+    if (score > best.score) best = { slope, score };
+  });
+  return best.slope;
 }
 
 function canJoinRow(cell: Cell, row: Row): boolean {
@@ -57,7 +77,7 @@ function canJoinRow(cell: Cell, row: Row): boolean {
 function groupRows(cells: Cell[]): Row[] {
   const slope = estimateSlope(cells);
   const placedCells = cells
-    .map((cell) => ({ cell, levelY: getCentreY(cell.frame) - slope * (cell.frame.left + cell.frame.width / 2) }))
+    .map((cell) => ({ cell, levelY: getCentreY(cell.frame) - slope * getCentreX(cell.frame) }))
     .sort((first, second) => first.levelY - second.levelY);
   const toleranceY = ROW_TOLERANCE * getMedian(cells.map(({ frame }) => frame.height));
 

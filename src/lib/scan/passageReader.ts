@@ -21,7 +21,7 @@ const NEARBY_BONUS = 6;
 const ALTERNATIVE_MARGIN = 1;
 
 /** The most that the repairs of a coordinate may cost when no anchor is near it. */
-const UNCONFIRMED_COST = 2.5;
+const UNCONFIRMED_COST = 3.25;
 
 /** Valid text is only overruled by a nearby reading when it is this far from every anchor. */
 const IMPLAUSIBLE_DISTANCE_M = 1_000_000;
@@ -31,6 +31,9 @@ const MAXIMUM_PARSE_COUNT = 24;
 const SHORTEST_COORDINATE_LENGTH = 12;
 
 const LABEL_LENGTH = 20;
+
+/** Too much text can be repaired into two letters and six digits for these to be worth showing. */
+const PARTIAL_GRID_ERRORS = ['squareNotNearby', 'needsReferencePosition'];
 
 function countSignificantCharacters(text: string): number {
   return text.replace(/[^0-9A-Za-z]/g, '').length;
@@ -87,9 +90,12 @@ function parseRepair(
   return match ? { match: { ...match, span } } : { error: rejections.find(isWhole)?.error };
 }
 
-function isCredible(match: CoordinateMatch, cost: number, context: PageContext): boolean {
-  if (isNearAnchor(match, context)) return true;
-  return cost <= UNCONFIRMED_COST && !match.completedPrefix && match.format !== 'bng';
+function needsAnchor({ cost, hasGuess }: Repair): boolean {
+  return hasGuess || cost > UNCONFIRMED_COST;
+}
+
+function isCredible(match: CoordinateMatch, repair: Repair, context: PageContext): boolean {
+  return isNearAnchor(match, context) || !(needsAnchor(repair) || match.completedPrefix || match.format === 'bng');
 }
 
 /** Parses the repairs from the best score down, and skips those that can no longer win. */
@@ -108,14 +114,14 @@ function readRepairs(text: string, region: TextSpan, known: Finding[], context: 
     const key = `${span.start} ${repair.text}`;
     const isBeaten = (other: Finding): boolean =>
       doSpansOverlap(other.match.span, span) && other.score > score + bonus + ALTERNATIVE_MARGIN;
-    if (parsedKeys.has(key) || (bonus === 0 && cost > UNCONFIRMED_COST)) continue;
+    if (parsedKeys.has(key) || (bonus === 0 && needsAnchor(repair))) continue;
     if (known.some(isBeaten) || findings.some(isBeaten)) continue;
     if (parsedKeys.add(key).size > maximumParseCount) break;
 
     const { match, error } = parseRepair(repair, text, context);
-    if (match && isCredible(match, cost, context) && !isCutShort(match, text)) {
+    if (match && isCredible(match, repair, context) && !isCutShort(match, text)) {
       findings.push(createFinding(match, repair.text, cost, context));
-    } else if (error && cost <= COSTS.close) {
+    } else if (error && cost <= COSTS.close && !PARTIAL_GRID_ERRORS.includes(error.code)) {
       rejections.push({ span, error });
     }
   }

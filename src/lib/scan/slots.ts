@@ -10,12 +10,10 @@ export type Slot = {
   maximumLength: number;
   /** The readings of the slot when nothing was recognized in it. */
   omissions: Replacement[];
-  /** Whether a space or a speck may interrupt it. */
-  isNumber?: boolean;
+  /** Absent for marks and gaps. */
+  kind?: 'digits' | 'letters';
   /** `leader` records its length, and the following `follower` must have the same. */
   lengthRole?: 'leader' | 'follower';
-  /** Appended to the repaired text after the slot. */
-  terminator?: string;
 };
 
 function addReplacements(slot: Slot['replacements'], characters: string, text: string, cost: number): void {
@@ -40,19 +38,18 @@ function createSlot(alphabet: string, omissions: Replacement[] = []): Slot {
   return { replacements: listReplacements(alphabet), minimumLength: 1, maximumLength: 1, omissions };
 }
 
-function createGap(freeCharacters: string, terminator: string): Slot {
+function createGap(specks: string): Slot {
   const replacements: Slot['replacements'] = new Map();
-  addReplacements(replacements, freeCharacters, '', 0);
-  // A hyphen in a gap of signed angles would be a lost sign, which `SIGN` prices.
-  addReplacements(replacements, terminator === ' ' ? SPECKS : SPECKS.replace('-', ''), '', COSTS.punctuation);
-  return { replacements, minimumLength: 0, maximumLength: 5, omissions: [], terminator };
+  addReplacements(replacements, ' \t\n', ' ', 0);
+  addReplacements(replacements, specks, ' ', COSTS.punctuation);
+  return { replacements, minimumLength: 0, maximumLength: 5, omissions: [] };
 }
 
 function guessAny(alphabet: string): Replacement[] {
   return [...alphabet].map((text) => ({ text, cost: COSTS.guess }));
 }
 
-const DIGIT = { ...createSlot('0123456789'), isNumber: true };
+const DIGIT: Slot = { ...createSlot('0123456789'), kind: 'digits' };
 
 export function createDigits(
   minimumLength: number,
@@ -63,31 +60,38 @@ export function createDigits(
 }
 
 export function createLetters(alphabet: string, length: number): Slot {
-  return { ...createSlot(alphabet), minimumLength: length, maximumLength: length };
+  return { ...createSlot(alphabet), kind: 'letters', minimumLength: length, maximumLength: length };
 }
 
 /** A letter that the text may have and that the grammar does not need, such as the "m" of "mE". */
 export function createOptionalLetter(letter: string): Slot {
-  return createSlot(letter, [{ text: '', cost: 0 }]);
+  return { ...createSlot(letter), minimumLength: 0 };
 }
 
-export const GAP = createGap(' \t\n', ' ');
-export const PAIR_SEPARATOR = createGap(' \t\n,;/', ', ');
+export const GAP = createGap(SPECKS);
+
+/** A hyphen before a signed angle is priced by `SIGN`. */
+export const PAIR_SEPARATOR: Slot = { ...createGap(SPECKS.replace(/[-,;]/g, '')), minimumLength: 1 };
+addReplacements(PAIR_SEPARATOR.replacements, ',;', ',', 0);
+
+/** A zone and band that are too damaged to read. The grammar completes the rest as a partial grid. */
+export const UNREADABLE_ZONE: Slot = { ...createSlot(''), maximumLength: 3 };
+addReplacements(UNREADABLE_ZONE.replacements, '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ', '', 0);
 
 export const DEGREE_MARK = createSlot('°', [{ text: '°', cost: COSTS.close }]);
 export const MINUTE_MARK = createSlot("'", [{ text: "'", cost: COSTS.punctuation }]);
 export const SECOND_MARK = createSlot('"', [{ text: '"', cost: COSTS.punctuation }]);
-export const OPTIONAL_DEGREE_MARK = createSlot('°', [{ text: '', cost: 0 }]);
+export const OPTIONAL_DEGREE_MARK: Slot = { ...createSlot('°'), minimumLength: 0 };
 export const LATITUDE_LETTER = createSlot('NS', guessAny('NS'));
 export const LONGITUDE_LETTER = createSlot('EW', guessAny('EW'));
 
-export const DECIMAL_POINT = createSlot('.', guessAny('.'));
-addReplacements(DECIMAL_POINT.replacements, ' ', '.', COSTS.remote);
+export const DECIMAL_POINT = createSlot('.', [{ text: '.', cost: COSTS.lostPoint }]);
+addReplacements(DECIMAL_POINT.replacements, ' ', '.', COSTS.spacing);
 
 /** A space on either side of a decimal point. */
-export const SPACE: Slot = { ...createSlot('', [{ text: '', cost: 0 }]) };
+export const SPACE: Slot = { ...createSlot(''), minimumLength: 0 };
 addReplacements(SPACE.replacements, ' ', '', COSTS.punctuation);
 
 /** A minus sign can be lost, and the end of a table rule can look like one. */
-export const SIGN: Slot = { ...createSlot('-', [{ text: '', cost: 0 }, ...guessAny('-')]) };
+export const SIGN: Slot = { ...createSlot('-', guessAny('-')), minimumLength: 0 };
 addReplacements(SIGN.replacements, '-', '', COSTS.guess);

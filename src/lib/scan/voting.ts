@@ -43,7 +43,7 @@ function voteCharacters(text: string, otherTexts: string[]): string {
   });
 }
 
-/** `invalidTexts` are the standard spellings of captures that saw the coordinate but could not read it. */
+/** The vote can give a text that no capture has; it stands only if it is valid and no less plausible. */
 function electMatch(best: CoordinateMatch, otherTexts: string[], context: PageContext): CoordinateMatch {
   const votedText = voteCharacters(best.text, otherTexts);
   if (votedText === best.text) return best;

@@ -71,6 +71,8 @@ function isWellFormed(pair: AnglePair, text: string): boolean {
 
   const hemisphereCount = countHemispheres(pair);
   if (hemisphereCount > 0 && !areHemispheresCompatible(pair)) return false;
+  const isMixed = hemisphereCount === 2 && (first.suffixStart === undefined) !== (second.suffixStart === undefined);
+  if (isMixed && first.angle.fields.length !== second.angle.fields.length) return false;
   if (hemisphereCount === 2 || first.axis !== undefined) return areFieldCountsCompatible(pair, text);
   return areAnglesAlike(pair);
 }

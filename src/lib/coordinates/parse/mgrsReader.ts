@@ -16,6 +16,7 @@ const POLAR_SQUARE = compilePattern(/([ABYZ])[ -]?([A-Z]{2})/, WORD_END);
 const LETTERS_END = compilePattern(WORD_END);
 
 const MONTH = /^(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)$/;
+const ABBREVIATION = /^(?:DTG|UTC|GMT|NLT|NET|PLT|HRS|MHZ|KHZ|PAX|NSN|TEL|REF|MIN|SEC|KTS|LBS|USD|EUR|GBP)$/;
 const YEAR = /^(?:19|20)?\d\d$/;
 
 /** The whole input in standard spelling, with or without its spaces. */
@@ -59,9 +60,10 @@ export function readMgrs(context: ReaderContext, start: number): Candidate | und
   // "2 PLT 1609" is an abbreviation between two numbers more often than a reference.
   const isAbbreviation = separator === '' && !digits.isSplit && /\s/.test(context.text.slice(start, digits.end));
   const isDistinctive = countDigits(digits) >= (isAbbreviation ? 6 : 4) || (digits.isSplit && written.includes(' '));
+  const isKnownWord = separator === '' && written.includes(' ') && ABBREVIATION.test(band + square);
   const fields = { zone, band, square, easting: digits.easting, northing: digits.northing };
   const attempt = attemptMgrs(fields, getMgrsFormat(context, start), context.datum);
-  return createCandidate(digits.end, isDistinctive ? 'strong' : 'plausible', [attempt]);
+  return createCandidate(digits.end, isDistinctive && !isKnownWord ? 'strong' : 'plausible', [attempt]);
 }
 
 /** Three letters and digits are also a product code, or a word and a partial grid, so the shape alone is weak. */
