@@ -9,6 +9,7 @@ import { MissingWaypoint } from '../features/waypoints/MissingWaypoint';
 import { RangeReadouts } from '../features/waypoints/RangeReadouts';
 import { useWaypointActions } from '../features/waypoints/useWaypointActions';
 import { WaypointGridCard } from '../features/waypoints/WaypointGridCard';
+import { WaypointMapCard } from '../features/waypoints/WaypointMapCard';
 import { WaypointProperties } from '../features/waypoints/WaypointProperties';
 import type { Waypoint } from '../lib/waypoints';
 import { useOpenTab } from '../navigation/useOpenTab';
@@ -62,6 +63,7 @@ function WaypointDetail({ waypoint }: { waypoint: Waypoint }): ReactElement {
           <Text>{note}</Text>
         </Card>
       )}
+      <WaypointMapCard waypoint={waypoint} />
       <PhotoThumbnails uris={photos.map((photo) => photo.uri)} />
       <WaypointProperties waypoint={waypoint} />
       <ActionSheet isVisible={isMenuVisible} title={name} actions={actions} onClose={() => setIsMenuVisible(false)} />

@@ -20,6 +20,12 @@ export function SymbolGrid({ codes, selectedCode, onPick }: SymbolGridProps): Re
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(2, Math.floor((width - 2 * spacing.lg) / (MIN_TILE_WIDTH * Math.max(1, fontScale))));
 
+  /** An empty frame has only its affiliation. */
+  function getCaption(code: string): string {
+    const { type, group } = getSymbol(code);
+    return type === 'unit' ? t(`groups.${group}`) : t(`types.${type}`);
+  }
+
   return (
     <View style={styles.grid}>
       {codes.map((code) => (
@@ -32,7 +38,7 @@ export function SymbolGrid({ codes, selectedCode, onPick }: SymbolGridProps): Re
         >
           <WaypointSymbol code={code} size={44} />
           <Text variant="caption" align="center">
-            {t(`types.${getSymbol(code).type}`)}
+            {getCaption(code)}
           </Text>
         </Touchable>
       ))}

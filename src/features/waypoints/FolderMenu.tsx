@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectFolderWaypoints, type Folder, type Waypoint } from '../../lib/waypoints';
+import { selectFolderWaypoints, selectVisibleWaypoints, type Folder, type Waypoint } from '../../lib/waypoints';
 import type { FolderContentAction } from '../../store/folderStore';
 import { useAppStore, useStores } from '../../store/StoresContext';
 import { ActionSheet, NamePromptSheet, useConfirm, useSnackbar, type SheetAction } from '../../ui';
@@ -31,7 +31,9 @@ export function FolderMenu({ folder, isVisible, onSelect, onClose }: FolderMenuP
   const [openSheet, setOpenSheet] = useState<FollowUpSheet | null>(null);
   const folders = useAppStore('folders', (state) => state.folders);
   const waypoints = useAppStore('waypoints', (state) => state.waypoints);
+  const layers = useAppStore('layers', (state) => state.layers);
   const content = selectFolderWaypoints(waypoints, folders, folder.id);
+  const listedContent = selectVisibleWaypoints(content, layers);
   const { createFolder, updateFolder, deleteFolder } = stores.folders.getState();
   const deleteTitle = t('deleteTitle', { name: folder.name });
 
@@ -67,8 +69,8 @@ export function FolderMenu({ folder, isVisible, onSelect, onClose }: FolderMenuP
     {
       label: t('list.selectAll'),
       icon: 'select-all',
-      isDisabled: content.length === 0,
-      onPress: () => onSelect(content),
+      isDisabled: listedContent.length === 0,
+      onPress: () => onSelect(listedContent),
     },
     { label: t('common:rename'), icon: 'pencil-outline', onPress: () => setOpenSheet('rename') },
     { label: t('moveToFolder'), icon: 'folder-move-outline', onPress: () => setOpenSheet('newParent') },

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Folder, Waypoint } from '../../lib/waypoints';
 import type { ListRow } from '../../lib/waypoints/listRows';
-import { useAppStore } from '../../store/StoresContext';
+import { useAppStore, useSetting } from '../../store/StoresContext';
 import { spacing } from '../../theme';
 import { FLOATING_BUTTON_CLEARANCE, RowGroupItem, SectionHeader } from '../../ui';
 import { FolderHeader } from './FolderHeader';
@@ -26,6 +26,12 @@ export function WaypointList({ content, selection }: WaypointListProps): ReactEl
   const { selectedIds, toggleWaypoint, selectWaypoints } = selection;
   const [menu, setMenu] = useState<{ folderId: string; isVisible: boolean } | null>(null);
   const menuFolder = useAppStore('folders', (state) => state.folders.find(({ id }) => id === menu?.folderId));
+
+  const listRef = useRef<FlashListRef<ListRow>>(null);
+  const sortOrder = useSetting('waypointSortOrder');
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [content.query, sortOrder]);
 
   const openWaypoint = useCallback(
     ({ id }: Waypoint) => navigation.navigate('WaypointDetail', { waypointId: id }),
@@ -62,6 +68,7 @@ export function WaypointList({ content, selection }: WaypointListProps): ReactEl
   return (
     <>
       <FlashList
+        ref={listRef}
         data={content.rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}

@@ -45,7 +45,11 @@ export function useWaypointEditor(waypoint: Waypoint | undefined, folderId?: str
       setIsFinished(true);
       return;
     }
-    if (!form.validate() || !positionField.values) return;
+    if (!form.validate() || !positionField.values) {
+      // The field with the error may be scrolled out of view.
+      showSnackbar({ message: t('checkFields'), tone: 'error' });
+      return;
+    }
 
     const { createWaypoint, updateWaypoint } = waypoints.getState();
     const values = { ...form.values, ...positionField.values };

@@ -10,6 +10,8 @@ export type WaypointListContent = {
   /** Includes the waypoints of collapsed folders. */
   listedWaypoints: Waypoint[];
   hiddenCount: number;
+  /** The query that `rows` answers, which can lag behind the typed one. */
+  query: string;
   isSearching: boolean;
 };
 
@@ -24,6 +26,12 @@ export function useWaypointList(query: string): WaypointListContent {
   return useMemo(() => {
     const listedWaypoints = isSearching ? waypoints : selectVisibleWaypoints(waypoints, layers);
     const rows = isSearching ? buildWaypointRows(listedWaypoints) : buildTreeRows(listedWaypoints, folders);
-    return { rows, listedWaypoints, hiddenCount: waypoints.length - listedWaypoints.length, isSearching };
-  }, [waypoints, folders, layers, isSearching]);
+    return {
+      rows,
+      listedWaypoints,
+      hiddenCount: waypoints.length - listedWaypoints.length,
+      query: deferredQuery,
+      isSearching,
+    };
+  }, [waypoints, folders, layers, deferredQuery, isSearching]);
 }

@@ -15,9 +15,9 @@ export type SymbolPalette = {
 const VIEW_BOX = '18 18 164 164';
 const STROKE_WIDTH = 6;
 const ICON_STROKE_WIDTH = 5;
-const MARKER_RADIUS = 64;
-/** Scales a 24-unit icon to 84 units and centres it. */
-const MARKER_ICON_TRANSFORM = 'translate(58 58) scale(3.5)';
+const MARKER_RADIUS = 72;
+/** Scales a 24-unit icon to 96 units and centres it. */
+const MARKER_ICON_TRANSFORM = 'translate(52 52) scale(4)';
 
 /** milsymbol is 860 kB of script, so it is evaluated when the first unit is drawn and not at start-up. */
 function loadMilsymbol(): typeof milsymbol {

@@ -1,4 +1,5 @@
-import { toRadians, WGS84_DATUM, type Position } from '../geodesy';
+import { WGS84_DATUM, type Position } from '../geodesy';
+import { toGeocentric } from '../geodesy/datumShift';
 import type { Settings } from '../settings';
 import { foldText } from './search';
 import type { Waypoint } from './types';
@@ -21,25 +22,11 @@ export function sortByName<Item extends { name: string }>(items: readonly Item[]
   );
 }
 
-/** Earth-centred coordinates of a point on the WGS 84 ellipsoid (IOGP Guidance Note 7-2, method 9602). */
-function convertToGeocentric({ latitude, longitude }: Position): { x: number; y: number; z: number } {
-  const { semiMajorAxisM, inverseFlattening } = WGS84_DATUM.ellipsoid;
-  const eccentricitySquared = (2 - 1 / inverseFlattening) / inverseFlattening;
-  const sinLatitude = Math.sin(toRadians(latitude));
-  const normalRadiusM = semiMajorAxisM / Math.sqrt(1 - eccentricitySquared * sinLatitude ** 2);
-  const axisDistanceM = normalRadiusM * Math.cos(toRadians(latitude));
-  return {
-    x: axisDistanceM * Math.cos(toRadians(longitude)),
-    y: axisDistanceM * Math.sin(toRadians(longitude)),
-    z: normalRadiusM * (1 - eccentricitySquared) * sinLatitude,
-  };
-}
-
 /** The chord grows with the geodesic distance and is far cheaper to compute. */
 function sortByDistance(waypoints: readonly Waypoint[], origin: Position): Waypoint[] {
-  const start = convertToGeocentric(origin);
+  const start = toGeocentric(origin, 0, WGS84_DATUM.ellipsoid);
   return sortByKey(waypoints, ({ position }) => {
-    const end = convertToGeocentric(position);
+    const end = toGeocentric(position, 0, WGS84_DATUM.ellipsoid);
     return Math.hypot(end.x - start.x, end.y - start.y, end.z - start.z);
   });
 }
