@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AveragingPanel } from '../features/averaging/AveragingPanel';
 import { useAveragingSession } from '../features/averaging/useAveragingSession';
 import { LocationNotice } from '../features/location/LocationNotice';
+import { ButtonPair } from '../features/position/ButtonPair';
 import { useAppStore } from '../store/StoresContext';
-import { spacing } from '../theme';
-import { Button, Row, Screen } from '../ui';
+import { Screen } from '../ui';
 
 export function AveragingScreen(): ReactElement {
   const { t } = useTranslation('position');
@@ -16,22 +15,19 @@ export function AveragingScreen(): ReactElement {
   const toggleCollecting = useAppStore('averaging', (state) => (state.isCollecting ? state.stop : state.start));
 
   const buttons = (
-    <Row gap={spacing.md} isWrapping>
-      <Button
-        variant="tonal"
-        icon={isCollecting ? 'stop' : 'play'}
-        label={t(isCollecting ? 'averaging.stop' : 'averaging.resume')}
-        onPress={toggleCollecting}
-        style={styles.button}
-      />
-      <Button
-        icon="map-marker-plus-outline"
-        label={t('averaging.save')}
-        isDisabled={!canSave}
-        onPress={saveAverage}
-        style={styles.button}
-      />
-    </Row>
+    <ButtonPair
+      secondary={{
+        icon: isCollecting ? 'stop' : 'play',
+        label: t(isCollecting ? 'averaging.stop' : 'averaging.resume'),
+        onPress: toggleCollecting,
+      }}
+      primary={{
+        icon: 'map-marker-plus-outline',
+        label: t('averaging.save'),
+        isDisabled: !canSave,
+        onPress: saveAverage,
+      }}
+    />
   );
 
   return (
@@ -46,7 +42,3 @@ export function AveragingScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1 },
-});

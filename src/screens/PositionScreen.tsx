@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { FormatChips } from '../features/coordinates';
 import { useLocationStatus, useReferencePosition } from '../features/location/useLocation';
+import { ButtonPair } from '../features/position/ButtonPair';
 import { DateTimeCard } from '../features/position/DateTimeCard';
 import { OwnPosition } from '../features/position/OwnPosition';
 import { useSaveOwnPosition } from '../features/position/useSaveOwnPosition';
 import { useSharePosition } from '../features/position/useSharePosition';
 import { hasPosition } from '../lib/location/locationStatus';
 import { useStores } from '../store/StoresContext';
-import { Button, ButtonRow, Screen } from '../ui';
+import { Screen } from '../ui';
 
 export function PositionScreen(): ReactElement {
   const { t } = useTranslation('position');
@@ -27,16 +28,15 @@ export function PositionScreen(): ReactElement {
   }
 
   const buttons = (
-    <ButtonRow>
-      <Button
-        variant="tonal"
-        icon="crosshairs"
-        label={t('averaging.open')}
-        isDisabled={status === 'approximate'}
-        onPress={() => navigation.navigate('Averaging')}
-      />
-      <Button icon="map-marker-plus-outline" label={t('saveWaypoint')} onPress={saveOwnPosition} />
-    </ButtonRow>
+    <ButtonPair
+      secondary={{
+        icon: 'crosshairs',
+        label: t('averaging.open'),
+        isDisabled: status === 'approximate',
+        onPress: () => navigation.navigate('Averaging'),
+      }}
+      primary={{ icon: 'map-marker-plus-outline', label: t('saveWaypoint'), onPress: saveOwnPosition }}
+    />
   );
 
   return (

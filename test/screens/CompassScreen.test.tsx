@@ -31,7 +31,7 @@ async function lockEnteredBearing(text: string) {
 it('acceptance check 8: reads mils from grid north and shows the deviation from a locked bearing', async () => {
   const { turnTo } = await openCompass({ settings: { northReference: 'true' } });
   await chooseOption('Grid');
-  await pressButton('Angle unit: Degrees');
+  await pressButton('Angle unit: deg');
   await chooseOption('Mils');
   // (90° + 23.187° + 0.955°) × 6400 / 360
   expect(await screen.findByLabelText('Heading 2029 mils G')).toBeVisible();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createLockedBearing, type LockedBearing } from '../../lib/compass/bearingLock';
 import { useAppStore, useStores } from '../../store/StoresContext';
-import { Button, ButtonRow } from '../../ui';
+import { ButtonPair } from '../position/ButtonPair';
 import { BearingEntrySheet } from './BearingEntrySheet';
 import { LockedBearingCard } from './LockedBearingCard';
 import type { BearingLock } from './useBearingLock';
@@ -37,10 +37,10 @@ export function BearingLockControls({ frame, lock }: { frame: CompassFrame; lock
   }
   return (
     <>
-      <ButtonRow>
-        <Button variant="tonal" icon="dialpad" label={t('lock.enter')} onPress={() => setIsEntering(true)} />
-        <Button icon="lock-outline" label={t('lock.lock')} isDisabled={!hasHeading} onPress={lockHeading} />
-      </ButtonRow>
+      <ButtonPair
+        secondary={{ icon: 'dialpad', label: t('lock.enter'), onPress: () => setIsEntering(true) }}
+        primary={{ icon: 'lock-outline', label: t('lock.lock'), isDisabled: !hasHeading, onPress: lockHeading }}
+      />
       {isEntering && (
         <BearingEntrySheet frame={frame} onLock={lockEnteredBearing} onClose={() => setIsEntering(false)} />
       )}

@@ -26,6 +26,7 @@ export function CompassControls({ frame }: { frame: CompassFrame }): ReactElemen
       />
       <OptionChip
         title={t('angleUnit')}
+        label={t(`units:unit.${frame.unit}`)}
         options={ANGLE_UNITS.map((unit) => ({ value: unit, label: t(`units:angleUnit.${unit}`) }))}
         value={frame.unit}
         onChange={(angleUnit) => updateSettings({ angleUnit })}
@@ -35,5 +36,5 @@ export function CompassControls({ frame }: { frame: CompassFrame }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  norths: { flexGrow: 1, flexBasis: 230 },
+  norths: { flexGrow: 1, flexBasis: 200 },
 });

@@ -8,7 +8,7 @@ import type { AngleUnit } from '../../lib/settings';
 import { Text } from '../../ui';
 import { DIAL_HALF_SIZE } from './DialFace';
 
-const LABEL_RADIUS = 122;
+const LABEL_RADIUS = 119;
 const LABEL_SIZE = 44;
 
 const toPercent = (coordinate: number): `${number}%` => `${50 + (50 * coordinate) / DIAL_HALF_SIZE}%`;

@@ -6,7 +6,7 @@ import { joinCaption } from '../../i18n/coordinateNames';
 import { formatPositionParts, getFormatDatum, resolveFormatOptions, spellPosition } from '../../lib/coordinates';
 import { WGS84_DATUM } from '../../lib/geodesy';
 import type { Fix } from '../../lib/location/fix';
-import { iconSizes, spacing } from '../../theme';
+import { iconSizes, leftToRight, spacing } from '../../theme';
 import { ActionSheet, Card, Icon, Row, Text } from '../../ui';
 import { useCoordinateNames } from '../coordinates';
 import { AccuracyPill } from '../location/AccuracyPill';
@@ -40,7 +40,7 @@ export function GridCard({ fix }: { fix: Fix }): ReactElement {
   return (
     <>
       <Card tone={isStale ? 'warning' : 'neutral'} accessibilityLabel={spokenText} onPress={() => setTappedFix(fix)}>
-        <Row isWrapping style={styles.spread}>
+        <Row isWrapping style={[styles.spread, leftToRight]}>
           <Text variant={parts.prefix === '' ? 'rowTitle' : 'coordinateLarge'} color="textSecondary">
             {parts.prefix === '' ? getFormatName(options) : parts.prefix}
           </Text>

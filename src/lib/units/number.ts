@@ -1,7 +1,10 @@
 export type DecimalSeparator = '.' | ',';
 
+/** On Hermes, `toLocaleString` calls into the platform, which is too slow for every row of a list. */
+const separatorsByLanguage: Partial<Record<string, DecimalSeparator>> = {};
+
 export function getDecimalSeparator(language: string): DecimalSeparator {
-  return (1.5).toLocaleString(language).includes(',') ? ',' : '.';
+  return (separatorsByLanguage[language] ??= (1.5).toLocaleString(language).includes(',') ? ',' : '.');
 }
 
 /**
