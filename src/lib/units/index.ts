@@ -2,3 +2,4 @@ export * from './byteSize';
 export * from './duration';
 export * from './length';
 export * from './number';
+export * from './parseDecimal';
