@@ -88,7 +88,7 @@ export function useEditorForm<Form extends { name: string }, Draft>(
   async function confirmDeletion({ name, consequences, deleteRecord }: Deletion): Promise<void> {
     const isConfirmed = await confirm({
       title: t('deleteTitle', { name }),
-      message: consequences.join('\n') || undefined,
+      message: consequences.join('\n\n') || undefined,
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });

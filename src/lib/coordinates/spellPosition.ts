@@ -1,5 +1,5 @@
-import { formatPosition } from './formatPosition';
 import type { Position } from '../geodesy/types';
+import { formatPosition } from './formatPosition';
 import type { FormatOptions } from './types';
 
 /** Separates characters and groups, so that a screen reader says "0 6 4 8 3" and not "six thousand…". */
@@ -10,13 +10,11 @@ export function spellGrid(text: string): string {
     .join(', ');
 }
 
-/** Returns the text for a screen reader: grids digit by digit, and angles as numbers with their marks. */
-export function spellPosition(position: Position, options: FormatOptions): string {
-  const text = formatPosition(position, options);
-  return ['dd', 'ddm', 'dms'].includes(options.format) ? text : spellGrid(text);
-}
-
-/** Like `spellPosition`, for a coordinate that is already in standard spelling. */
+/** Returns the text for a screen reader: a grid digit by digit, and an angle as numbers with their marks. */
 export function spellCoordinate(text: string): string {
   return text.includes('°') ? text : spellGrid(text);
+}
+
+export function spellPosition(position: Position, options: FormatOptions): string {
+  return spellCoordinate(formatPosition(position, options));
 }

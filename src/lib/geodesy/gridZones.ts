@@ -16,18 +16,21 @@ export type LongitudeRange = { west: number; east: number };
 export type LatitudeRange = { south: number; north: number };
 
 /** The zones of Norway (band V) and Svalbard (band X); null marks a zone that does not exist. */
-const IRREGULAR_ZONES: Record<string, Record<number, LongitudeRange | null> | undefined> = {
-  V: { 31: { west: 0, east: 3 }, 32: { west: 3, east: 12 } },
-  X: {
-    31: { west: 0, east: 9 },
-    32: null,
-    33: { west: 9, east: 21 },
-    34: null,
-    35: { west: 21, east: 33 },
-    36: null,
-    37: { west: 33, east: 42 },
-  },
-};
+const IRREGULAR_ZONES = new Map<string, Record<number, LongitudeRange | null>>([
+  ['V', { 31: { west: 0, east: 3 }, 32: { west: 3, east: 12 } }],
+  [
+    'X',
+    {
+      31: { west: 0, east: 9 },
+      32: null,
+      33: { west: 9, east: 21 },
+      34: null,
+      35: { west: 21, east: 33 },
+      36: null,
+      37: { west: 33, east: 42 },
+    },
+  ],
+]);
 
 /** Latitudes beyond the UTM limits give the nearest band, C or X. */
 export function getLatitudeBand(latitude: number): string {
@@ -47,7 +50,7 @@ export function getCentralMeridianDeg(zone: number): number {
 
 /** Returns null for 32X, 34X and 36X. */
 export function getZoneLongitudes(zone: number, band: string): LongitudeRange | null {
-  const irregularRange = IRREGULAR_ZONES[band]?.[zone];
+  const irregularRange = IRREGULAR_ZONES.get(band)?.[zone];
   if (irregularRange !== undefined) return irregularRange;
   const west = getCentralMeridianDeg(zone) - ZONE_WIDTH_DEG / 2;
   return { west, east: west + ZONE_WIDTH_DEG };
@@ -59,7 +62,7 @@ export function getUtmZone({ latitude, longitude }: Position): UtmZone {
 
   const reducedLongitude = normalizeLongitudeDeg(longitude);
   const regularZone = Math.floor(reducedLongitude / ZONE_WIDTH_DEG) + 31;
-  const irregularZones = IRREGULAR_ZONES[getLatitudeBand(latitude)];
+  const irregularZones = IRREGULAR_ZONES.get(getLatitudeBand(latitude));
   if (irregularZones?.[regularZone] === undefined) return { zone: regularZone, hemisphere };
 
   const [zone] = Object.entries(irregularZones).find(([, range]) => range !== null && reducedLongitude < range.east)!;
