@@ -5,6 +5,7 @@ import {
   createContext,
   memo,
   type ReactElement,
+  type RefObject,
   useContext,
   useEffect,
   useEffectEvent,
@@ -86,6 +87,18 @@ function pressFeature({ map, pressHandlers }: LoadedMap, { x, y }: maplibregl.Po
   return false;
 }
 
+/** Holds `value` back while `elementRef` is not displayed. */
+function useValueWhileDisplayed<Value>(elementRef: RefObject<HTMLElement | null>, value: Value): Value {
+  const [displayedValue, setDisplayedValue] = useState(value);
+  useEffect(() => {
+    // The observer also reports once when it starts.
+    const observer = new ResizeObserver(([entry]) => entry.contentRect.width > 0 && setDisplayedValue(value));
+    observer.observe(elementRef.current as HTMLElement);
+    return () => observer.disconnect();
+  }, [elementRef, value]);
+  return displayedValue;
+}
+
 function MapView({
   ref,
   baseStyle,
@@ -96,6 +109,8 @@ function MapView({
   ...handlers
 }: MapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
+  // Creating a map is slow without a GPU, so one on a hidden tab waits.
+  const displayedStyle = useValueWhileDisplayed(containerRef, baseStyle);
   const mapRef = useRef<maplibregl.Map>(null);
   const cameraRef = useRef(initialCamera);
   const [loadedMap, setLoadedMap] = useState<LoadedMap | null>(null);
@@ -122,7 +137,7 @@ function MapView({
   useEffect(() => {
     const map = new maplibregl.Map({
       container: containerRef.current as HTMLDivElement,
-      style: baseStyle as StyleSpecification & maplibregl.StyleSpecification,
+      style: displayedStyle as StyleSpecification & maplibregl.StyleSpecification,
       center: toLongitudeLatitude(cameraRef.current.center),
       zoom: cameraRef.current.zoom,
       minZoom: MIN_ZOOM,
@@ -145,13 +160,14 @@ function MapView({
     map.on('click', ({ point, lngLat }) => pressFeature(nextMap, point) || handlePress(toPosition(lngLat)));
     listenForLongPress(map, (position) => handleLongPress(position));
     // Browser tests wait for aria-busy="false".
+    map.getContainer().setAttribute('aria-busy', 'true');
     map.on('dataloading', () => map.getContainer().setAttribute('aria-busy', 'true'));
     map.on('idle', () => map.getContainer().setAttribute('aria-busy', 'false'));
     return () => {
       nextMap.isRemoved = true;
       map.remove();
     };
-  }, [baseStyle, isInteractive]);
+  }, [displayedStyle, isInteractive]);
 
   return (
     <div

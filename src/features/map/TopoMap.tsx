@@ -57,6 +57,7 @@ export function TopoMap({
   const { MapView } = useServices().mapView;
   const ownController = useMapController(initialCamera);
   const controller = sharedController ?? ownController;
+  const { attachView } = controller;
   const baseStyle = useBaseStyle(controller);
   const palette = useMapPalette();
   const isGridVisible = useSetting('isMapGridVisible');
@@ -102,7 +103,7 @@ export function TopoMap({
         style={[styles.map, { backgroundColor: palette.land }, !isInteractive && styles.inert, style]}
       >
         <MapView
-          ref={controller.viewRef}
+          ref={attachView}
           baseStyle={baseStyle}
           initialCamera={controller.store.getState().viewport}
           isInteractive={isInteractive}

@@ -1,4 +1,4 @@
-import { createContext, createRef, type RefObject, use, useState } from 'react';
+import { createContext, use, useState } from 'react';
 import { Dimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -18,12 +18,12 @@ export type MapControllerState = {
 /** Moves one `TopoMap` and publishes its viewport, so that only the components that read it render per frame. */
 export type MapController = {
   store: StoreApi<MapControllerState>;
-  viewRef: RefObject<MapViewHandle | null>;
   /** Keeps the zoom when none is given. */
   moveTo: (center: Position, zoom?: number) => void;
   zoomBy: (levelCount: number) => void;
   /** Jumps to the camera that shows all `positions`. Does nothing when there are none. */
   fitTo: (positions: readonly Position[]) => void;
+  attachView: (view: MapViewHandle | null) => void;
   handleCameraChange: (change: CameraChange) => void;
   handleResize: (size: MapSize) => void;
 };
@@ -41,7 +41,7 @@ function createMapController(initialCamera: MapCamera): MapController {
     settledViewport: initialViewport,
     isGestureActive: false,
   }));
-  const viewRef = createRef<MapViewHandle>();
+  let view: MapViewHandle | null = null;
   // A move that interrupts an animation continues from where that was going, not from its current frame.
   let lastCommandedCamera: MapCamera | null = null;
 
@@ -57,23 +57,25 @@ function createMapController(initialCamera: MapCamera): MapController {
   function jumpTo(camera: MapCamera): void {
     lastCommandedCamera = camera;
     updateViewport(camera, true);
-    viewRef.current?.moveCamera(camera, 0);
+    view?.moveCamera(camera, 0);
   }
 
   function moveCamera({ center, zoom }: MapCamera): void {
     const camera = { center, zoom: clampZoom(zoom) };
     if (!isCameraNear(store.getState().viewport, camera)) return jumpTo(camera);
     lastCommandedCamera = camera;
-    viewRef.current?.moveCamera(camera, MOVE_DURATION_MS);
+    view?.moveCamera(camera, MOVE_DURATION_MS);
   }
 
   return {
     store,
-    viewRef,
     moveTo: (center, zoom) => moveCamera({ center, zoom: zoom ?? getDestination().zoom }),
     zoomBy: (levelCount) => moveCamera({ ...getDestination(), zoom: getDestination().zoom + levelCount }),
     fitTo: (positions) => {
       if (positions.length > 0) jumpTo(fitCamera(positions, store.getState().viewport, FIT_PADDING));
+    },
+    attachView: (nextView) => {
+      view = nextView;
     },
     handleCameraChange: ({ camera, isMoving, isUserGesture }) => {
       if (isUserGesture || !isMoving) lastCommandedCamera = null;

@@ -62,7 +62,7 @@ export function placeEdgeLabels(overlay: GridOverlay, viewport: Viewport, frame:
       if (crossing === null) continue;
       const offset = (crossing - origin[otherAxis]) * worldSize;
       const { x, y } = axis === 'x' ? { x: edge, y: offset } : { x: offset, y: edge };
-      if (x < frame.left || x > frame.right || y < frame.top || y > frame.bottom) continue;
+      if (x < frame.left || x > viewport.width - frame.left || y < frame.top || y > frame.bottom) continue;
       if (labels.some((label) => Math.abs(label.x - x) < minDistance.x && Math.abs(label.y - y) < minDistance.y))
         continue;
       const text = formatEdgeLabel(line.valueM, overlay);

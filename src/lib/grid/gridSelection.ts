@@ -24,9 +24,10 @@ export function selectGridFormat(viewport: Viewport, userOptions: FormatOptions)
   return { format: 'mgrs', precisionDigits: options.precisionDigits, datum: getFormatDatum(options) };
 }
 
-/** Returns the zone and square at the centre, such as "30U VC"; empty for a local grid. */
+/** Returns the zone and square at the centre, such as "30U VC"; only the zone while no squares are drawn. */
 export function getCenterSquareName(viewport: Viewport, gridOptions: FormatOptions): string {
-  return formatPositionParts(viewport.center, gridOptions).prefix;
+  const { prefix } = formatPositionParts(viewport.center, gridOptions);
+  return selectGridInterval(viewport) === null ? prefix.split(' ')[0] : prefix;
 }
 
 export function createGridOverlayCache(userOptions: FormatOptions): GridOverlayCache {

@@ -59,13 +59,13 @@ export function createGridLayers(palette: MapPalette): OverlayLayer[] {
       id: 'grid-minor',
       type: 'line',
       filter: matchKind('minor'),
-      paint: { 'line-color': palette.grid, 'line-width': 0.9, 'line-opacity': 0.65 },
+      paint: { 'line-color': palette.grid, 'line-width': 1, 'line-opacity': 0.8 },
     },
     {
       id: 'grid-major',
       type: 'line',
       filter: matchKind('major'),
-      paint: { 'line-color': palette.grid, 'line-width': 1.7, 'line-opacity': 0.85 },
+      paint: { 'line-color': palette.grid, 'line-width': 1.9, 'line-opacity': 0.9 },
     },
     {
       id: 'grid-boundary',

@@ -68,7 +68,10 @@ function* serializeContour({ level, points }: Isoline, origin: Point, plan: Cont
   // The further the tiles are enlarged, the more corners show.
   const passCount = Math.min(MAX_SMOOTHING_PASSES, plan.mapZoom - plan.tileZoom - 1);
   let smoothPoints = points;
-  for (let pass = 0; pass < passCount; pass++) smoothPoints = cutCorners(smoothPoints);
+  for (let pass = 0; pass < passCount; pass++) {
+    smoothPoints = cutCorners(smoothPoints);
+    yield;
+  }
 
   const nodesPerWorld = NODES_PER_TILE * 2 ** plan.tileZoom;
   const coordinates: string[] = [];
