@@ -1,11 +1,12 @@
 import { readCapture, type InvalidSighting, type Placement, type Sighting } from './captureReader';
 import { flagDistantPositions } from './distanceFlags';
+import type { PassageReading } from './finding';
 import { groupAcrossCaptures } from './grouping';
 import { createPageContext, type PageContext } from './pageContext';
 import { findPageDatum } from './pageDatum';
 import { arrangeRows } from './pageLayout';
 import { createPassage } from './passage';
-import { readPassage, type PassageReading } from './passageReader';
+import { readPassage } from './passageReader';
 import type { InvalidCandidate, PageAnalysis, RecognizedLine, ScanMatch, ScanOptions } from './types';
 import { voteOnSightings } from './voting';
 

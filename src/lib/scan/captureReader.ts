@@ -2,7 +2,7 @@
 import type { CoordinateMatch, TextSpan } from '../coordinates/parse/types';
 import type { Cell, Row } from './pageLayout';
 import { createPassage, doSpansOverlap, listSourceRanges, type Passage } from './passage';
-import type { PassageReading } from './passageReader';
+import type { PassageReading } from './finding';
 import { proposeLabel } from './pointLabels';
 import type { Frame, InvalidCandidate, SourceRange } from './types';
 

@@ -1,29 +1,34 @@
 // Fits recognized text into the shapes of coordinates, and lists the ways to do so with their costs.
 import { normalizeCharacter } from '../coordinates/parse/normalizeText';
-import { compilePattern, matchAt } from '../coordinates/parse/patterns';
+import { compilePattern, getMatchEnd, matchAt } from '../coordinates/parse/patterns';
 import type { TextSpan } from '../coordinates/parse/types';
 import { COSTS } from './lookAlikes';
-import { canHoldCoordinate, listLikelyShapes } from './shapes';
+import { maskOtherNumbers } from './otherNumbers';
+import { REPAIRABLE_TEXT, SHAPES, type Shape } from './shapes';
 import type { Replacement, Slot } from './slots';
 
 /** `text` is what the span may have said. `hasGuess` tells whether any one step cost more than `COSTS.remote`. */
 export type Repair = { span: TextSpan; text: string; cost: number; hasGuess: boolean };
 
-const MAXIMUM_COST = 5;
+/** A place where a shape may fit. `source` is the passage with standard marks. */
+export type RepairSite = TextSpan & { source: string; shape: Shape };
 
-type Search = { source: string; slots: Slot[]; start: number; repairs: Repair[] };
+type Search = { source: string; slots: Slot[]; start: number; maximumCost: number; repairs: Repair[] };
 
 /** The repair so far, up to `index`. `leaderLength` is the length of the last `leader` slot. */
 type Progress = { index: number; text: string; cost: number; hasGuess: boolean; leaderLength: number };
 
 /** The first character of a word, a character after punctuation, or a digit after a word of letters. */
-const WORD_START = /(?<![0-9A-Za-z]|\d[.:])\S|(?<=[A-Za-z]{3})\d/g;
+const WORD_START = /(?<![0-9A-Za-z]|\d[.:])[^\s#]|(?<=[A-Za-z]{3})\d/g;
+
+/** The text up to the last digit that can belong to the same coordinate. */
+const DIGITS_AHEAD = compilePattern(/(?:[^\d#]{0,9}\d){0,24}/);
 
 /** A space or a speck before a digit. A space between two long numbers is not an accident. */
 const INTERRUPTION = compilePattern(/[.,']\d|(?<!\d{4}) \d| \d(?!\d\d)/);
 
 const NO_REPLACEMENTS: Replacement[] = [];
-const LOOK_AHEAD_LENGTH = 40;
+
 const LOOK_BEHIND_LENGTH = 20;
 
 function isDigit(character: string | undefined): boolean {
@@ -45,17 +50,21 @@ function advance(progress: Progress, characterCount: number, { text, cost }: Rep
 }
 
 /** Records the repair unless it stops inside a number or a word. */
-function finishRepair({ source, start, repairs }: Search, { index, text, cost, hasGuess }: Progress): void {
+function finishRepair(
+  { source, start, maximumCost, repairs }: Search,
+  { index, text, cost, hasGuess }: Progress,
+): void {
   const end = start + source.slice(start, index).trimEnd().length;
   if (isDigit(source[end]) || ((source[end] === '.' || source[end] === ',') && isDigit(source[end + 1]))) return;
   const touchesWord = isLetter(source[end]);
   if (touchesWord && !isDigit(source[end - 1])) return;
   const totalCost = cost + (touchesWord ? COSTS.spacing : 0);
+  if (totalCost > maximumCost) return;
   repairs.push({ span: { start, end }, text: text.replace(/ +/g, ' ').trim(), cost: totalCost, hasGuess });
 }
 
 function startSlot(search: Search, slotIndex: number, progress: Progress): void {
-  if (progress.cost > MAXIMUM_COST) return;
+  if (progress.cost > search.maximumCost) return;
   const slot = search.slots[slotIndex];
   if (!slot) return finishRepair(search, progress);
   if (slot.minimumLength === 0) startSlot(search, slotIndex + 1, progress);
@@ -74,7 +83,7 @@ function isComplete(slot: Slot, progress: Progress, length: number, exactCount: 
 
 /** `length` characters are in the slot already, `exactCount` of them without repair. */
 function extendSlot(search: Search, slotIndex: number, progress: Progress, length: number, exactCount: number): void {
-  if (progress.cost > MAXIMUM_COST) return;
+  if (progress.cost > search.maximumCost) return;
   const { source, slots } = search;
   const slot = slots[slotIndex];
   if (isComplete(slot, progress, length, exactCount)) {
@@ -106,26 +115,41 @@ function normalizeMarks(text: string): string {
   });
 }
 
-/** Returns the repairs within `region` of the text, in no order. */
-export function listRepairs(text: string, region: TextSpan): Repair[] {
-  if (!canHoldCoordinate(text.slice(region.start, region.end))) return [];
-  const source = normalizeMarks(text.slice(0, region.end));
-  const repairs: Repair[] = [];
+function countDigits(text: string): number {
+  return text.length - text.replace(/\d+/g, '').length;
+}
+
+export function findRepairSites(text: string, region: TextSpan): RepairSite[] {
+  if (!REPAIRABLE_TEXT.test(text.slice(region.start, region.end))) return [];
+  const source = maskOtherNumbers(normalizeMarks(text.slice(0, region.end)));
+  const sites: RepairSite[] = [];
   for (let word = matchAt(WORD_START, source, region.start); word; word = matchAt(WORD_START, source, word.index + 1)) {
     const start = word.index;
-    const ahead = source.slice(start, start + LOOK_AHEAD_LENGTH);
-    const before = source.slice(Math.max(0, start - LOOK_BEHIND_LENGTH), start);
-    const initial = {
-      index: start,
-      text: '',
-      cost: isLetter(source[start - 1]) ? COSTS.spacing : 0,
-      hasGuess: false,
-      leaderLength: 0,
-    };
-    for (const { slots, baseCost = 0, label } of listLikelyShapes(before, ahead)) {
-      const cost = label?.test(before) ? 0 : baseCost;
-      startSlot({ source, slots, start, repairs }, 0, advance(initial, 0, { text: '', cost }));
+    const digitCount = countDigits(matchAt(DIGITS_AHEAD, source, start)![0]);
+    for (let index = 0; index < SHAPES.length; index++) {
+      const shape = SHAPES[index];
+      const match = digitCount >= shape.minimumDigitCount && matchAt(shape.outline, source, start);
+      if (match && countDigits(match[0]) >= shape.minimumDigitCount) {
+        sites.push({ source, shape, start, end: getMatchEnd(match) });
+      }
     }
+  }
+  return sites;
+}
+
+/** Returns every way to fit the shapes at their sites for at most `maximumCost`, in no order. */
+export function listRepairs(sites: RepairSite[], maximumCost: number): Repair[] {
+  const repairs: Repair[] = [];
+  for (const { source, shape, start } of sites) {
+    const { slots, baseCost = 0, label } = shape;
+    const isLabelled = label?.test(source.slice(Math.max(0, start - LOOK_BEHIND_LENGTH), start));
+    const startCost = isLetter(source[start - 1]) ? COSTS.spacing : 0;
+    const initial = { index: start, text: '', cost: startCost, hasGuess: false, leaderLength: 0 };
+    startSlot(
+      { source, slots, start, maximumCost, repairs },
+      0,
+      advance(initial, 0, { text: '', cost: isLabelled ? 0 : baseCost }),
+    );
   }
   return repairs;
 }

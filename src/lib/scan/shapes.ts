@@ -1,9 +1,11 @@
 // The slots of each notation as it is printed. A shape only proposes text; the grammar decides what it means.
+import { compilePattern } from '../coordinates/parse/patterns';
 import { COSTS } from './lookAlikes';
 import {
   createDigits,
   createLetters,
   createOptionalLetter,
+  createSlotPattern,
   DECIMAL_POINT,
   DEGREE_MARK,
   GAP,
@@ -19,16 +21,24 @@ import {
   type Slot,
 } from './slots';
 
-export type Shape = {
+type ShapeDefinition = {
   slots: Slot[];
   /** Added to the cost of the repairs, for a shape that ordinary text can have by chance. */
   baseCost?: number;
   /** Waives `baseCost` when the text before the shape matches. */
   label?: RegExp;
+  /** Must match at the start of the shape. */
+  condition?: RegExp;
 };
 
-/** The shapes are only tried where the text ahead matches `hint`, a loose outline that keeps the search fast. */
-type ShapeGroup = { hint: RegExp; shapes: Shape[] };
+export type Shape = ShapeDefinition & {
+  /** Tells whether the slots may fit at an index, much faster than fitting them. */
+  outline: RegExp;
+  /** Text with fewer recognized digits than this is too damaged to repair. */
+  minimumDigitCount: number;
+};
+
+const NUMBER_END = /(?![.,]?\d)/;
 
 const GRID_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 
@@ -80,7 +90,10 @@ const SEXAGESIMAL_TAILS: AngleTail[] = [
   () => [...SECONDS, SECOND_MARK],
 ];
 
-function createAngleShapes(tails: AngleTail[], arrange: (latitude: Slot[], longitude: Slot[]) => Slot[]): Shape[] {
+function createAngleShapes(
+  tails: AngleTail[],
+  arrange: (latitude: Slot[], longitude: Slot[]) => Slot[],
+): ShapeDefinition[] {
   return tails.map((createTail) => ({
     slots: arrange([createDigits(1, 2), ...createTail('leader')], [createDigits(1, 3), ...createTail('follower')]),
   }));
@@ -100,60 +113,47 @@ function arrangeSigned(latitude: Slot[], longitude: Slot[]): Slot[] {
   return [SIGN, ...latitude, PAIR_SEPARATOR, SIGN, ...longitude];
 }
 
-const LOCATOR_LABEL = /LOCAT[^I]|QTH|QRA|MAIDEN|SQUARE/i;
+const LOCATOR_OPTIONS = { baseCost: COSTS.guess, label: /LOCAT[^I]|QTH|QRA|MAIDEN|SQUARE/i };
 
-const LOCATOR_SHAPES: Shape[] = [LOCATOR, [...LOCATOR, createDigits(2)]].map((slots) => ({
-  slots,
-  baseCost: COSTS.guess,
-  label: LOCATOR_LABEL,
-}));
+/** Text without a few digits close together, a digit inside a word or the label of a locator has no shape. */
+export const REPAIRABLE_TEXT = new RegExp(
+  `(?:\\d\\D{0,4}){4}\\d|[A-Z]\\d\\w|\\d[A-Z]\\w|${LOCATOR_OPTIONS.label.source}`,
+  'i',
+);
 
-const SHAPE_GROUPS: ShapeGroup[] = [
+const TWO_DEGREE_MARKS = /(?=.{1,5}°[^]{6,20}°)/;
+
+const DEFINITIONS: ShapeDefinition[] = [
+  { slots: [...GRID_ZONE, ...SQUARE, ...createAxisDigits(3, 5)] },
   {
-    hint: /^.{0,5}[A-Z][^]{0,6}?\d(?:\D{0,3}\d){2}/i,
-    shapes: [
-      { slots: [...GRID_ZONE, ...SQUARE, ...createAxisDigits(3, 5)] },
-      { slots: [...GRID_ZONE, ...SQUARE, ...createAxisDigits(2, 2)], baseCost: COSTS.close },
-      { slots: [...GRID_ZONE, ...SQUARE, ...LABELLED_AXIS_DIGITS] },
-      { slots: [...SQUARE, ...createAxisDigits(3, 5)] },
-      { slots: [...SQUARE, ...SQUARE, ...createAxisDigits(2, 5)], baseCost: COSTS.remote, label: /REF/i },
-    ],
+    slots: [...GRID_ZONE, ...SQUARE, ...createAxisDigits(2, 2)],
+    baseCost: COSTS.close,
+    condition: /(?=\w\w? ?[A-Za-z] ?[A-Za-z]{2})/,
   },
+  { slots: [...GRID_ZONE, ...SQUARE, ...LABELLED_AXIS_DIGITS] },
+  { slots: [...SQUARE, ...createAxisDigits(3, 5)] },
   {
-    hint: /^(?=\w{0,2}\d)\w{1,3}[A-Z]{2} ?\d{3}/,
-    shapes: [{ slots: [UNREADABLE_ZONE, ...SQUARE, ...createAxisDigits(3, 5)], baseCost: COSTS.guess }],
+    slots: [UNREADABLE_ZONE, ...SQUARE, ...createAxisDigits(3, 5)],
+    baseCost: COSTS.guess,
+    condition: /(?=\w?\w?\d\w?\w?[A-Z]{2})/,
   },
-  {
-    hint: /^(?:\D{0,2}\d){4}/,
-    shapes: [{ slots: createAxisDigits(3, 5), baseCost: Infinity, label: /(?:GRID|REF|LOCATION|VIC)\W*$/i }],
-  },
-  {
-    hint: /^[^]{0,6}\w{5}(?:\D{0,5}\d){5}/,
-    shapes: [{ slots: [...GRID_ZONE, ...METRES] }, { slots: METRES, baseCost: COSTS.remote }],
-  },
-  { hint: /^[A-Z01]{2}(?:\d\w|\w\d)\w\w(?:\w\w)?\b/i, shapes: LOCATOR_SHAPES },
-  {
-    hint: /^(?:\D{0,3}\d){3}[^]{0,12}?(?:[NS$§]|°\s?[58])[^]{0,6}\d(?:\D{0,3}\d){2}/i,
-    shapes: createAngleShapes(ALL_TAILS, arrangeSuffixed),
-  },
-  {
-    hint: /^[NSHM5$§8](?:\D{0,4}\d){3}[^]{0,14}[EWFV£€&](?:\D{0,4}\d){3}/i,
-    shapes: createAngleShapes(ALL_TAILS, arrangePrefixed),
-  },
-  { hint: /^\D{0,3}\d(?:\D{0,4}\d){7}/, shapes: createAngleShapes([createDecimalTail(4)], arrangeSigned) },
-  { hint: /^.{1,4}°[^]{6,20}°/, shapes: createAngleShapes(SEXAGESIMAL_TAILS, arrangeSigned) },
+  { slots: createAxisDigits(3, 5), condition: /(?<=(?:GRID|[Gg]rid|REF|[Rr]ef|LOCATION|Location|VIC|vic)\W{1,3})/ },
+  { slots: [...GRID_ZONE, ...METRES] },
+  { slots: METRES, baseCost: COSTS.remote },
+  { slots: [...SQUARE, ...SQUARE, ...createAxisDigits(2, 5)], baseCost: COSTS.remote, label: /REF/i },
+  { slots: LOCATOR, ...LOCATOR_OPTIONS },
+  { slots: [...LOCATOR, createDigits(2)], ...LOCATOR_OPTIONS },
+  ...createAngleShapes(ALL_TAILS, arrangeSuffixed),
+  ...createAngleShapes(ALL_TAILS, arrangePrefixed),
+  ...createAngleShapes([createDecimalTail(4)], arrangeSigned),
+  ...createAngleShapes(SEXAGESIMAL_TAILS, arrangeSigned).map((shape) => ({ ...shape, condition: TWO_DEGREE_MARKS })),
 ];
 
-/** Whether the text has the few digits that even a damaged coordinate keeps, or announces a locator. */
-export function canHoldCoordinate(text: string): boolean {
-  return /\d\D{0,4}\d\D{0,4}\d|[A-Z]\d\w{2}/i.test(text) || LOCATOR_LABEL.test(text);
+function compileShape(definition: ShapeDefinition): Shape {
+  const { slots, condition } = definition;
+  const outline = compilePattern(condition ?? '', ...slots.map(createSlotPattern), NUMBER_END);
+  const digitCount = slots.reduce((count, slot) => count + (slot.kind === 'digits' ? slot.minimumLength : 0), 0);
+  return { ...definition, outline, minimumDigitCount: digitCount <= 2 ? 0 : Math.floor(0.7 * digitCount) };
 }
 
-/** Returns the shapes that the text `ahead` may have. */
-export function listLikelyShapes(before: string, ahead: string): Shape[] {
-  const shapes = /^\D{0,8}\d/.test(ahead)
-    ? SHAPE_GROUPS.flatMap((group) => (group.hint.test(ahead) ? group.shapes : []))
-    : [];
-  const isLabelledLocator = LOCATOR_LABEL.test(before) && !shapes.includes(LOCATOR_SHAPES[0]);
-  return isLabelledLocator ? [...shapes, ...LOCATOR_SHAPES] : shapes;
-}
+export const SHAPES = DEFINITIONS.map(compileShape);

@@ -45,10 +45,6 @@ function createGap(specks: string): Slot {
   return { replacements, minimumLength: 0, maximumLength: 5, omissions: [] };
 }
 
-function guessAny(alphabet: string): Replacement[] {
-  return [...alphabet].map((text) => ({ text, cost: COSTS.guess }));
-}
-
 const DIGIT: Slot = { ...createSlot('0123456789'), kind: 'digits' };
 
 export function createDigits(
@@ -82,8 +78,8 @@ export const DEGREE_MARK = createSlot('°', [{ text: '°', cost: COSTS.close }])
 export const MINUTE_MARK = createSlot("'", [{ text: "'", cost: COSTS.punctuation }]);
 export const SECOND_MARK = createSlot('"', [{ text: '"', cost: COSTS.punctuation }]);
 export const OPTIONAL_DEGREE_MARK: Slot = { ...createSlot('°'), minimumLength: 0 };
-export const LATITUDE_LETTER = createSlot('NS', guessAny('NS'));
-export const LONGITUDE_LETTER = createSlot('EW', guessAny('EW'));
+export const LATITUDE_LETTER = createSlot('NS');
+export const LONGITUDE_LETTER = createSlot('EW');
 
 export const DECIMAL_POINT = createSlot('.', [{ text: '.', cost: COSTS.lostPoint }]);
 addReplacements(DECIMAL_POINT.replacements, ' ', '.', COSTS.spacing);
@@ -93,5 +89,17 @@ export const SPACE: Slot = { ...createSlot(''), minimumLength: 0 };
 addReplacements(SPACE.replacements, ' ', '', COSTS.punctuation);
 
 /** A minus sign can be lost, and the end of a table rule can look like one. */
-export const SIGN: Slot = { ...createSlot('-', guessAny('-')), minimumLength: 0 };
+export const SIGN: Slot = { ...createSlot('-', [{ text: '-', cost: COSTS.guess }]), minimumLength: 0 };
 addReplacements(SIGN.replacements, '-', '', COSTS.guess);
+
+const DIGIT_AHEAD = /(?=\S{0,3}\d)/.source;
+const LETTER_AHEAD = /(?=.?[A-Za-z])/.source;
+
+/** Returns a pattern that matches at least every text that fits the slot, at whatever cost. */
+export function createSlotPattern({ replacements, minimumLength, maximumLength, omissions, kind }: Slot): string {
+  const characterClass = `[${[...replacements.keys()].join('').replace(/[\\\]^-]/g, '\\$&')}]`;
+  const count = `{${omissions.length > 0 ? 0 : minimumLength},${maximumLength}}`;
+  if (kind === 'digits')
+    return `${minimumLength > 2 ? DIGIT_AHEAD : ''}(?:${characterClass}|[ .,'](?<=\\w.)\\d)${count}`;
+  return (kind === 'letters' && minimumLength === 2 ? LETTER_AHEAD : '') + characterClass + count;
+}

@@ -27,12 +27,15 @@ const LONGITUDE_WORDS = 'Longitude Longitud Longitudine Long Lon Lng Länge Län
 const [LATITUDE_WORD, LONGITUDE_WORD] = [LATITUDE_WORDS, LONGITUDE_WORDS].map((words) =>
   joinWords(normalizeText(words).text.split(' ')),
 );
-const AXIS_WORD = `(?:(${LATITUDE_WORD})|${LONGITUDE_WORD})${WORD_END}`;
+export const AXIS_WORD = `(?:(${LATITUDE_WORD})|${LONGITUDE_WORD})${WORD_END}`;
+
+/** Fails fast where no word starts. */
+const LETTER_AHEAD = /(?![\0-@]|$)/;
 
 const AXIS_LABEL = compilePattern(AXIS_WORD, /(?: ?\((?:°?[NE]|°|DEG|DD)\))?[."']?\s?[:=]?\s?["']?/);
 const TRAILING_AXIS_LABEL = compilePattern(/ (?![XY])/, AXIS_WORD);
-const HEMISPHERE_PREFIX = compilePattern(`(${HEMISPHERE_WORDS})${WORD_END}`, /[.:]? ?/);
-const HEMISPHERE_SUFFIX = compilePattern(` ?(${HEMISPHERE_WORDS})${WORD_END}`);
+const HEMISPHERE_PREFIX = compilePattern(LETTER_AHEAD, `(${HEMISPHERE_WORDS})${WORD_END}`, /[.:]? ?/);
+const HEMISPHERE_SUFFIX = compilePattern(' ?', LETTER_AHEAD, `(${HEMISPHERE_WORDS})${WORD_END}`);
 const NMEA_SUFFIX = compilePattern(/,([NSEW])/, WORD_END);
 const SIGN = compilePattern(/[-+] ?/);
 const SIGN_CONTEXT = /[,;:=(] ?$/;
@@ -74,7 +77,7 @@ export function readAngleComponents(text: string, start: number): AngleComponent
   const prefixStart = label ? getMatchEnd(label) : start;
   const prefix = startsWithDigit ? null : matchAt(HEMISPHERE_PREFIX, text, prefixStart);
   const signStart = prefix ? getMatchEnd(prefix) : prefixStart;
-  const signMatch = matchAt(SIGN, text, signStart);
+  const signMatch = startsWithDigit ? null : matchAt(SIGN, text, signStart);
 
   const sign = classifySign(signMatch);
   const axis = label ? getAxis(label) : undefined;

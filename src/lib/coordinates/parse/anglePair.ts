@@ -13,6 +13,10 @@ const DASH_SEPARATOR = compilePattern(/ ?- ?(?=[A-Z])|(?<=[A-Z])-|(?<=[A-Z]) - /
 const PAIR_END = compilePattern(/(?![0-9A-Z]|[.:]\d|%)/);
 const SENTENCE_END = compilePattern(/ ?(?:$|[\n,;.)])/);
 
+/** These two only rule out most text early. A compact angle needs its hemisphere. */
+const TWO_NUMBERS = compilePattern(/\D{0,24}\d+(?:\.\d+)?(?![\d.]\d)\D{1,40}\d|\D{0,24}\d+\.\d+\.\d/);
+const UNDIRECTED_LONG_NUMBER = compilePattern(/\d{4,8}(?![\d.,]{0,9} ?[NS])/);
+
 /** Radio channels from 30 MHz upwards are multiples of 1.25 kHz. */
 const LOWEST_FREQUENCY_MHZ = 30;
 const CHANNEL_STEPS_PER_MHZ = 800;
@@ -101,7 +105,9 @@ function measureDifference({ first: { angle: first }, second: { angle: second } 
 }
 
 export function readAnglePair(text: string, start: number): AnglePair | undefined {
+  if (!matchAt(TWO_NUMBERS, text, start) || matchAt(UNDIRECTED_LONG_NUMBER, text, start)) return undefined;
   const pair = findBestPair(text, start);
+
   if (pair?.first.suffixStart === undefined || measureDifference(pair) === 0) return pair;
   // In "CP 2 N 52.1234 E 4.5678" the N starts the coordinate and does not follow the 2.
   const laterPair = findBestPair(text, pair.first.suffixStart);

@@ -16,6 +16,8 @@ export type Candidate = { end: number; evidence: Evidence; readings: CoordinateR
 export type ReaderContext = {
   /** The normalized input. */
   text: string;
+  /** The index of the first token; absent for an excerpt. */
+  contentStart?: number;
   format?: PositionFormat;
   datum?: Datum;
   localGrid?: LocalGrid;

@@ -18,7 +18,7 @@ const DATUM_NAME = new RegExp(
 );
 
 /** Rules out most text faster than `DATUM_NAME` does. */
-const DATUM_HINT = /84|27|83|50|36|42|TOKYO|PULKOVO|SRVY/;
+const DATUM_HINT = /WGS|WORLD|NAD|AMERICAN|ED[ _-]?[15]|EUROPEAN|OSGB|SRVY|TOKYO|PULKOVO|-42/;
 
 /** Returns the first datum named in normalized `text`, and the text with every name blanked so that its year is not read as a number. */
 export function extractDatumName(text: string): { text: string; datumName?: DatumName } {

@@ -1,68 +1,73 @@
 // Walks the text once and asks each reader, in order of precedence, at every place where a coordinate can start.
 import type { Position } from '../../geodesy/types';
 import type { PositionFormat } from '../types';
+import { AXIS_WORD } from './angleComponent';
 import type { Candidate, Reader, ReaderContext } from './candidate';
 import { readGeoref, readMaidenhead } from './graticuleReaders';
-import { getLabelledFormats } from './labels';
+import { HEMISPHERE_WORDS } from './hemispheres';
+import { ANGLE_FORMATS, getLabelledFormats, isAnnounced } from './labels';
 import { readLatitudeLongitude } from './latitudeLongitudeReader';
-import { readLink } from './linkReader';
+import { LINK_OPENING, readLink } from './linkReader';
+import { METRIC_AXIS_WORD } from './metricPair';
 import { readMgrs, readPolarMgrs } from './mgrsReader';
 import { readBareGrid, readLetteredGrid } from './partialGridReader';
-import { compilePattern, getMatchEnd, LETTERS, matchAt } from './patterns';
+import { compilePattern, getMatchEnd, LETTERS, matchAt, WORD_END } from './patterns';
 import { isNearAny } from './proximity';
 import type { ParseOptions } from './types';
 import { readMetricGrid, readUps, readUtm } from './utmReader';
 
 export type LocatedCandidate = Candidate & { start: number };
 
-type Notation = {
-  read: Reader;
-  formats: PositionFormat[];
-  startsWith: 'digit' | 'letter' | 'any';
-  /** Its evidence is always weak and its readings are costly, so it is only read where weak evidence is enough. */
-  needsAnnouncement?: boolean;
-};
+/** The token that a notation starts with: a number, up to four letters, or a word or sign that the notation knows. */
+type Opening = 'number' | 'letters' | 'keyword';
 
-const ANGLE_FORMATS: PositionFormat[] = ['dd', 'ddm', 'dms'];
+type Notation = { read: Reader; formats: PositionFormat[]; openings: Opening[] };
 
 const NOTATIONS: Notation[] = [
-  { read: readLink, formats: ANGLE_FORMATS, startsWith: 'letter' },
-  { read: readMgrs, formats: ['mgrs', 'usng'], startsWith: 'digit' },
-  { read: readUtm, formats: ['utm'], startsWith: 'digit' },
-  { read: readUps, formats: ['utm'], startsWith: 'letter' },
-  { read: readMaidenhead, formats: ['maidenhead'], startsWith: 'letter' },
-  { read: readGeoref, formats: ['georef'], startsWith: 'letter' },
-  { read: readPolarMgrs, formats: ['mgrs', 'usng'], startsWith: 'letter' },
-  { read: readLetteredGrid, formats: ['mgrs', 'usng', 'bng'], startsWith: 'letter' },
-  { read: readBareGrid, formats: ['mgrs', 'usng'], startsWith: 'digit', needsAnnouncement: true },
-  { read: readMetricGrid, formats: ['utm', 'local', 'bng'], startsWith: 'any' },
-  { read: readLatitudeLongitude, formats: ANGLE_FORMATS, startsWith: 'any' },
+  { read: readLink, formats: ANGLE_FORMATS, openings: ['keyword'] },
+  { read: readMgrs, formats: ['mgrs', 'usng'], openings: ['number'] },
+  { read: readUtm, formats: ['utm'], openings: ['number'] },
+  { read: readUps, formats: ['utm'], openings: ['letters'] },
+  { read: readMaidenhead, formats: ['maidenhead'], openings: ['letters'] },
+  { read: readGeoref, formats: ['georef'], openings: ['letters'] },
+  { read: readPolarMgrs, formats: ['mgrs', 'usng'], openings: ['letters'] },
+  { read: readLetteredGrid, formats: ['mgrs', 'usng', 'bng'], openings: ['letters'] },
+  { read: readBareGrid, formats: ['mgrs', 'usng'], openings: ['number'] },
+  { read: readMetricGrid, formats: ['utm', 'local', 'bng'], openings: ['number', 'keyword'] },
+  { read: readLatitudeLongitude, formats: ANGLE_FORMATS, openings: ['number', 'keyword'] },
 ];
+
+function listNotations(...openings: Opening[]): Notation[] {
+  return NOTATIONS.filter((notation) => openings.some((opening) => notation.openings.includes(opening)));
+}
+
+const NUMBER_NOTATIONS = listNotations('number');
+const LETTER_NOTATIONS = listNotations('letters');
+const KEYWORD_NOTATIONS = listNotations('keyword');
+const WORD_NOTATIONS = listNotations('letters', 'keyword');
+
+const KEYWORD = compilePattern(
+  `[-+]|${LINK_OPENING}|${METRIC_AXIS_WORD}|${AXIS_WORD}|(?:${HEMISPHERE_WORDS})${WORD_END}`,
+);
+const MAXIMUM_LETTER_COUNT = 4;
 
 /** A word (with any apostrophe), a number (with any decimals or time fields), a sign, or a CJK or Hangul character. */
 const TOKEN = new RegExp(`[${LETTERS}]+(?:'[A-Z]+)?|\\d+(?:[.:]\\d+)*|[-+\\u3400-\\uD7A3]`, 'g');
 const WORD_CHARACTER = /[0-9A-Z]/;
-/** Every notation has a digit within its first few words, except a link. */
-const DIGIT_OR_LINK_AHEAD = compilePattern(/\D{0,24}\d|[A-Z]{2,20}(?::|\.[A-Z])/);
 const SHORT_WORD = compilePattern(/[A-Z]{1,2} (?=[A-Z]{2})/);
-const CONTENT_CHARACTER = new RegExp(`[0-9${LETTERS}]`, 'g');
-
-function hasContentFrom(text: string, index: number): boolean {
-  CONTENT_CHARACTER.lastIndex = index;
-  return CONTENT_CHARACTER.test(text);
-}
 
 /** A token that touches the one before it starts a coordinate only after a label, as in "MGRS18SUJ2306". */
 function canStartAt(text: string, start: number): boolean {
-  if (!matchAt(DIGIT_OR_LINK_AHEAD, text, start)) return false;
-  if (start === 0 || !WORD_CHARACTER.test(text[start - 1])) return true;
-  if (text[start] === '-' || text[start] === '+') return true;
+  if (start === 0 || text[start] === '-' || text[start] === '+' || !WORD_CHARACTER.test(text[start - 1])) return true;
   return text[start - 1] >= 'A' && getLabelledFormats(text, start).length > 0;
 }
 
-function isAnnounced(context: ReaderContext, start: number, { formats }: Notation): boolean {
-  if (context.format !== undefined) return true;
-  return getLabelledFormats(context.text, start).some((format) => formats.includes(format));
+function selectNotations(text: string, token: RegExpExecArray): Notation[] {
+  if (!canStartAt(text, token.index)) return [];
+  if (token[0][0] >= '0' && token[0][0] <= '9') return NUMBER_NOTATIONS;
+  const isKeyword = matchAt(KEYWORD, text, token.index) !== null;
+  if (token[0].length > MAXIMUM_LETTER_COUNT) return isKeyword ? KEYWORD_NOTATIONS : [];
+  return isKeyword ? WORD_NOTATIONS : LETTER_NOTATIONS;
 }
 
 function hasNearbyReading({ readings }: Candidate, origins: Position[]): boolean {
@@ -82,20 +87,17 @@ function isWordBeforePartialGrid(context: ReaderContext, start: number, candidat
 }
 
 /** Of a valid and an invalid candidate at the same start, the valid one wins unless it reads less of the text. */
-function readAt(context: ReaderContext, start: number, notations: Notation[], isFirst: boolean): Candidate | undefined {
-  const startsWith = context.text[start] >= '0' && context.text[start] <= '9' ? 'digit' : 'letter';
+function readAt(context: ReaderContext, start: number, notations: Notation[]): Candidate | undefined {
   let refusal: Candidate | undefined;
   for (const notation of notations) {
-    if (notation.startsWith !== 'any' && notation.startsWith !== startsWith) continue;
-    if (notation.needsAnnouncement && !isFirst && !isAnnounced(context, start, notation)) continue;
+    if (context.format && !notation.formats.includes(context.format)) continue;
     const candidate = notation.read(context, start);
     if (!candidate || (refusal && candidate.end < refusal.end)) continue;
 
     const isAccepted =
       candidate.evidence === 'strong' ||
-      (isFirst && !hasContentFrom(context.text, candidate.end)) ||
       (candidate.evidence === 'plausible' && hasNearbyReading(candidate, context.origins)) ||
-      isAnnounced(context, start, notation);
+      isAnnounced(context, start, candidate.end, notation.formats);
     if (!isAccepted || isWordBeforePartialGrid(context, start, candidate)) continue;
     if (candidate.readings.length > 0) return candidate;
     if (!refusal || candidate.end > refusal.end) refusal = candidate;
@@ -121,17 +123,26 @@ function listOrigins(referencePosition: Position | undefined, lastPosition: Posi
 /** `text` is normalized. Returns valid and invalid candidates in order; they do not overlap. */
 export function findCandidates(text: string, options: ParseOptions): LocatedCandidate[] {
   const { format, datum, localGrid, referencePosition } = options;
-  const notations = format ? NOTATIONS.filter(({ formats }) => formats.includes(format)) : NOTATIONS;
-  const context = { text, format, datum, localGrid, origins: referencePosition ? [referencePosition] : [] };
+
+  const firstToken = matchAt(TOKEN, text, 0);
+  const contentStart = options.isExcerpt ? undefined : firstToken?.index;
+  const context = {
+    text,
+    contentStart,
+    format,
+    datum,
+    localGrid,
+    origins: referencePosition ? [referencePosition] : [],
+  };
   const candidates: LocatedCandidate[] = [];
-  let isFirst = !options.isExcerpt;
+
   let index = 0;
 
-  for (let token = matchAt(TOKEN, text, 0); token; token = matchAt(TOKEN, text, index)) {
+  for (let token = firstToken; token; token = matchAt(TOKEN, text, index)) {
     const start = token.index;
-    const candidate = canStartAt(text, start) ? readAt(context, start, notations, isFirst) : undefined;
+    const candidate = readAt(context, start, selectNotations(text, token));
     index = candidate?.end ?? getMatchEnd(token);
-    isFirst = false;
+
     if (!candidate) continue;
     const ordered = preferNearbyReadings(candidate, context.origins);
     candidates.push({ ...ordered, start });

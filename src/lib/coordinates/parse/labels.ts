@@ -1,9 +1,10 @@
 // The words that announce a coordinate: "MGRS:", "grid ref", "Locator".
 import type { PositionFormat } from '../types';
-import { joinWords, LETTERS } from './patterns';
+import type { ReaderContext } from './candidate';
+import { compilePattern, joinWords, LETTERS, matchAt } from './patterns';
 
 const GRID_FORMATS: PositionFormat[] = ['mgrs', 'usng', 'utm', 'bng', 'maidenhead'];
-const ANGLE_FORMATS: PositionFormat[] = ['dd', 'ddm', 'dms'];
+export const ANGLE_FORMATS: PositionFormat[] = ['dd', 'ddm', 'dms'];
 
 const LABEL_GROUPS: { formats: PositionFormat[]; words: string[] }[] = [
   { formats: ['mgrs'], words: ['MGRS', 'UTMREF', 'MGRS GRID'] },
@@ -41,24 +42,24 @@ const FORMATS_BY_LABEL = new Map(
 );
 
 const LABEL_WORDS = joinWords(LABEL_GROUPS.flatMap(({ words }) => words));
-const TRAILING_LABEL = new RegExp(`(?:^|[^${LETTERS}])(${LABEL_WORDS})(?: IS)?[\\s.:=#(-]{0,3}$`);
-
-/** Longer than any label with its separator. */
-const LOOK_BEHIND_LENGTH = 24;
+const LABEL_BEFORE = compilePattern(`(?<=(?<![${LETTERS}])(${LABEL_WORDS})(?: IS)?[\\s.:=#(-]{0,3})`);
+const CONTENT_AHEAD = compilePattern(`[^0-9${LETTERS}]*[0-9${LETTERS}]`);
 
 /** Returns the formats that the label directly before `index` announces; none without a label. */
 export function getLabelledFormats(text: string, index: number): PositionFormat[] {
-  if (index === 0) return [];
-  const match = TRAILING_LABEL.exec(text.slice(Math.max(0, index - LOOK_BEHIND_LENGTH), index));
-  return (match && FORMATS_BY_LABEL.get(match[1].replace(/ /g, ''))) ?? [];
+  const match = index > 0 && matchAt(LABEL_BEFORE, text, index);
+  return (match && FORMATS_BY_LABEL.get(match[1].replace(/ /g, ''))) || [];
+}
+
+/** Whether the span is known to be one of `formats`: by the chosen format, by a label, or by filling the input. */
+export function isAnnounced(context: ReaderContext, start: number, end: number, formats: PositionFormat[]): boolean {
+  if (context.format !== undefined) return true;
+  if (start === context.contentStart && !matchAt(CONTENT_AHEAD, context.text, end)) return true;
+  return getLabelledFormats(context.text, start).some((format) => formats.includes(format));
 }
 
 /** Whether the chosen format, or else a label before `index`, asks for `format` and nothing else. */
-export function isOnlyFormat(
-  context: { text: string; format?: PositionFormat },
-  index: number,
-  format: PositionFormat,
-): boolean {
+export function isOnlyFormat(context: ReaderContext, index: number, format: PositionFormat): boolean {
   const formats = context.format ? [context.format] : getLabelledFormats(context.text, index);
   return formats.length === 1 && formats[0] === format;
 }

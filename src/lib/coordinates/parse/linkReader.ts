@@ -5,7 +5,8 @@ import { readMgrs } from './mgrsReader';
 import { normalizeText } from './normalizeText';
 import { compilePattern, getMatchEnd, matchAt } from './patterns';
 
-const LINK = compilePattern(/(?:HTTPS?:\/\/|WWW\.|GEO:|MAPS\.|[A-Z]{2,20}:\/\/)[^\s<>]+/);
+export const LINK_OPENING = /(?:[A-Z]{2,20}:\/\/|WWW\.|GEO:|MAPS\.)/.source;
+const LINK = compilePattern(LINK_OPENING, /[^\s<>]+/);
 
 const NUMBER = /([-+]?\d{1,3}(?:\.\d+)?)(?!\d)/.source;
 

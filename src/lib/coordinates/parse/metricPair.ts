@@ -14,7 +14,8 @@ export type MetricPair = GridPoint & {
 type Axis = 'E' | 'N';
 type MetricValue = { text: string; end: number; axis?: Axis };
 
-const AXIS_PREFIX = /(?:EASTING|NORTHING|EAST|NORTH|RECHTSWERT|HOCHWERT|[ENXY])\s?[:=]?\s?/;
+export const METRIC_AXIS_WORD = /(?:EASTING|NORTHING|EAST|NORTH|RECHTSWERT|HOCHWERT|[ENXY])(?![A-Z])/.source;
+const AXIS_PREFIX = `${METRIC_AXIS_WORD}\\s?[:=]?\\s?`;
 const AXIS_SUFFIX = /(?: ?(EAST(?:ING)?|NORTH(?:ING)?|[EN]))?(?![A-Z])/;
 const MILLIONS = /\d{1,2}[,. ']\d{3}[,. ']\d{3}/.source;
 const THOUSANDS = /\d{3}[, ']\d{3}|\d{3}\.\d{3}(?![.,]?\d{4})/.source;

@@ -27,7 +27,8 @@ const REPLACEMENTS = new Map(
 const INVISIBLE = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/;
 
 /** Anything that upper-casing alone does not normalize. */
-const IRREGULAR = /[^ -_a-~°\n]|\s\s|''/;
+const IRREGULAR_CHARACTER = /[^ -_a-~°\n]/g;
+const MERGEABLE_PAIR = /\s\s|''/;
 
 /** Returns the standard form of one UTF-16 unit, or an empty string for an invisible one. */
 export function normalizeCharacter(character: string): string {
@@ -53,7 +54,8 @@ function mergeCharacters(first: string | undefined, second: string): string | un
 
 /** Reduces case, digits, marks and white space to the forms that the readers expect. */
 export function normalizeText(source: string): NormalizedText {
-  if (!IRREGULAR.test(source)) return { text: source.toUpperCase() };
+  const text = source.replace(IRREGULAR_CHARACTER, normalizeCharacter).toUpperCase();
+  if (text.length === source.length && !MERGEABLE_PAIR.test(text)) return { text };
 
   const characters: string[] = [];
   const sourceIndices: number[] = [];

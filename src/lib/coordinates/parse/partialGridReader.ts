@@ -6,13 +6,14 @@ import type { PrecisionDigits } from '../types';
 import { createCandidate, createRefusal, type Candidate, type Evidence, type ReaderContext } from './candidate';
 import { countDigits, readDigitGroups, type DigitGroups } from './digitGroups';
 import { completeSquare, completeZone, type CompletionOptions } from './gridCompletion';
-import { getLabelledFormats, isOnlyFormat } from './labels';
+import { getLabelledFormats, isAnnounced, isOnlyFormat } from './labels';
 import { getMgrsFormat } from './mgrsReader';
 import { compilePattern, getMatchEnd, matchAt } from './patterns';
 import { isNearAny, removeDuplicatePositions } from './proximity';
 import type { CoordinateReading, ParseError } from './types';
 
 const SQUARE = compilePattern(/[A-Z]{2}/);
+const BARE_DIGITS = compilePattern(/\d\d\D{0,4}\d\D{0,4}\d/);
 const MGRS_SQUARE = /^[A-HJ-NP-Z]{2}$/;
 
 /** "Grid reference". It is also a valid pair of square letters. */
@@ -59,8 +60,9 @@ function isInReach({ position }: CoordinateReading, origins: Position[]): boolea
 }
 
 /** Whether the digits are grouped as only a grid reference is, so that a failure to complete it is worth reporting. */
-function hasGridShape(digits: DigitGroups): boolean {
-  return digits.easting.length === digits.northing.length && countDigits(digits) >= (digits.isSplit ? 6 : 8);
+function hasGridShape(digits: DigitGroups, written: string): boolean {
+  if (written.includes('-')) return false;
+  return countDigits(digits) >= (digits.isSplit ? 6 : 8);
 }
 
 export function readLetteredGrid(context: ReaderContext, start: number): Candidate | undefined {
@@ -70,6 +72,7 @@ export function readLetteredGrid(context: ReaderContext, start: number): Candida
   const [square] = match;
   const isLabel = square === GRID_REFERENCE_LABEL && countDigits(digits) >= 4;
   const evidence = isLabel ? 'strong' : countDigits(digits) >= 6 ? 'plausible' : 'weak';
+  if (evidence === 'weak' && !isAnnounced(context, start, digits.end, ['mgrs', 'usng', 'bng'])) return undefined;
   if (isOnlyFormat(context, start, 'bng')) return readBritishSquare(square, digits, evidence);
 
   const digitError = checkSquareDigits(digits);
@@ -79,24 +82,26 @@ export function readLetteredGrid(context: ReaderContext, start: number): Candida
     ...(isLabel ? completeFromOrigins(context, start, (options) => completeSquare(digits, options)) : []),
     ...completeFromOrigins(context, start, (options) => completeZone(square, digits, options)),
   ]);
+  const isGridShape = hasGridShape(digits, context.text.slice(start, digits.end));
   const isMgrsOnly = isOnlyFormat(context, start, 'mgrs') || isOnlyFormat(context, start, 'usng');
   const british = readBritishSquare(square, digits, evidence);
   if (!isMgrsOnly) readings.push(...listBritishReadings(british, readings.length > 0, context.origins));
   if (readings.length > 0) {
-    const isDistinctive = digits.isSplit && hasGridShape(digits) && isInReach(readings[0], context.origins);
+    const isDistinctive = digits.isSplit && isGridShape && isInReach(readings[0], context.origins);
     return { end: digits.end, evidence: isDistinctive ? 'strong' : evidence, readings };
   }
 
   if (!MGRS_SQUARE.test(square)) return undefined;
   const error: ParseError =
     context.origins.length > 0 ? { code: 'squareNotNearby', values: { square } } : NEEDS_POSITION;
-  return createRefusal(digits.end, hasGridShape(digits) ? 'strong' : evidence, error);
+  return createRefusal(digits.end, isGridShape ? 'strong' : evidence, error);
 }
 
 export function readBareGrid(context: ReaderContext, start: number): Candidate | undefined {
-  const digits = readDigitGroups(context.text, start);
+  const digits = matchAt(BARE_DIGITS, context.text, start) && readDigitGroups(context.text, start);
   if (!digits || countDigits(digits) < 4 || countDigits(digits) > 10) return undefined;
-  const isLabelled = context.format !== undefined || getLabelledFormats(context.text, start).includes('mgrs');
+  if (!isAnnounced(context, start, digits.end, ['mgrs', 'usng'])) return undefined;
+  const isLabelled = context.format !== undefined || getLabelledFormats(context.text, start).length > 0;
   // Unlabelled, "45 26" is a latitude and longitude, and "555-0123" is a telephone number.
   if (!isLabelled && (countDigits(digits) < 6 || /[^\d\s]/.test(context.text.slice(start, digits.end)))) {
     return undefined;

@@ -39,6 +39,11 @@ const ZONE_LABEL = /(?:UTM|ZONE|ZONA|FUSEAU|HUSO)[\s:=]{0,3}$/;
 const LONGEST_ZONE_LABEL = 10;
 const EASTING_LIMIT_M = 1_000_000;
 
+/** These two only rule out most text early. */
+const SIX_DIGITS = /(?:\d{1,2}[,. '])?\d{3}[,. ']?\d{3}/;
+const LONG_NUMBER = compilePattern(/\D{0,16}/, SIX_DIGITS);
+const LONG_NUMBER_AFTER_ZONE = compilePattern(/\d\d?\D{1,64}/, SIX_DIGITS);
+
 /** Without a zone, "155.160 155.235" has decimal points and not thousands separators. */
 const DECIMAL_PAIR = /^\D*\d{3}[.,]\d{3}\D+\d{3}[.,]\d{3}\D*$/;
 
@@ -98,7 +103,7 @@ function readPairAfter(zoneMatch: RegExpExecArray | null, text: string): MetricP
 
 export function readUtm(context: ReaderContext, start: number): Candidate | undefined {
   const { text } = context;
-  const zoneAlone = matchAt(ZONE_ALONE, text, start);
+  const zoneAlone = matchAt(LONG_NUMBER_AFTER_ZONE, text, start) && matchAt(ZONE_ALONE, text, start);
   if (!zoneAlone) return undefined;
   const zone = Number(zoneAlone[1]);
   const withLetter = matchAt(ZONE_BEFORE_AXES, text, start) ? null : matchAt(ZONE_WITH_LETTER, text, start);
@@ -152,6 +157,7 @@ function listZoneCompletions(pair: MetricPair, { origins, datum }: ReaderContext
 
 /** Reads an easting and a northing that no zone precedes. */
 export function readMetricGrid(context: ReaderContext, start: number): Candidate | undefined {
+  if (context.format !== 'local' && !matchAt(LONG_NUMBER, context.text, start)) return undefined;
   const pair = readMetricPair(context.text, start);
   if (!pair) return undefined;
   if (context.format === 'local') {

@@ -1,0 +1,46 @@
+import { isNearAny } from '../coordinates/parse/proximity';
+import type { CoordinateMatch, Rejection } from '../coordinates/parse/types';
+import { FAR_DISTANCE_M } from './distanceFlags';
+import type { PageContext } from './pageContext';
+import { doSpansOverlap } from './passage';
+
+/** A coordinate in a passage. Of two that overlap, the one with the higher `score` is the more likely. */
+export type Finding = { match: CoordinateMatch; cost: number; score: number; isNearAnchor: boolean };
+
+export type PassageReading = { findings: Finding[]; rejections: Rejection[] };
+
+const COST_WEIGHT = 1.5;
+
+/** Added to the score of a reading near an anchor. It outweighs one guess. */
+export const NEARBY_BONUS = 6;
+
+/** A reading that scores within this margin of the best one is offered as an alternative. */
+export const ALTERNATIVE_MARGIN = 1;
+
+/** Counts the letters and digits that a reading explains, less the weighted cost of its repairs. */
+export function computeBaseScore(text: string, cost: number): number {
+  return text.replace(/[^0-9A-Za-z]/g, '').length - COST_WEIGHT * cost;
+}
+
+export function createFinding(
+  match: CoordinateMatch,
+  writtenText: string,
+  cost: number,
+  context: PageContext,
+): Finding {
+  const isNearAnchor = isNearAny(match.position, context.anchors, FAR_DISTANCE_M);
+  return { match, cost, isNearAnchor, score: computeBaseScore(writtenText, cost) + (isNearAnchor ? NEARBY_BONUS : 0) };
+}
+
+export function doFindingsOverlap(first: Finding, second: Finding): boolean {
+  return doSpansOverlap(first.match.span, second.match.span);
+}
+
+/** Whether more digits follow that the match could not read, as in "BQ 9274 G#84" and "IM67or%8". */
+export function isCutShort({ span, format, precisionDigits }: CoordinateMatch, text: string): boolean {
+  const after = text.slice(span.end, span.end + 8);
+  if (/^[^\s\w,;/|-]{1,2}\d/.test(after)) return true;
+  if (precisionDigits > 2 || format === 'maidenhead') return false;
+  const isSingleGroup = /[A-Z]\s?\d{2,4}$/i.test(text.slice(span.start, span.end));
+  return isSingleGroup && /^ \S{0,3}\d\S/.test(after);
+}
