@@ -104,6 +104,16 @@ describe('bearing lock', () => {
     expect(await screen.findByText('Right 10°')).toBeVisible();
   });
 
+  it('keeps the north of a bearing being typed when the first fix arrives', async () => {
+    const { services, stores } = await openCompass({ services: { location: createFakeLocation({ fix: null }) } });
+    await pressButton('Enter bearing');
+    fireEvent.changeText(await screen.findByLabelText('Bearing'), '124');
+    act(() => services.location.emitFix({ position: POSITION }));
+    await pressButton('Lock bearing');
+    await screen.findByText(/^Locked on/);
+    expect(stores.settings.getState().settings.lockedBearing).toEqual({ bearingDeg: 124, north: 'magnetic' });
+  });
+
   it('refuses a bearing beyond a full turn', async () => {
     await openCompass();
     await lockEnteredBearing('361');

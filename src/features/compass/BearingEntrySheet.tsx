@@ -17,7 +17,8 @@ export function BearingEntrySheet({ frame, onLock, onClose }: BearingEntrySheetP
   const { t } = useTranslation(['compass', 'units']);
   const [text, setText] = useState('');
   const [isRefused, setIsRefused] = useState(false);
-  const { north, unit } = frame;
+  // The first fix changes the frame's north, which must not change the meaning of a bearing being typed.
+  const [{ north, unit }] = useState(frame);
 
   function changeText(newText: string): void {
     setText(newText);
@@ -40,6 +41,7 @@ export function BearingEntrySheet({ frame, onLock, onClose }: BearingEntrySheetP
       <NumberField
         label={t('lock.bearing')}
         value={text}
+        onSubmitEditing={submitBearing}
         onChangeText={changeText}
         unit={`${unit === 'mil' ? t('units:unit.mil') : '°'} ${t(`units:north.${north}`)}`}
         allowsDecimal={unit === 'deg'}
