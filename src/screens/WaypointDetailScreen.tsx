@@ -30,7 +30,7 @@ function WaypointDetail({ waypoint }: { waypoint: Waypoint }): ReactElement {
   const photos = useWaypointPhotos(waypoint.id);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { actions, actionSheets } = useWaypointActions([waypoint], { onDeleted: () => navigation.goBack() });
-  const { id: waypointId, name, position, note } = waypoint;
+  const { id: waypointId, name, position, precisionDigits, note } = waypoint;
 
   return (
     <Screen
@@ -49,7 +49,7 @@ function WaypointDetail({ waypoint }: { waypoint: Waypoint }): ReactElement {
             variant="tonal"
             icon="map-outline"
             label={t('showOnMap')}
-            onPress={() => openTab('Map', { position, name })}
+            onPress={() => openTab('Map', { position, name, precisionDigits })}
           />
         </ButtonRow>
       }

@@ -4,6 +4,8 @@ import { computeDistanceM } from '../../src/lib/geodesy';
 import { createFakeCamera } from '../fakes/camera';
 import { createFakeImages } from '../fakes/images';
 import { FAKE_POSITION } from '../fakes/location';
+import { createFakeRecognizer } from '../fakes/recognizer';
+import { pressShutter, tickRow } from '../features/scan/scanDriver';
 import { openTab, pressButton, renderApp } from '../support/renderApp';
 import type { RuntimeOptions } from '../support/startRuntime';
 import { AID_POST_POSITION, CHECKPOINT_POSITION, openWaypointList } from '../support/waypointScreens';
@@ -103,6 +105,17 @@ describe('position', () => {
     await pressButton('New waypoint');
     await pressButton('My position');
     expect((await saveWaypoint(runtime, 'WP 001')).position).toEqual(FAKE_POSITION);
+  });
+
+  it('is taken from the scanner with its precision and source', async () => {
+    const recognizer = createFakeRecognizer({ results: [['RV 30U VC 712 479', 'LZ 30U VC 7210 4655']] });
+    const runtime = await openEditor('Aid post', { services: { recognizer } });
+    await pressButton('Scan');
+    await pressShutter();
+    await tickRow('RV');
+    await pressButton('Use this grid');
+    await screen.findByDisplayValue('30U VC 712 479');
+    expect(await saveWaypoint(runtime, 'Aid post')).toMatchObject({ precisionDigits: 3, source: 'scan' });
   });
 
   it('is required', async () => {

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Waypoint } from '../../lib/waypoints';
 import { createStyles, spacing } from '../../theme';
@@ -16,7 +16,8 @@ type WaypointListItemProps = {
   onLongPress?: (waypoint: Waypoint) => void;
 };
 
-const SYMBOL_SIZE = 36;
+/** At the default text size. In a narrower row the range goes below the grid, which would otherwise wrap. */
+const MIN_WIDTH_FOR_RANGE_COLUMN = 350;
 
 export const WaypointListItem = memo(function WaypointListItem({
   waypoint,
@@ -25,6 +26,8 @@ export const WaypointListItem = memo(function WaypointListItem({
   onLongPress,
 }: WaypointListItemProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRangeColumn = width / fontScale >= MIN_WIDTH_FOR_RANGE_COLUMN;
   const isCheckbox = isChecked !== undefined;
   return (
     <Touchable
@@ -34,12 +37,13 @@ export const WaypointListItem = memo(function WaypointListItem({
       onLongPress={onLongPress && (() => onLongPress(waypoint))}
       style={[styles.row, isChecked && styles.checked]}
     >
-      <WaypointSymbol code={waypoint.symbolCode} size={SYMBOL_SIZE} />
+      <WaypointSymbol code={waypoint.symbolCode} />
       <View style={styles.text}>
         <Text variant="rowTitle" numberOfLines={2}>
           {waypoint.name}
         </Text>
         <WaypointGrid waypoint={waypoint} size="small" color="textSecondary" />
+        {!hasRangeColumn && <WaypointRange isInline position={waypoint.position} />}
       </View>
       {isCheckbox ? (
         <Icon
@@ -47,7 +51,7 @@ export const WaypointListItem = memo(function WaypointListItem({
           color={isChecked ? 'primary' : 'textSecondary'}
         />
       ) : (
-        <WaypointRange position={waypoint.position} />
+        hasRangeColumn && <WaypointRange position={waypoint.position} />
       )}
     </Touchable>
   );

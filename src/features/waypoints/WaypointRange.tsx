@@ -6,12 +6,15 @@ import { Text } from '../../ui';
 import { useReferencePosition } from '../location/useLocation';
 import { useFormatters } from '../units/useFormatters';
 
-/** The range and bearing at the end of a row. It subscribes by itself, so that the user's movement spares the list. */
-export function WaypointRange({ position }: { position: Position }): ReactElement | null {
+type WaypointRangeProps = { position: Position; isInline?: boolean };
+
+/** The range and bearing of a row. It subscribes by itself, so that the user's movement spares the list. */
+export function WaypointRange({ position, isInline = false }: WaypointRangeProps): ReactElement | null {
   const origin = useReferencePosition({ isWatching: false });
   const { formatRangeAndBearing } = useFormatters();
   if (!origin) return null;
-  const { distance, bearing } = formatRangeAndBearing(origin, position);
+  const { text, distance, bearing } = formatRangeAndBearing(origin, position);
+  if (isInline) return <Text variant="captionStrong">{text}</Text>;
   return (
     <View style={styles.range}>
       <Text variant="rowTitle">{distance.text}</Text>
