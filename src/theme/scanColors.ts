@@ -1,3 +1,4 @@
+import { withOpacity } from './color';
 import type { AppTheme } from './themes';
 
 /** Mid tones, which stand out on white paper and on a dark screen alike. */
@@ -12,4 +13,9 @@ const DAY_BOX_COLORS = {
 /** Returns the colour of a box drawn over a scanned photo. */
 export function getScanBoxColor(tone: keyof typeof DAY_BOX_COLORS, theme: AppTheme): string {
   return theme.isNight ? theme.colors.text : DAY_BOX_COLORS[tone];
+}
+
+/** Returns the ground of a bar over a camera view or photo. A light bar is opaque, as a picture would turn it grey. */
+export function getCameraBarColor({ dark, colors }: AppTheme): string {
+  return dark ? withOpacity(colors.background, 0.88) : colors.background;
 }

@@ -34,24 +34,26 @@ async function startWorker(): Promise<Worker> {
   });
 }
 
-function convertLine({ baseline, bbox, words }: Line, scale: number): LocatedLine {
-  const angleRad = Math.atan2(baseline.y1 - baseline.y0, baseline.x1 - baseline.x0);
-  const corners = estimateCorners(bbox, angleRad, scale);
+function convertLine(line: Line, scale: number): LocatedLine {
+  const corners = getCorners(line.bbox, line, scale);
   return {
-    text: words.map((word) => word.text).join(' '),
+    text: line.words.map((word) => word.text).join(' '),
     frame: getBoundingRect(corners),
     corners,
-    words: words.map((word) => ({ text: word.text, corners: estimateCorners(word.bbox, angleRad, scale) })),
+    words: line.words.map((word) => ({ text: word.text, corners: getCorners(word.bbox, line, scale) })),
   };
 }
 
-/** Tesseract reports upright boxes, which a slope makes taller than their text. */
-function estimateCorners({ x0, y0, x1, y1 }: Bbox, angleRad: number, scale: number): Quad {
-  const textHeight = Math.max((y1 - y0) / 4, y1 - y0 - (x1 - x0) * Math.abs(Math.tan(angleRad)));
+/** Tesseract's boxes are upright and include specks and rulings, so the height and slope come from the line. */
+function getCorners({ x0, x1 }: Bbox, { baseline, rowAttributes }: Line, scale: number): Quad {
+  const slope = (baseline.y1 - baseline.y0) / Math.max(1, baseline.x1 - baseline.x0);
+  const { rowHeight, descenders } = rowAttributes;
+  const centerX = (x0 + x1) / 2;
+  const centerY = baseline.y0 + (centerX - baseline.x0) * slope - (rowHeight - descenders) / 2;
   return getBoxCorners({
-    center: { x: (x0 + x1) / 2 / scale, y: (y0 + y1) / 2 / scale },
+    center: { x: centerX / scale, y: centerY / scale },
     width: (x1 - x0) / scale,
-    height: textHeight / scale,
-    angleRad,
+    height: rowHeight / scale,
+    angleRad: Math.atan(slope),
   });
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, radii, spacing } from '../../theme';
+import { createStyles, radii, spacing, useAppTheme } from '../../theme';
 import { Icon, type IconName, Touchable } from '../../ui';
 
 type ShutterButtonProps = { label: string; icon: IconName; isDisabled?: boolean; onPress: () => void };
@@ -10,21 +10,22 @@ const SHUTTER_SIZE = 80;
 
 export function ShutterButton({ label, icon, isDisabled, onPress }: ShutterButtonProps): ReactElement {
   const styles = useStyles();
+  const { isNight } = useAppTheme();
   return (
     <Touchable accessibilityLabel={label} isDisabled={isDisabled} onPress={onPress} style={styles.ring}>
       <View style={styles.disc}>
-        <Icon name={icon} size={spacing.xxl} color="primary" />
+        <Icon name={icon} size={spacing.xxl} color={isNight ? 'primary' : 'onPrimary'} />
       </View>
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isNight }) => ({
   ring: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,
     padding: spacing.xs,
-    borderColor: colors.onCamera,
+    borderColor: colors.primary,
     borderRadius: radii.pill,
     borderWidth: 3,
   },
@@ -33,6 +34,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: isNight ? colors.primaryContainer : colors.primary,
   },
 }));

@@ -30,11 +30,11 @@ export function MarkedText({ text, marks, variant }: MarkedTextProps): ReactElem
   );
 }
 
-const useStyles = createStyles(({ colors, isNight }) => ({
+const useStyles = createStyles(({ colors }) => ({
   text: { flexGrow: 1 },
   doubtful: {
-    color: isNight ? colors.onPrimary : colors.warning,
-    backgroundColor: isNight ? colors.primary : colors.warningContainer,
+    color: colors.surface,
+    backgroundColor: colors.warning,
     textDecorationLine: 'underline',
   },
   completed: {

@@ -27,18 +27,26 @@ export type RowBox = { rowId: number; box: TextBox; tone: Tone; isSelected: bool
 type PhotoOverviewProps = {
   image: UprightImage;
   rowBoxes?: RowBox[];
+  /** What to keep in view, if not the rows' boxes. */
+  focusBoxes?: TextBox[];
   /** Heights at the top and bottom that controls cover. The photo extends under them; the boxes do not. */
   insets?: { top: number; bottom: number };
   onPressRow?: (rowId: number) => void;
 };
 
 /** The scanned photo with a box on each coordinate. Fills its parent. */
-export function PhotoOverview({ image, rowBoxes = [], insets, onPressRow }: PhotoOverviewProps): ReactElement {
+export function PhotoOverview({
+  image,
+  rowBoxes = [],
+  focusBoxes,
+  insets,
+  onPressRow,
+}: PhotoOverviewProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('scan');
   const [size, handleLayout] = useViewSize();
   const boxes = rowBoxes.map(({ box }) => box);
-  const placement = size && placeOverview({ width: image.widthPx, height: image.heightPx }, size, boxes);
+  const placement = size && placeOverview({ width: image.widthPx, height: image.heightPx }, size, focusBoxes ?? boxes);
   const placedBoxes = placement ? boxes.map((box) => placeBox(box, placement)) : [];
 
   // Lines can be closer together than a fingertip, so one target picks the nearest box.

@@ -5,14 +5,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { placeCrop } from '../../lib/photoGeometry/placement';
 import { locateRow } from '../../lib/scanReview/locateRows';
 import type { ScanRow } from '../../lib/scanReview/scanRow';
-import { createStyles, radii, spacing } from '../../theme';
+import { createStyles, leftToRight, radii, spacing, withOpacity } from '../../theme';
 import { NightTint } from '../../ui';
 import type { Capture } from './createScanSession';
 import { PlacedPhoto } from './PlacedPhoto';
 import { useViewSize } from './useViewSize';
 
 /** About the height of the reading's digits, so that the two can be compared at a glance. */
-const TEXT_HEIGHT = 22;
+const TEXT_HEIGHT = 21;
 
 /** The part of the photo that a row was read from, levelled: one strip for each line or distant table cell. */
 export function RowCrop({
@@ -38,10 +38,14 @@ export function RowCrop({
 
   return (
     <View accessible role="img" accessibilityLabel={t('crop', { name })} onLayout={handleLayout} style={styles.strips}>
-      {crops.map(({ placement, viewHeight }, index) => (
-        <NightTint key={index} style={[styles.strip, { height: viewHeight }]}>
-          <PlacedPhoto image={image} placement={placement} />
-        </NightTint>
+      {crops.map(({ placement, viewHeight, textStart, textEnd }, index) => (
+        <View key={index} style={[styles.strip, { height: viewHeight }]}>
+          <NightTint>
+            <PlacedPhoto image={image} placement={placement} />
+          </NightTint>
+          <View style={[styles.surroundings, { start: 0, width: Math.max(0, textStart - spacing.xs) }]} />
+          <View style={[styles.surroundings, { start: textEnd + spacing.xs, end: 0 }]} />
+        </View>
       ))}
     </View>
   );
@@ -49,5 +53,7 @@ export function RowCrop({
 
 const useStyles = createStyles(({ colors }) => ({
   strips: { minHeight: TEXT_HEIGHT, gap: spacing.xs },
-  strip: { borderRadius: radii.small, backgroundColor: colors.camera },
+  strip: { ...leftToRight, overflow: 'hidden', borderRadius: radii.small, backgroundColor: colors.outline },
+  // Shaded, so that a neighbouring word is not taken for part of the coordinate while a dropped digit still shows.
+  surroundings: { position: 'absolute', top: 0, bottom: 0, backgroundColor: withOpacity(colors.camera, 0.28) },
 }));

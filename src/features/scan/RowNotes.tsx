@@ -26,6 +26,7 @@ export function RowNotes({ row, flags, datum }: RowNotesProps): ReactElement {
     const character = row.text[mark.index];
     if (mark.kind === 'completed') return [];
     if (mark.kind === 'disputed') return mark.others.map((other) => t('note.disputed', { character, other }));
+    if (!/[a-z\d]/i.test(character)) return [t(character === '.' ? 'note.decimalPoint' : 'note.symbol')];
     return [t(mark.original ? 'note.repaired' : 'note.inserted', { original: mark.original, character })];
   }
 

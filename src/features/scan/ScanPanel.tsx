@@ -7,6 +7,7 @@ import { Row, Text } from '../../ui';
 
 type ScanPanelProps = {
   title: string;
+  subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
   footer?: ReactNode;
@@ -14,16 +15,23 @@ type ScanPanelProps = {
 };
 
 /** The panel below the photo. It takes the height of its content, as far as the screen allows. */
-export function ScanPanel({ title, leading, trailing, footer, children }: ScanPanelProps): ReactElement {
+export function ScanPanel({ title, subtitle, leading, trailing, footer, children }: ScanPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
       <Row gap={spacing.md} style={styles.header}>
         {leading}
-        <Text variant="section" role="heading" aria-live="polite" maxFontSizeMultiplier={1.3} style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text variant="section" role="heading" aria-live="polite" maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="captionStrong" color="error">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
         {trailing}
       </Row>
       {children}

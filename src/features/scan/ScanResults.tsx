@@ -2,22 +2,24 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
+import type { CoordinateReading } from '../../lib/coordinates';
 import { isSelectable, lockRow, markRowsSaved, replaceReading, setRowsSelected } from '../../lib/scanReview/editRows';
 import { findOverviewCaptureIndex, locateRow } from '../../lib/scanReview/locateRows';
 import { isValidRow, type ValidScanRow } from '../../lib/scanReview/scanRow';
 import { confirmReading } from '../../lib/scanReview/scannedCoordinate';
 import type { ScanMode } from '../../navigation/routes/scanRoutes';
 import { spacing } from '../../theme';
-import { Button, Chip, Row, StatusPill, Text } from '../../ui';
-import { DatumChip } from '../coordinates';
+import { Button } from '../../ui';
 import { CoordinateSheet } from './CoordinateSheet';
-import { CAPTURES_PER_SCAN, type ScanProgress } from './createScanSession';
+import type { ScanProgress } from './createScanSession';
+import { PhotoControls } from './PhotoControls';
 import { RowCrop } from './RowCrop';
 import { SaveWaypointsSheet } from './SaveWaypointsSheet';
 import { ScanActions } from './ScanActions';
 import { ScanPanel } from './ScanPanel';
 import { ScanRowCard } from './ScanRowCard';
 import { ScanStage } from './ScanStage';
+import { SelectionHint } from './SelectionHint';
 import { type ListedRow, useListedRows } from './useListedRows';
 import type { ScanExits } from './useScanExits';
 import type { ScanReview } from './useScanReview';
@@ -40,7 +42,7 @@ export function ScanResults({
   headerHeight,
   onRestart,
 }: ScanResultsProps): ReactElement {
-  const { t } = useTranslation(['scan', 'waypoints']);
+  const { t } = useTranslation('scan');
   const listRef = useRef<FlatList<ListedRow>>(null);
   const [editedRowId, setEditedRowId] = useState<number | null>(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -48,6 +50,7 @@ export function ScanResults({
   const { rows, datum, updateRows } = review;
   const listedRows = useListedRows(rows);
   const validRows = rows.filter(isValidRow);
+  const invalidCount = rows.length - validRows.length;
   const selectableIds = rows.filter(isSelectable).map((row) => row.id);
   const selectedRows = validRows.filter((row) => row.isSelected);
   const selectedCoordinates = selectedRows.map((row) => confirmReading(row.reading, datum, row.label));
@@ -56,6 +59,11 @@ export function ScanResults({
   function selectRow(id: number, isSelected: boolean): void {
     const deselectedIds = mode === 'pickOne' ? selectableIds : [];
     updateRows((current) => setRowsSelected(setRowsSelected(current, deselectedIds, false), [id], isSelected));
+  }
+
+  function chooseReading(id: number, reading: CoordinateReading): void {
+    updateRows((current) => replaceReading(current, id, reading));
+    selectRow(id, true);
   }
 
   function editRow(id: number): void {
@@ -84,9 +92,8 @@ export function ScanResults({
       isSelected: row.isSelected,
     })),
   );
-  const isRefining = progress.status === 'running' && captures.length < CAPTURES_PER_SCAN;
+
   const canShowOnMap = mode === 'standalone' && selectedRows.length === 1 && !review.proposedDatum;
-  const isAllSelected = selectedRows.length === selectableIds.length;
 
   return (
     <>
@@ -96,31 +103,16 @@ export function ScanResults({
         rowBoxes={rowBoxes}
         onPressRow={handlePressBox}
         controls={
-          <>
-            <DatumChip value={datum} position={validRows[0]?.reading.position ?? null} onChange={review.setDatum} />
-            {isRefining && (
-              <StatusPill
-                isFloating
-                icon="camera-burst"
-                label={
-                  progress.isTakingPhotos
-                    ? t('holdStill')
-                    : t('refining', { number: captures.length + 1, total: CAPTURES_PER_SCAN })
-                }
-              />
-            )}
-            {!isRefining && canShowOnMap && (
-              <Chip
-                icon="map-outline"
-                label={t('waypoints:showOnMap')}
-                onPress={() => exits.showOnMap(selectedCoordinates[0])}
-              />
-            )}
-          </>
+          <PhotoControls
+            progress={progress}
+            review={review}
+            onShowOnMap={canShowOnMap ? () => exits.showOnMap(selectedCoordinates[0]) : undefined}
+          />
         }
       />
       <ScanPanel
-        title={validRows.length > 0 ? t('found', { count: validRows.length }) : t('toCorrect', { count: rows.length })}
+        title={t('found', { count: rows.length })}
+        subtitle={invalidCount > 0 ? t('toCorrect', { count: invalidCount }) : undefined}
         trailing={
           <Button variant="text" isCompact label={t('scanAgain')} onPress={onRestart} style={styles.headerButton} />
         }
@@ -153,24 +145,10 @@ export function ScanResults({
               datum={datum}
               onSelect={(isSelected) => selectRow(item.row.id, isSelected)}
               onEdit={() => editRow(item.row.id)}
-              onChooseReading={(reading) => updateRows((current) => replaceReading(current, item.row.id, reading))}
+              onChooseReading={(reading) => chooseReading(item.row.id, reading)}
             />
           )}
-          ListFooterComponent={
-            mode !== 'pickOne' && selectableIds.length > 1 ? (
-              <Row style={styles.selectionRow}>
-                <Text variant="caption" color="textSecondary">
-                  {t('selectHint')}
-                </Text>
-                <Button
-                  variant="text"
-                  isCompact
-                  label={t(isAllSelected ? 'selectNone' : 'selectAll')}
-                  onPress={() => updateRows((current) => setRowsSelected(current, selectableIds, !isAllSelected))}
-                />
-              </Row>
-            ) : null
-          }
+          ListFooterComponent={<SelectionHint review={review} canSelectAll={mode !== 'pickOne'} />}
         />
       </ScanPanel>
       {editedRow && (
@@ -183,8 +161,7 @@ export function ScanResults({
           onClose={() => setEditedRowId(null)}
           onSubmit={(reading, readingDatum) => {
             if (readingDatum.id !== datum.id) review.setDatum(readingDatum);
-            updateRows((current) => replaceReading(current, editedRow.row.id, reading));
-            selectRow(editedRow.row.id, true);
+            chooseReading(editedRow.row.id, reading);
           }}
         />
       )}
@@ -204,5 +181,4 @@ const styles = StyleSheet.create({
   headerButton: { maxWidth: '45%' },
   list: { flexGrow: 0 },
   listContent: { gap: spacing.sm, paddingHorizontal: spacing.md },
-  selectionRow: { justifyContent: 'space-between', paddingStart: spacing.xs },
 });

@@ -15,12 +15,12 @@ type ScanStageProps = {
   controls?: ReactNode;
 };
 
-const MIN_PHOTO_SHARE = '30%';
-const CONTROLS_HEIGHT = TOUCH_TARGET + spacing.lg;
+const MIN_PHOTO_SHARE = '37%';
+const CONTROLS_HEIGHT = TOUCH_TARGET + spacing.sm;
 
 /** The area above the panel. It shows the photo, or else lets the camera behind it show. */
 export function ScanStage({ headerHeight, image, rowBoxes, onPressRow, controls }: ScanStageProps): ReactElement {
-  const insets = { top: headerHeight, bottom: radii.sheet + (controls ? CONTROLS_HEIGHT - spacing.xl : 0) };
+  const insets = { top: headerHeight, bottom: radii.sheet + (controls ? CONTROLS_HEIGHT : 0) };
   return (
     <View style={styles.stage}>
       {image && <PhotoOverview image={image} rowBoxes={rowBoxes} insets={insets} onPressRow={onPressRow} />}

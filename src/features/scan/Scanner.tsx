@@ -1,16 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CoordinateReading } from '../../lib/coordinates';
 import type { Datum } from '../../lib/geodesy';
+import { locateLines } from '../../lib/photoGeometry/locateText';
 import { addTypedRow } from '../../lib/scanReview/editRows';
 import { confirmReading } from '../../lib/scanReview/scannedCoordinate';
 import type { ScanMode } from '../../navigation/routes/scanRoutes';
 import { useServices } from '../../services/ServicesContext';
 import { createStyles, radii } from '../../theme';
+import { getCameraBarColor } from '../../theme/scanColors';
 import { Button, type IconButtonProps, ScreenHeader, useSnackbar } from '../../ui';
 import { CameraGate } from '../camera/CameraGate';
 import { useCameraAccess } from '../camera/useCameraAccess';
@@ -32,7 +33,7 @@ export function Scanner({ mode, datumId }: { mode: ScanMode; datumId?: string })
   const styles = useStyles();
   const { t } = useTranslation(['scan', 'common']);
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+
   const { images } = useServices();
   const showSnackbar = useSnackbar();
   const confirmDiscard = useConfirmDiscard();
@@ -81,14 +82,13 @@ export function Scanner({ mode, datumId }: { mode: ScanMode; datumId?: string })
 
   return (
     <View style={[styles.screen, isOverPicture && styles.pictureScreen]}>
-      {isOverPicture && isFocused && <StatusBar barStyle="light-content" />}
       <View
         onLayout={handleHeaderLayout}
         style={[styles.header, { paddingTop: insets.top }, isOverPicture && styles.floatingHeader]}
       >
         <ScreenHeader
           title={t('title')}
-          color={isOverPicture ? 'onCamera' : undefined}
+
           actions={isOverPicture ? headerActions : []}
         />
       </View>
@@ -138,7 +138,7 @@ export function Scanner({ mode, datumId }: { mode: ScanMode; datumId?: string })
           photo={
             session.firstImage && (
               <View style={styles.sheetPhoto}>
-                <PhotoOverview image={session.firstImage} />
+                <PhotoOverview image={session.firstImage} focusBoxes={locateLines(session.captures[0]?.lines ?? [])} />
               </View>
             )
           }
@@ -150,10 +150,10 @@ export function Scanner({ mode, datumId }: { mode: ScanMode; datumId?: string })
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  pictureScreen: { backgroundColor: colors.camera },
+const useStyles = createStyles((theme) => ({
+  screen: { flex: 1, backgroundColor: theme.colors.background },
+  pictureScreen: { backgroundColor: theme.colors.camera },
   header: { zIndex: 1 },
-  floatingHeader: { position: 'absolute', top: 0, start: 0, end: 0, backgroundColor: colors.cameraScrim },
+  floatingHeader: { position: 'absolute', top: 0, start: 0, end: 0, backgroundColor: getCameraBarColor(theme) },
   sheetPhoto: { height: 200, overflow: 'hidden', borderRadius: radii.control },
 }));

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CameraHandle } from '../../services/camera';
 import { createStyles, leftToRight, radii, spacing } from '../../theme';
-import { getScanBoxColor } from '../../theme/scanColors';
+import { getCameraBarColor, getScanBoxColor } from '../../theme/scanColors';
 import { IconButton, Row, StatusPill } from '../../ui';
 import { CameraPreview } from '../camera/CameraPreview';
 import { ShutterButton } from '../camera/ShutterButton';
@@ -69,7 +69,7 @@ export function Viewfinder({ access, headerHeight, isTorchOn, hasControls, onCap
           <Row style={[styles.controls, { paddingBottom: insets.bottom + spacing.xl }]}>
             <IconButton
               icon="magnify-minus-outline"
-              color="onCamera"
+
               label={t('camera:zoomOut')}
               isDisabled={zoom === 0}
               onPress={() => changeZoom(-ZOOM_STEP)}
@@ -82,7 +82,7 @@ export function Viewfinder({ access, headerHeight, isTorchOn, hasControls, onCap
             />
             <IconButton
               icon="magnify-plus-outline"
-              color="onCamera"
+
               label={t('camera:zoomIn')}
               isDisabled={zoom === 1}
               onPress={() => changeZoom(ZOOM_STEP)}
@@ -113,5 +113,5 @@ const useStyles = createStyles((theme) => ({
     borderLeftWidth: spacing.xs,
     borderTopLeftRadius: radii.card,
   },
-  controls: { justifyContent: 'space-evenly', paddingTop: spacing.xl, backgroundColor: theme.colors.cameraScrim },
+  controls: { justifyContent: 'space-evenly', paddingTop: spacing.xl, backgroundColor: getCameraBarColor(theme) },
 }));

@@ -23,6 +23,10 @@ export function locateText(lines: LocatedLine[], ranges: LineRange[]): TextBox[]
   return boxes;
 }
 
+export function locateLines(lines: LocatedLine[]): TextBox[] {
+  return lines.map(({ corners }) => encloseInBox(corners, getTextAngleRad(corners)));
+}
+
 function locateRange(line: LocatedLine, range: LineRange): TextBox {
   const quads = sliceWords(line, range) ?? [sliceCharacters(line.corners, line.text.length, range.start, range.end)];
   return encloseInBox(quads.flat(), getTextAngleRad(line.corners));

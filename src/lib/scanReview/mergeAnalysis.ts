@@ -13,11 +13,10 @@ import {
  * same characters. A locked row also keeps its text, and stays even if the analysis has lost it.
  */
 export function mergeAnalysis(rows: ScanRow[], analysis: PageAnalysis): ScanRow[] {
-  const contents = [...analysis.matches.map(convertMatch), ...analysis.invalidCandidates.map(convertInvalidCandidate)];
   const unmatchedRows = new Set(rows);
   let nextId = getNextRowId(rows);
 
-  const mergedRows = contents.map((content) => {
+  const mergedRows = listInPageOrder(analysis).map((content) => {
     const row = [...unmatchedRows].find((candidate) => haveCommonSource(candidate.sources, content.sources));
     if (!row) return createRow(content, nextId++);
     unmatchedRows.delete(row);
@@ -28,6 +27,20 @@ export function mergeAnalysis(rows: ScanRow[], analysis: PageAnalysis): ScanRow[
     if (row.isLocked) mergedRows.splice(rows.indexOf(row), 0, row);
   }
   return mergedRows;
+}
+
+/** Inserts each invalid candidate before the first match that follows it in a capture that saw both. */
+function listInPageOrder({ matches, invalidCandidates }: PageAnalysis): RowContent[] {
+  const contents = matches.map(convertMatch);
+  for (const candidate of invalidCandidates) {
+    const [source] = candidate.sources;
+    const nextIndex = contents.findIndex(({ sources }) => {
+      const other = sources.find(({ captureIndex }) => captureIndex === source.captureIndex);
+      return other !== undefined && (other.lineIndex - source.lineIndex || other.start - source.start) > 0;
+    });
+    contents.splice(nextIndex < 0 ? contents.length : nextIndex, 0, convertInvalidCandidate(candidate));
+  }
+  return contents;
 }
 
 function refineLockedRow(row: ScanRow, content: RowContent): ScanRow {

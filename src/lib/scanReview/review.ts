@@ -25,7 +25,8 @@ export function createReview(options: ReviewOptions): Review {
 
 /**
  * Reads `captures` into the review. `referencePosition` is adopted only if the review has none, so that
- * a partial grid is not completed anew as the user moves. When no capture will follow, a lone row is selected.
+ * a partial grid is not completed anew as the user moves. When no capture will follow, a lone row on
+ * which the captures agree is selected; any other row waits for the user to check it.
  */
 export function updateReview(
   review: Review,
@@ -35,12 +36,12 @@ export function updateReview(
   const options = { ...review.options, referencePosition: review.options.referencePosition ?? referencePosition };
   const analysis = analyzeCaptures(captures, options);
   const rows = mergeAnalysis(review.rows, analysis);
-  const isLoneRow = isFinal && rows.length === 1 && !rows[0].isLocked;
+  const isPreselected = isFinal && rows.length === 1 && !rows[0].isLocked && isBeyondDoubt(rows[0]);
   return {
     ...review,
     options,
     captures,
-    rows: isLoneRow ? setRowsSelected(rows, [rows[0].id], true) : rows,
+    rows: isPreselected ? setRowsSelected(rows, [rows[0].id], true) : rows,
     pageDatumName: analysis.datumName ?? review.pageDatumName,
   };
 }
@@ -50,6 +51,10 @@ export function chooseDatum(review: Review, datum: Datum): Review {
   const options = { ...review.options, datum };
   const rows = changeRowDatum(review.rows, analyzeCaptures(review.captures, options), datum);
   return { ...review, options, rows, isDatumChosen: true };
+}
+
+function isBeyondDoubt(row: ScanRow): boolean {
+  return row.confidence === 'high' && row.alternatives.length === 0;
 }
 
 function analyzeCaptures(captures: RecognizedLine[][], options: ReviewOptions): PageAnalysis {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { spellGrid } from '../../../src/lib/coordinates';
@@ -42,6 +43,7 @@ describe('a row', () => {
   it('flags a distant coordinate and keeps it usable', async () => {
     await scanPage([['Base 18S UJ 2348 0648']]);
     expect(await screen.findByText('Far from you')).toBeVisible();
+    await tickRow('Base');
     expect(screen.getByRole('button', { name: 'Use this grid' })).toBeEnabled();
   });
 
@@ -57,8 +59,9 @@ describe('a row', () => {
     // The view has the size of the fake photo, so view and photo coordinates are equal.
     const layout = { x: 0, y: 0, width: 1200, height: 1600 };
     fireEvent(await screen.findByRole('img', { name: 'Scanned photo' }), 'layout', { nativeEvent: { layout } });
-    const secondGrid = { x: 400, y: FAKE_PAGE_LAYOUT.topPx + 2.2 * FAKE_PAGE_LAYOUT.linePitchPx };
-    await act(async () => undefined);
+    const secondGrid = { state: State.ACTIVE, x: 400, y: FAKE_PAGE_LAYOUT.topPx + 2.2 * FAKE_PAGE_LAYOUT.linePitchPx };
+    // Gesture handlers are updated asynchronously after a render.
+    await act(() => new Promise((resolve) => setImmediate(resolve)));
     act(() => fireGestureHandler(getByGestureTestId('scan-photo-tap'), [secondGrid]));
     expect(screen.getByRole('checkbox', { name: 'LZ' })).toBeChecked();
     expect(screen.getByRole('checkbox', { name: 'CP 1' })).not.toBeChecked();
@@ -81,6 +84,7 @@ describe('later photos', () => {
   it('outvote a misread digit', async () => {
     const finishPhotos = await scanWithPendingPhotos();
     await finishPhotos();
+    await tickRow('CP 1');
     expect(await confirmText()).toBe('30U VC 7135 4790');
   });
 

@@ -1,6 +1,6 @@
 import { computeDistanceM, getBuiltInDatum, WGS84_DATUM } from '../../../src/lib/geodesy';
 import { parseCoordinates } from '../../../src/lib/coordinates';
-import { replaceReading } from '../../../src/lib/scanReview/editRows';
+import { replaceReading, setRowsSelected } from '../../../src/lib/scanReview/editRows';
 import { proposeDatum } from '../../../src/lib/scanReview/proposeDatum';
 import { chooseDatum, createReview, type Review, updateReview } from '../../../src/lib/scanReview/review';
 import { layOutLines } from '../../fakes/recognizer';
@@ -11,8 +11,9 @@ const OSGB36 = getBuiltInDatum('EPSG:1314');
 const GREENWICH_TEXT = '51.47700°N 0.00100°E';
 const GREENWICH = { latitude: 51.477, longitude: 0.001 };
 
-function readPage(texts: string[], isFinal = true): Review {
-  return updateReview(createReview({ datum: WGS84_DATUM }), [layOutLines(texts)], {
+function readPage(texts: string[], { isFinal = true, captureCount = 3 } = {}): Review {
+  const captures = Array.from({ length: captureCount }, () => layOutLines(texts));
+  return updateReview(createReview({ datum: WGS84_DATUM }), captures, {
     isFinal,
     referencePosition: PEN_Y_FAN,
   });
@@ -23,12 +24,20 @@ describe('updateReview', () => {
     expect(readPage(['30U VC 7125 4790']).rows[0].isSelected).toBe(true);
   });
 
+  it('does not select a lone row that was repaired', () => {
+    expect(readPage(['30U VC 7125 479O']).rows[0].isSelected).toBe(false);
+  });
+
+  it('does not select a lone row that only one capture saw', () => {
+    expect(readPage(['30U VC 7125 4790'], { captureCount: 1 }).rows[0].isSelected).toBe(false);
+  });
+
   it('leaves a lone row open to refinement while captures follow', () => {
-    expect(readPage(['30U VC 7125 4790'], false).rows[0].isSelected).toBe(false);
+    expect(readPage(['30U VC 7125 4790'], { isFinal: false }).rows[0].isSelected).toBe(false);
   });
 
   it('does not complete a partial grid anew when the user moves', () => {
-    const review = readPage(['Grid 712 479'], false);
+    const review = readPage(['Grid 712 479'], { isFinal: false });
     const movedReview = updateReview(review, review.captures, { isFinal: true, referencePosition: GREENWICH });
     expect(movedReview.rows[0].text).toBe('30U VC 712 479');
   });
@@ -36,7 +45,9 @@ describe('updateReview', () => {
 
 describe('chooseDatum', () => {
   it('moves a selected row and keeps it selected', () => {
-    const [row] = chooseDatum(readPage([GREENWICH_TEXT]), OSGB36).rows;
+    const review = readPage([GREENWICH_TEXT]);
+    const rows = setRowsSelected(review.rows, [review.rows[0].id], true);
+    const [row] = chooseDatum({ ...review, rows }, OSGB36).rows;
     expect(computeDistanceM(row.reading!.position, GREENWICH)).toBeCloseTo(125, -1);
     expect(row.isSelected).toBe(true);
   });

@@ -55,6 +55,15 @@ describe('mergeAnalysis', () => {
     expect(mergeAnalysis(selectedRows, analysis).map((row) => row.isSelected)).toEqual([false, true]);
   });
 
+  it('lists an invalid candidate between its neighbours on the page', () => {
+    const { sources } = createMatch('30U VC 712', 1);
+    const analysis: PageAnalysis = {
+      matches: [createMatch(FIRST_TEXT, 0), createMatch(LATER_TEXT, 2)],
+      invalidCandidates: [{ text: '30U VC 712', sources, error: { code: 'unequalDigits', values: { digitCount: 3 } } }],
+    };
+    expect(mergeAnalysis([], analysis).map((row) => row.text)).toEqual([FIRST_TEXT, '30U VC 712', LATER_TEXT]);
+  });
+
   it('drops an untouched row that the analysis has lost', () => {
     expect(mergeAnalysis(firstRows, createAnalysis())).toEqual([]);
   });
