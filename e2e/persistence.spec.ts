@@ -29,3 +29,11 @@ test('a file survives a reload and loads as an image', async ({ app }) => {
   });
   expect(widthPx).toBe(1);
 });
+
+test('the welcome page is not shown again after a reload', async ({ app }) => {
+  await app.open({ isFirstLaunch: true });
+  await app.page.getByRole('button').last().click();
+  await app.page.getByRole('tab', { name: 'More' }).waitFor();
+  await app.reload();
+  await expect(app.page.getByRole('tab', { name: 'More' })).toBeVisible();
+});

@@ -1,11 +1,13 @@
 import 'expo';
 
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../../App';
 import { getRuntime, type Runtime } from '../../src/shell/runtime';
 import { createPreviewServices } from './createPreviewServices';
-import { emulateDirectionStyle } from './emulation/directionStyle';
+import { deferMapView } from './deferMapView';
+import { emulateDirectionStyles } from './emulation/directionStyles';
 import { emulateInputFocus } from './emulation/inputFocus';
 import { emulateLayoutDirection, LayoutDirectionRoot } from './emulation/layoutDirection';
 import { emulateTextScale } from './emulation/textScale';
@@ -40,19 +42,23 @@ async function startPreview(): Promise<void> {
     await eraseAppData(storage);
     simulator.setState({ ...simulator.getInitialState(), ...launchOptions.simulator });
   }
+  // As on a phone, an inactive tab is then not displayed.
+  enableScreens();
   emulateLayoutDirection();
-  emulateDirectionStyle();
+  emulateDirectionStyles();
   emulateTextScale();
   emulateInputFocus();
   renderPanel(storage);
 
-  const runtime = getRuntime(createPreviewServices(storage));
+  const services = createPreviewServices(storage);
+  if (launchOptions?.isMapDeferred) services.mapView = deferMapView(services.mapView);
+  const runtime = getRuntime(services);
   if (launchOptions) await storeLaunchOptions(runtime, launchOptions);
   window.romer = createPreviewApi(runtime);
   // An error that a boundary catches is still reported as a page error, which fails a browser test.
   createRoot(document.getElementById('root') as HTMLElement, { onCaughtError: (error) => reportError(error) }).render(
     <LayoutDirectionRoot>
-      <App services={runtime.services} />
+      <App services={services} />
     </LayoutDirectionRoot>,
   );
 }

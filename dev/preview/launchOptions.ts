@@ -7,6 +7,8 @@ export type LaunchOptions = {
   settings?: Partial<Settings>;
   /** Shows the welcome page. */
   isFirstLaunch?: boolean;
+  /** See deferMapView.tsx. */
+  isMapDeferred?: boolean;
 };
 
 /** Reads the options and removes them from the address, so that a reload keeps the app's data. */

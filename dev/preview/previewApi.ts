@@ -5,6 +5,7 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import type { DetailParamList, HomeName, HomeParamList } from '../../src/navigation/routeTypes';
 import type { Services } from '../../src/services';
 import type { Runtime } from '../../src/shell/runtime';
+import { allowMaps } from './deferMapView';
 import { layoutDirection } from './emulation/layoutDirection';
 import { simulator } from './simulator/simulator';
 import { openLink } from './standIns/device';
@@ -18,6 +19,7 @@ export type PreviewApi = {
   navigate: (name: keyof DetailParamList, params?: object) => void;
   openTab: (name: HomeName, params?: HomeParamList[HomeName]) => void;
   openLink: (url: string) => void;
+  allowMaps: () => void;
   /** Changes settings in memory only, so that it also works while the database is failing. */
   overrideSettings: (changes: Partial<Settings>) => void;
   /** Changes the language and the layout direction without the restart that a phone needs. */
@@ -46,6 +48,7 @@ export function createPreviewApi(runtime: Runtime): PreviewApi {
       navigationRef.dispatch(CommonActions.navigate('Tabs', tabParams, { pop: true }));
     },
     openLink,
+    allowMaps,
     overrideSettings,
     overrideLanguage: (language) => {
       layoutDirection.setState(isRightToLeftLanguage(language) ? 'rtl' : 'ltr');

@@ -58,6 +58,8 @@ async function tapControl(page: Page, name: Name): Promise<void> {
   await controls.or(texts).last().waitFor();
   // Sheets and dialogs come last in the DOM.
   await ((await controls.count()) > 0 ? controls : texts).last().click();
+  // A finger leaves no hover state.
+  await page.mouse.move(-1, -1);
 }
 
 export async function createAppDriver(page: Page, snapshotName: string): Promise<AppDriver> {
@@ -77,7 +79,6 @@ export async function createAppDriver(page: Page, snapshotName: string): Promise
     await page.locator('#splash:not([data-failed])').waitFor({ state: 'detached', timeout: LOAD_TIMEOUT_MS });
     const failure = await page.evaluate(() => document.getElementById('splash-message')?.textContent);
     if (failure) throw new Error(`The preview did not start: ${failure}`);
-    await waitForIdle(page);
   }
 
   const evaluate: AppDriver['evaluate'] = async (callback, argument) => {
@@ -101,10 +102,11 @@ export async function createAppDriver(page: Page, snapshotName: string): Promise
       monitor.clear();
       await page.waitForLoadState();
       await waitForStartup();
+      if (!options.isMapDeferred) await waitForIdle(page);
     },
     reload: async () => {
       await page.reload();
-      await waitForStartup();
+      await runAction(waitForStartup());
     },
     navigate: (...route) => runNavigation(() => evaluate((romer, values) => romer.navigate(...values), route)),
     openTab: (...route) => runNavigation(() => evaluate((romer, values) => romer.openTab(...values), route)),

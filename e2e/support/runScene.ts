@@ -25,7 +25,8 @@ function listMonitorFindings({ monitor }: AppDriver, { expectedError }: Scene): 
 export async function runScene(app: AppDriver, scene: Scene, presentations: Presentation[]): Promise<SceneResult> {
   await app.page.setViewportSize(DEFAULT_VIEWPORT);
   await app.page.emulateMedia({ colorScheme: 'light' });
-  await app.open({ simulator: scene.simulator, settings: scene.settings, isFirstLaunch: scene.isFirstLaunch });
+  const { simulator, settings, isFirstLaunch, isMapDeferred = true } = scene;
+  await app.open({ simulator, settings, isFirstLaunch, isMapDeferred });
   await scene.setUp?.(app);
 
   const captures: Capture[] = [];

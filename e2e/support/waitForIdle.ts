@@ -24,14 +24,22 @@ export function waitForIdle(page: Page): Promise<void> {
 
     const isChanging = () =>
       quietFrameCount < limits.quietFrameCount || performance.now() - lastChangeMs < limits.quietMs;
+    // A map stays busy for as long as it is being dragged.
     const isLoading = () =>
       document.fonts.status === 'loading' ||
       [...document.images].some((image) => !image.complete) ||
-      document.querySelector('.maplibregl-map:not([aria-busy="false"])') !== null;
-    const isWithin = (timeoutMs: number) => performance.now() - startMs < timeoutMs;
+      [...document.querySelectorAll('[data-map-pending="true"], .maplibregl-map[aria-busy="true"]:not(:active)')].some(
+        (element) => element.checkVisibility(),
+      );
+    const isWithin = (timeoutMs: number, sinceMs: number) => performance.now() - sinceMs < timeoutMs;
 
-    while ((isChanging() && isWithin(limits.changingTimeoutMs)) || (isLoading() && isWithin(limits.loadingTimeoutMs))) {
+    let lastLoadingMs = startMs;
+    while (isWithin(limits.loadingTimeoutMs, startMs)) {
+      if (isLoading()) lastLoadingMs = performance.now();
+      else if (!isChanging() || !isWithin(limits.changingTimeoutMs, lastLoadingMs)) break;
       await new Promise(requestAnimationFrame);
+      // The first frame has rendered any navigation, so a map that it hid is never created.
+      window.romer.allowMaps();
       quietFrameCount++;
     }
     observer.disconnect();

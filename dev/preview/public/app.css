@@ -112,12 +112,12 @@ body > div[style*='safe-area-inset'] {
   white-space: pre-wrap;
 }
 
-/* A browser aligns text by its script, whereas a phone aligns it by the layout direction. */
-div[dir='auto'] {
-  direction: inherit;
-}
-
 /* A multiline field grows with its text on a phone. */
 textarea {
   field-sizing: content;
+}
+
+/* A browser centres the text of a button; a phone does not. */
+button {
+  text-align: start;
 }

@@ -8,7 +8,10 @@
     <link rel="stylesheet" href="frame.css" />
   </head>
   <body>
-    <iframe id="phone" title="Romer" src="app.html"></iframe>
+    <iframe id="phone" title="Romer"></iframe>
     <aside id="panel" aria-label="Simulator"></aside>
+    <script>
+      document.getElementById('phone').src = `app.html${location.search}`;
+    </script>
   </body>
 </html>
