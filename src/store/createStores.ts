@@ -8,6 +8,7 @@ import { createMapStore, type MapStore } from './mapStore';
 import { createOrientationStore, type OrientationStore } from './orientationStore';
 import { createPhotoStore, type PhotoStore } from './photoStore';
 import { createReferenceSystemStore, type ReferenceSystemStore } from './referenceSystemStore';
+import { createRouteStore, type RouteStore } from './routeStore';
 import { createScanRequestStore, type ScanRequestStore } from './scanRequestStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createWaypointStore, type WaypointStore } from './waypointStore';
@@ -25,6 +26,7 @@ export type Stores = {
   referenceSystems: ReferenceSystemStore;
   conversions: ConversionStore;
   map: MapStore;
+  routes: RouteStore;
 };
 
 export function createStores(dependencies: StoreDependencies): Stores {
@@ -40,6 +42,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
   const referenceSystems = createReferenceSystemStore({ ...dependencies, settings });
   const conversions = createConversionStore(dependencies);
   const map = createMapStore(dependencies);
+  const routes = createRouteStore({ ...dependencies, waypoints });
   return {
     settings,
     photos,
@@ -53,6 +56,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
     referenceSystems,
     conversions,
     map,
+    routes,
   };
 }
 
@@ -64,4 +68,5 @@ export async function loadStores(stores: Stores): Promise<void> {
   await stores.layers.getState().load();
   await stores.referenceSystems.getState().load();
   await stores.conversions.getState().load();
+  await stores.routes.getState().load();
 }
