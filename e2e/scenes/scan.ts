@@ -1,6 +1,6 @@
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scene';
-import { type ScriptedCapture, showScriptedPage } from '../support/scriptedPage';
+import { releasePendingCapture, type ScriptedCapture, showScriptedPage } from '../support/scriptedPage';
 
 const NOTE = ['Search area B', 'CP 1 30U VC 7125 4790', 'LZ 30U VC 7210 4655', 'Radio 155.160', 'Back by 1800'];
 const LETTER_O_FOR_ZERO = [{ '7210': '721O' }];
@@ -19,7 +19,7 @@ async function scan(app: AppDriver, expectedText: string, texts = NOTE, captures
 
 /** Scans, and waits until all three photos have been read. */
 async function scanFully(app: AppDriver, texts = NOTE, captures?: ScriptedCapture[]): Promise<void> {
-  await scan(app, 'Scan again', texts, captures);
+  await scan(app, 'found', texts, captures);
   await app.page.getByText(/Hold still|Checking photo/).waitFor({ state: 'hidden' });
 }
 
@@ -72,6 +72,24 @@ export const scenes: Scene[] = [
     async setUp(app) {
       await scanFully(app, NOTE, LETTER_O_FOR_ZERO);
       await app.tap('Edit LZ');
+    },
+  },
+  {
+    name: 'scan-edit-keypad',
+    settings: { nightMode: 'red' },
+    async setUp(app) {
+      await scanFully(app, NOTE, LETTER_O_FOR_ZERO);
+      await app.tap('Edit LZ');
+      await app.tap('Coordinate');
+    },
+  },
+  {
+    name: 'scan-contradicted',
+    async setUp(app) {
+      await scan(app, 'Checking photo 2', NOTE, [{ '7125': '7128' }, 'pending', {}]);
+      await app.tap('CP 1');
+      await releasePendingCapture(app);
+      await app.waitForText('Photos disagree');
     },
   },
   {

@@ -4,6 +4,13 @@ import type { AppDriver } from './appDriver';
 /** What the recogniser reports for one photo: the page with some words misread, or no answer, or an error. */
 export type ScriptedCapture = Record<string, string> | 'pending' | 'error';
 
+const RELEASE_EVENT = 'release-pending-capture';
+
+/** Lets a `pending` capture finish, without misreadings. */
+export async function releasePendingCapture(app: AppDriver): Promise<void> {
+  await app.page.evaluate((name) => dispatchEvent(new Event(name)), RELEASE_EVENT);
+}
+
 /**
  * Points the webcam at a drawn notebook page, and makes the recogniser report that page's words and their
  * boxes. `captures` are used one per photo, and the last one repeats.
@@ -56,10 +63,10 @@ export function showScriptedPage(app: AppDriver, texts: string[], captures: Scri
       romer.services.recognizer.recognizeText = async () => {
         const capture = script.captures[Math.min(photoCount++, script.captures.length - 1)];
         if (capture === 'error') throw new Error('Scripted recognition failure');
-        if (capture === 'pending') return new Promise(() => undefined);
-        return script.texts.map((text, index) => readLine(text, index, capture));
+        if (capture === 'pending') await new Promise((resolve) => addEventListener(script.releaseEvent, resolve));
+        return script.texts.map((text, index) => readLine(text, index, capture === 'pending' ? {} : capture));
       };
     },
-    { texts, captures },
+    { texts, captures, releaseEvent: RELEASE_EVENT },
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ValidScanRow } from '../../lib/scanReview/scanRow';
 import type { ScanMode } from '../../navigation/routes/scanRoutes';
-import { Banner, Button, ButtonRow } from '../../ui';
+import { Button, ButtonRow } from '../../ui';
 import { useCoordinateNames } from '../coordinates';
+import { useIsCompact } from './useIsCompact';
 import type { ScanReview } from './useScanReview';
 
 type ScanActionsProps = {
@@ -19,24 +20,22 @@ const ANGLE_FORMATS = ['dd', 'ddm', 'dms'];
 
 /** The buttons that confirm the selected rows. A datum that the page names must be accepted or declined first. */
 export function ScanActions({ mode, review, selectedRows, onUse, onSave }: ScanActionsProps): ReactElement {
-  const { t } = useTranslation('scan');
+  const { t } = useTranslation(['scan', 'common']);
   const names = useCoordinateNames();
   const { datum, proposedDatum, setDatum } = review;
+  const isCompact = useIsCompact();
   const count = selectedRows.length;
 
   if (proposedDatum) {
     return (
-      <>
-        <Banner tone="warning" message={t('datum.question', { datum: proposedDatum.name })} />
-        <ButtonRow>
-          <Button variant="tonal" label={t('datum.keep', { datum: datum.name })} onPress={() => setDatum(datum)} />
-          <Button
-            label={t('datum.use', { datum: proposedDatum.name })}
-            accessibilityLabel={t('datum.use', { datum: names.getDatumName(proposedDatum) })}
-            onPress={() => setDatum(proposedDatum)}
-          />
-        </ButtonRow>
-      </>
+      <ButtonRow>
+        <Button variant="tonal" label={t('datum.keep', { datum: datum.name })} onPress={() => setDatum(datum)} />
+        <Button
+          label={t('datum.use', { datum: proposedDatum.name })}
+          accessibilityLabel={t('datum.use', { datum: names.getDatumName(proposedDatum) })}
+          onPress={() => setDatum(proposedDatum)}
+        />
+      </ButtonRow>
     );
   }
   if (count > 1) {
@@ -52,9 +51,15 @@ export function ScanActions({ mode, review, selectedRows, onUse, onSave }: ScanA
   return (
     <ButtonRow>
       {mode === 'standalone' && (
-        <Button variant="tonal" label={t('saveWaypoint')} isDisabled={count === 0} onPress={onSave} />
+        <Button
+          variant="tonal"
+          label={t(isCompact ? 'common:save' : 'saveWaypoint')}
+          accessibilityLabel={t('saveWaypoint')}
+          isDisabled={count === 0}
+          onPress={onSave}
+        />
       )}
-      <Button icon="check" label={useLabel} isDisabled={count === 0} onPress={onUse} />
+      <Button icon={isCompact ? undefined : 'check'} label={useLabel} isDisabled={count === 0} onPress={onUse} />
     </ButtonRow>
   );
 }

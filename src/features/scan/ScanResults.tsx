@@ -9,7 +9,7 @@ import { isValidRow, type ValidScanRow } from '../../lib/scanReview/scanRow';
 import { confirmReading } from '../../lib/scanReview/scannedCoordinate';
 import type { ScanMode } from '../../navigation/routes/scanRoutes';
 import { spacing } from '../../theme';
-import { Button } from '../../ui';
+import { Banner, Button, IconButton } from '../../ui';
 import { CoordinateSheet } from './CoordinateSheet';
 import type { ScanProgress } from './createScanSession';
 import { PhotoControls } from './PhotoControls';
@@ -20,6 +20,7 @@ import { ScanPanel } from './ScanPanel';
 import { ScanRowCard } from './ScanRowCard';
 import { ScanStage } from './ScanStage';
 import { SelectionHint } from './SelectionHint';
+import { useIsCompact } from './useIsCompact';
 import { type ListedRow, useListedRows } from './useListedRows';
 import type { ScanExits } from './useScanExits';
 import type { ScanReview } from './useScanReview';
@@ -43,11 +44,12 @@ export function ScanResults({
   onRestart,
 }: ScanResultsProps): ReactElement {
   const { t } = useTranslation('scan');
+  const isCompact = useIsCompact();
   const listRef = useRef<FlatList<ListedRow>>(null);
   const [editedRowId, setEditedRowId] = useState<number | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const { captures } = progress;
-  const { rows, datum, updateRows } = review;
+  const { rows, datum, proposedDatum, updateRows } = review;
   const listedRows = useListedRows(rows);
   const validRows = rows.filter(isValidRow);
   const invalidCount = rows.length - validRows.length;
@@ -85,7 +87,7 @@ export function ScanResults({
 
   const captureIndex = findOverviewCaptureIndex(rows, captures.length);
   const rowBoxes = listedRows.flatMap(({ row, tone }) =>
-    locateRow(row, captureIndex, captures[captureIndex]?.lines ?? []).map((box) => ({
+    locateRow(row, captureIndex, captures[captureIndex].lines).map((box) => ({
       rowId: row.id,
       box,
       tone,
@@ -93,13 +95,13 @@ export function ScanResults({
     })),
   );
 
-  const canShowOnMap = mode === 'standalone' && selectedRows.length === 1 && !review.proposedDatum;
+  const canShowOnMap = mode === 'standalone' && selectedRows.length === 1 && !proposedDatum;
 
   return (
     <>
       <ScanStage
         headerHeight={headerHeight}
-        image={captures[captureIndex]?.image ?? null}
+        image={captures[captureIndex].image}
         rowBoxes={rowBoxes}
         onPressRow={handlePressBox}
         controls={
@@ -114,7 +116,11 @@ export function ScanResults({
         title={t('found', { count: rows.length })}
         subtitle={invalidCount > 0 ? t('toCorrect', { count: invalidCount }) : undefined}
         trailing={
-          <Button variant="text" isCompact label={t('scanAgain')} onPress={onRestart} style={styles.headerButton} />
+          isCompact ? (
+            <IconButton icon="camera-retake-outline" color="primary" label={t('scanAgain')} onPress={onRestart} />
+          ) : (
+            <Button variant="text" isCompact label={t('scanAgain')} onPress={onRestart} style={styles.headerButton} />
+          )
         }
         footer={
           <ScanActions
@@ -148,6 +154,9 @@ export function ScanResults({
               onChooseReading={(reading) => chooseReading(item.row.id, reading)}
             />
           )}
+          ListHeaderComponent={
+            proposedDatum && <Banner tone="warning" message={t('datum.question', { datum: proposedDatum.name })} />
+          }
           ListFooterComponent={<SelectionHint review={review} canSelectAll={mode !== 'pickOne'} />}
         />
       </ScanPanel>

@@ -7,7 +7,7 @@ import type { Datum } from '../../lib/geodesy';
 import { isSelectable } from '../../lib/scanReview/editRows';
 import { getDoubtfulMarks } from '../../lib/scanReview/rowStatus';
 import { isValidRow } from '../../lib/scanReview/scanRow';
-import { createStyles, iconSizes, spacing, TOUCH_TARGET } from '../../theme';
+import { createStyles, iconSizes, leftToRight, spacing, TOUCH_TARGET } from '../../theme';
 import { Card, Checkbox, IconButton, Row, StatusPill, Text } from '../../ui';
 import { useParseErrorMessage } from '../coordinateInput';
 import { AlternativeButton } from './AlternativeButton';
@@ -93,5 +93,11 @@ const useStyles = createStyles(({ colors }) => ({
   name: { flexGrow: 1, paddingEnd: spacing.sm },
   status: { flexShrink: 1, paddingVertical: spacing.xs },
   // The edit button's touch area is taller and wider than its icon, so it may overlap the card's padding.
-  reading: { minHeight: TOUCH_TARGET, marginEnd: -spacing.md, marginVertical: -spacing.xs },
+  reading: {
+    ...leftToRight,
+    justifyContent: 'space-between',
+    minHeight: TOUCH_TARGET,
+    marginEnd: -spacing.md,
+    marginVertical: -spacing.xs,
+  },
 }));

@@ -15,7 +15,8 @@ type ScanStageProps = {
   controls?: ReactNode;
 };
 
-const MIN_PHOTO_SHARE = '37%';
+/** The least share of the screen's height, including the header. */
+const MIN_HEIGHT = '37%';
 const CONTROLS_HEIGHT = TOUCH_TARGET + spacing.sm;
 
 /** The area above the panel. It shows the photo, or else lets the camera behind it show. */
@@ -33,7 +34,7 @@ export function ScanStage({ headerHeight, image, rowBoxes, onPressRow, controls 
 
 const styles = StyleSheet.create({
   // The photo continues behind the panel's rounded corners.
-  stage: { flexGrow: 1, minHeight: MIN_PHOTO_SHARE, justifyContent: 'flex-end', marginBottom: -radii.sheet },
+  stage: { flexGrow: 1, minHeight: MIN_HEIGHT, justifyContent: 'flex-end', marginBottom: -radii.sheet },
   controls: {
     justifyContent: 'space-between',
     paddingHorizontal: spacing.md,

@@ -58,7 +58,8 @@ export function changeRowDatum(rows: ScanRow[], analysis: PageAnalysis, datum: D
   return mergeAnalysis(preparedRows, analysis).map((row) => {
     const isUnchanged = rows.some(({ id, text }) => id === row.id && text === row.text);
     const isSelected = row.isSelected && isUnchanged && isValidRow(row);
-    return { ...row, isSelected, isLocked: row.isLocked || isSelected };
+    // A waypoint saved earlier is on the previous datum.
+    return { ...row, isSelected, isLocked: row.isLocked || isSelected, isSaved: false };
   });
 }
 

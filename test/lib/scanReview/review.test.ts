@@ -1,6 +1,6 @@
 import { computeDistanceM, getBuiltInDatum, WGS84_DATUM } from '../../../src/lib/geodesy';
 import { parseCoordinates } from '../../../src/lib/coordinates';
-import { replaceReading, setRowsSelected } from '../../../src/lib/scanReview/editRows';
+import { markRowsSaved, replaceReading, setRowsSelected } from '../../../src/lib/scanReview/editRows';
 import { proposeDatum } from '../../../src/lib/scanReview/proposeDatum';
 import { chooseDatum, createReview, type Review, updateReview } from '../../../src/lib/scanReview/review';
 import { layOutLines } from '../../fakes/recognizer';
@@ -50,6 +50,12 @@ describe('chooseDatum', () => {
     const [row] = chooseDatum({ ...review, rows }, OSGB36).rows;
     expect(computeDistanceM(row.reading!.position, GREENWICH)).toBeCloseTo(125, -1);
     expect(row.isSelected).toBe(true);
+  });
+
+  it('no longer calls a moved row saved', () => {
+    const review = readPage([GREENWICH_TEXT]);
+    const rows = markRowsSaved(review.rows, [review.rows[0].id]);
+    expect(chooseDatum({ ...review, rows }, OSGB36).rows[0].isSaved).toBe(false);
   });
 
   it('moves an edited row and keeps its text', () => {
