@@ -19,6 +19,7 @@ import { createTesseractRecognizer } from './standIns/recognizer';
 import { createMapViewStandIn } from './standIns/mapView';
 import { createLocationStandIn } from './standIns/location';
 import { createOrientationStandIn } from './standIns/orientation';
+import { createSampleTileSource } from './standIns/tileSource';
 
 export function createPreviewServices(storage: FileStorage): Services {
   const clock = { getNowMs: getSimulatedNowMs };
@@ -42,5 +43,6 @@ export function createPreviewServices(storage: FileStorage): Services {
     mapView: createMapViewStandIn(files),
     location: createLocationStandIn(),
     orientation: createOrientationStandIn(),
+    tileSource: createSampleTileSource(),
   };
 }

@@ -17,9 +17,11 @@ import { createOrientationService } from './orientation';
 import { createRecognizer } from './recognizer';
 import { createShareService } from './share';
 import { createSystemService } from './system';
+import { createTileSource } from './tileSource';
 
 export function createPlatformServices(): Services {
   const files = createFilesService();
+  const system = createSystemService();
   return {
     clock: { getNowMs: Date.now },
     databaseFile: createDatabaseFileService(),
@@ -32,12 +34,13 @@ export function createPlatformServices(): Services {
     links: createLinksService(),
     locale: createLocaleService(),
     share: createShareService(),
-    system: createSystemService(),
+    system,
     camera: createCameraService(),
     images: createImageService(),
     recognizer: createRecognizer(),
     mapView: createMapViewService(files),
     location: createLocationService(),
     orientation: createOrientationService(),
+    tileSource: createTileSource({ appVersion: system.appVersion }),
   };
 }

@@ -16,6 +16,7 @@ import type { OrientationService } from './orientation';
 import type { Recognizer } from './recognizer';
 import type { ShareService } from './share';
 import type { SystemService } from './system';
+import type { TileSource } from './tileSource';
 
 /** Everything that touches the device. */
 export type Services = {
@@ -37,4 +38,5 @@ export type Services = {
   mapView: MapViewService;
   location: LocationService;
   orientation: OrientationService;
+  tileSource: TileSource;
 };

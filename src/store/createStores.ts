@@ -8,6 +8,7 @@ import { createMapStore, type MapStore } from './mapStore';
 import { createOrientationStore, type OrientationStore } from './orientationStore';
 import { createPhotoStore, type PhotoStore } from './photoStore';
 import { createReferenceSystemStore, type ReferenceSystemStore } from './referenceSystemStore';
+import { createRegionStore, type RegionStore } from './regionStore';
 import { createRouteStore, type RouteStore } from './routeStore';
 import { createScanRequestStore, type ScanRequestStore } from './scanRequestStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -27,6 +28,7 @@ export type Stores = {
   conversions: ConversionStore;
   map: MapStore;
   routes: RouteStore;
+  regions: RegionStore;
 };
 
 export function createStores(dependencies: StoreDependencies): Stores {
@@ -43,6 +45,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
   const conversions = createConversionStore(dependencies);
   const map = createMapStore(dependencies);
   const routes = createRouteStore({ ...dependencies, waypoints });
+  const regions = createRegionStore({ ...dependencies, map, settings });
   return {
     settings,
     photos,
@@ -57,6 +60,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
     conversions,
     map,
     routes,
+    regions,
   };
 }
 
@@ -69,4 +73,5 @@ export async function loadStores(stores: Stores): Promise<void> {
   await stores.referenceSystems.getState().load();
   await stores.conversions.getState().load();
   await stores.routes.getState().load();
+  await stores.regions.getState().load();
 }

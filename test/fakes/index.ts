@@ -18,6 +18,7 @@ import { createFakeLocation } from './location';
 import { createFakeMapView } from './mapView';
 import { createFakeOrientation } from './orientation';
 import { createFakeRecognizer } from './recognizer';
+import { createFakeTileSource } from './tileSource';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -43,5 +44,6 @@ export function createFakeServices() {
     mapView: createFakeMapView(),
     location: createFakeLocation({ clock }),
     orientation: createFakeOrientation(),
+    tileSource: createFakeTileSource(),
   };
 }

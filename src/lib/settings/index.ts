@@ -28,6 +28,9 @@ export type Settings = {
   isMapGridVisible: boolean;
   isMapContoursVisible: boolean;
   isMapHillshadeVisible: boolean;
+  /** URL templates of another tile server; null is the default provider. */
+  baseTileUrl: string | null;
+  terrainTileUrl: string | null;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -48,4 +51,6 @@ export const DEFAULT_SETTINGS: Settings = {
   isMapGridVisible: true,
   isMapContoursVisible: true,
   isMapHillshadeVisible: true,
+  baseTileUrl: null,
+  terrainTileUrl: null,
 };
