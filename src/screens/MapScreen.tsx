@@ -13,6 +13,10 @@ import { useNewWaypointSheet } from '../features/waypoints/useNewWaypointSheet';
 import type { Position } from '../lib/geodesy';
 import { useRouteParams } from '../navigation/useRouteParams';
 import { useServices } from '../services/ServicesContext';
+import { TextScaleLimit } from '../ui';
+
+/** Larger text would cover the crosshair. Sheets, and the Position tab, follow the system size in full. */
+const MAX_TEXT_SCALE = 1.3;
 
 export function MapScreen(): ReactElement {
   const params = useRouteParams<'Map'>();
@@ -33,26 +37,28 @@ export function MapScreen(): ReactElement {
   }
 
   return (
-    <View style={styles.fill}>
+    <TextScaleLimit max={MAX_TEXT_SCALE}>
       <View style={styles.fill}>
-        <TopoMap
-          controller={controller}
-          insets={{ top: headerHeight, right: MAP_CONTROLS_WIDTH, bottom: MAP_PANEL_OVERLAP }}
-          onUserMove={releaseFocus}
-          onLongPress={handleLongPress}
-        >
-          <MapTabOverlays pin={pin} onPressPin={showPin} />
-        </TopoMap>
-        <MapChrome
-          controller={controller}
-          focusControl={focusControl}
-          onHeaderHeightChange={setHeaderHeight}
-          onSavePoint={openNewWaypoint}
-        />
+        <View style={styles.fill}>
+          <TopoMap
+            controller={controller}
+            insets={{ top: headerHeight, right: MAP_CONTROLS_WIDTH, bottom: MAP_PANEL_OVERLAP }}
+            onUserMove={releaseFocus}
+            onLongPress={handleLongPress}
+          >
+            <MapTabOverlays pin={pin} onPressPin={showPin} />
+          </TopoMap>
+          <MapChrome
+            controller={controller}
+            focusControl={focusControl}
+            onHeaderHeightChange={setHeaderHeight}
+            onSavePoint={openNewWaypoint}
+          />
+        </View>
+        <MapPanel />
+        {newWaypointSheet}
       </View>
-      <MapPanel />
-      {newWaypointSheet}
-    </View>
+    </TextScaleLimit>
   );
 }
 

@@ -68,13 +68,13 @@ function createNightPalette(getShade: (brightness: number) => string): MapPalett
   const brightest = getShade(255);
   return {
     land: black,
-    wood: getShade(18),
+    wood: getShade(16),
     scrub: getShade(9),
     rock: black,
-    ice: getShade(26),
+    ice: getShade(24),
     settlement: getShade(12),
     building: getShade(78),
-    water: getShade(48),
+    water: getShade(34),
     waterLine: getShade(104),
     waterLabel: brightest,
     hillShadow: black,

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { hasPosition, type LocationStatus } from '../../lib/location/locationStatus';
 import { spacing, TOUCH_TARGET } from '../../theme';
-import { Button, Text } from '../../ui';
+import { Button, IconButton, Text } from '../../ui';
 import { GridText } from '../coordinates';
 import { useFix, useLocationStatus } from '../location/useLocation';
 import { useLocationAction } from '../location/useLocationAction';
 import { useOwnFormatOptions } from '../position/useOwnFormatOptions';
 import { useSaveOwnPosition } from '../position/useSaveOwnPosition';
+
+const MIN_WIDTH_FOR_MARK_LABEL = 370;
 
 function OwnGrid({ status }: { status: LocationStatus }): ReactElement {
   const { t } = useTranslation('position');
@@ -29,9 +31,17 @@ function OwnGrid({ status }: { status: LocationStatus }): ReactElement {
   );
 }
 
+/** Drops its text where the grid would otherwise wrap between easting and northing. */
+function MarkButton(props: { isDisabled: boolean; onPress: () => void }): ReactElement {
+  const { t } = useTranslation('map');
+  const { width, fontScale } = useWindowDimensions();
+  const buttonProps = { ...props, icon: 'map-marker-plus-outline', label: t('mark') } as const;
+  if (width / fontScale < MIN_WIDTH_FOR_MARK_LABEL) return <IconButton variant="tonal" {...buttonProps} />;
+  return <Button isCompact {...buttonProps} />;
+}
+
 /** The user's own grid with Mark, or the reason why there is none with the action that resolves it. */
 export function OwnGridRow(): ReactElement {
-  const { t } = useTranslation('map');
   const status = useLocationStatus();
   const locationAction = useLocationAction();
   const { saveOwnPosition, newWaypointSheet } = useSaveOwnPosition();
@@ -44,13 +54,7 @@ export function OwnGridRow(): ReactElement {
       {locationAction && !isLocated ? (
         <Button isCompact variant="tonal" label={locationAction.label} onPress={locationAction.run} />
       ) : (
-        <Button
-          isCompact
-          icon="map-marker-plus-outline"
-          label={t('mark')}
-          isDisabled={!isLocated}
-          onPress={saveOwnPosition}
-        />
+        <MarkButton isDisabled={!isLocated} onPress={saveOwnPosition} />
       )}
       {newWaypointSheet}
     </View>

@@ -112,17 +112,19 @@ function traceZones(grid: GridDefinition, datumBounds: MapBounds, intervalM: num
     content.boundaries.push(...traceZoneEdges(zone, visibleBounds, lattice));
     if (!grid.hasSquareLetters) continue;
     // Close to a zone boundary, the letters alone would not tell which zone a square belongs to.
-    const prefix = zones.length > 1 && intervalM <= 1000 ? `${zone.name} ` : '';
-    for (const { text, position } of labelSquares(zone, lattice, minLabelledSideM)) {
-      content.labels.push({ text: prefix + text, position });
-    }
+    const zoneName = zones.length > 1 ? zone.name : undefined;
+    content.labels.push(...labelSquares(zone, lattice, minLabelledSideM).map((label) => ({ ...label, zoneName })));
   }
   // Inside a single square, its letters would only cover the middle of the map.
   return content.labels.length > 1 ? content : { ...content, labels: [] };
 }
 
 function toFeatures({ lines, boundaries, labels }: GridContent, intervalM: GridInterval): Feature[] {
-  const coordinatesByKind: Record<string, LineCoordinates> = { minor: [], major: [], boundary: boundaries };
+  const coordinatesByKind: Record<string, LineCoordinates> = {
+    minor: [],
+    major: [],
+    [intervalM === null ? 'zone' : 'boundary']: boundaries,
+  };
   for (const { valueM, points } of lines) {
     const isMajor = intervalM !== null && intervalM < 100_000 && valueM % (10 * intervalM) === 0;
     coordinatesByKind[isMajor ? 'major' : 'minor'].push(points.map(toCoordinates));
@@ -135,7 +137,9 @@ function toFeatures({ lines, boundaries, labels }: GridContent, intervalM: GridI
         properties: { kind },
         geometry: { type: 'MultiLineString', coordinates },
       })),
-    ...labels.map(({ text, position }) => createPointFeature(position, { kind: 'label', label: text })),
+    ...labels.map(({ text, position, zoneName = '' }) =>
+      createPointFeature(position, { kind: 'label', label: text, zoneName }),
+    ),
   ];
 }
 

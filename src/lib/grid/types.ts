@@ -29,7 +29,7 @@ export type GridDefinition = {
 /** `points` are Web Mercator world coordinates on WGS 84. */
 export type GridLine = { zoneName: string; axis: GridAxis; valueM: number; points: Point[] };
 
-export type GridAreaLabel = { text: string; position: Position };
+export type GridAreaLabel = { text: string; position: Position; zoneName?: string };
 
 export type GridOverlay = {
   intervalM: GridInterval;

@@ -52,7 +52,7 @@ export function createContourLayers(palette: MapPalette): OverlayLayer[] {
   ];
 }
 
-/** `kind` (`minor`, `major`, `boundary` or `label`) and `label`. */
+/** `kind` (`minor`, `major`, `boundary`, `zone` while no squares are drawn, or `label`), `label` and `zoneName`. */
 export function createGridLayers(palette: MapPalette): OverlayLayer[] {
   return [
     {
@@ -71,11 +71,30 @@ export function createGridLayers(palette: MapPalette): OverlayLayer[] {
       id: 'grid-boundary',
       type: 'line',
       filter: matchKind('boundary'),
+      paint: { 'line-color': palette.zoneBoundary, 'line-width': 2.8, 'line-opacity': 0.85 },
+    },
+    {
+      id: 'grid-zone',
+      type: 'line',
+      filter: matchKind('zone'),
       paint: {
         'line-color': palette.zoneBoundary,
-        'line-width': interpolateByZoom({ 1: 0.4, 4: 1, 7: 2.6 }),
-        'line-opacity': interpolateByZoom({ 1: 0.3, 6: 0.8 }),
+        'line-width': interpolateByZoom({ 1: 0.4, 3: 0.9, 5: 2 }),
+        'line-opacity': interpolateByZoom({ 1: 0.3, 5: 0.8 }),
       },
+    },
+    {
+      id: 'grid-label-zone',
+      type: 'symbol',
+      filter: matchKind('label'),
+      layout: {
+        'text-field': ['get', 'zoneName'],
+        'text-font': MAP_FONTS.regular,
+        'text-size': 10,
+        'text-offset': [0, -1.3],
+        'text-allow-overlap': true,
+      },
+      paint: createTextPaint(palette.gridLabel, palette),
     },
     {
       id: 'grid-label',

@@ -45,7 +45,10 @@ function getAreaLabels({ geoJson }: GridOverlay): { text: string; position: Posi
     .filter(({ properties }) => properties?.kind === 'label')
     .map(({ properties, geometry }) => {
       const [longitude, latitude] = (geometry as Point).coordinates;
-      return { text: properties?.label, position: { latitude, longitude: unwrapLongitude(longitude, 0) } };
+      return {
+        text: `${properties?.zoneName} ${properties?.label}`.trim(),
+        position: { latitude, longitude: unwrapLongitude(longitude, 0) },
+      };
     });
 }
 
