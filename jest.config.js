@@ -9,6 +9,8 @@ const TRANSFORMED_PACKAGES = [
   '@shopify',
   '@maplibre',
   '@mapbox',
+  '@exodus',
+  'saxen',
   'd3-',
   'internmap',
   'fast-png',
