@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   '@mapbox',
   '@exodus',
   'saxen',
+  'encoding-sniffer',
   'd3-',
   'internmap',
   'fast-png',

@@ -9,6 +9,7 @@ import {
   createPreviewLinks,
   createPreviewShare,
 } from './standIns/device';
+import { createBrowserDocuments } from './standIns/documents';
 import { createPreviewFiles } from './standIns/files';
 import type { FileStorage } from './standIns/fileStorage';
 import { createPreviewLocale } from './standIns/locale';
@@ -44,5 +45,6 @@ export function createPreviewServices(storage: FileStorage): Services {
     location: createLocationStandIn(),
     orientation: createOrientationStandIn(),
     tileSource: createSampleTileSource(),
+    documents: createBrowserDocuments(),
   };
 }

@@ -5,6 +5,7 @@ import { createCameraService } from './camera';
 import { createDatabaseFileService } from './database';
 import { createAppStateService } from './appState';
 import { createClipboardService } from './clipboard';
+import { createDocumentsService } from './documents';
 import { createFilesService } from './files';
 import { createFlagsService } from './flags';
 import { createHapticsService } from './haptics';
@@ -42,5 +43,6 @@ export function createPlatformServices(): Services {
     location: createLocationService(),
     orientation: createOrientationService(),
     tileSource: createTileSource({ appVersion: system.appVersion }),
+    documents: createDocumentsService(),
   };
 }

@@ -3,6 +3,7 @@ import type { CameraService } from './camera';
 import type { ClipboardService } from './clipboard';
 import type { ClockService } from './clock';
 import type { DatabaseFileService } from './database';
+import type { DocumentsService } from './documents';
 import type { FilesService } from './files';
 import type { FlagsService } from './flags';
 import type { HapticsService } from './haptics';
@@ -39,4 +40,5 @@ export type Services = {
   location: LocationService;
   orientation: OrientationService;
   tileSource: TileSource;
+  documents: DocumentsService;
 };

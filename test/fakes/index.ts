@@ -12,6 +12,7 @@ import {
   createFakeShare,
   createFakeSystem,
 } from './device';
+import { createFakeDocuments } from './documents';
 import { createFakeFiles } from './files';
 import { createFakeImages } from './images';
 import { createFakeLocation } from './location';
@@ -45,5 +46,6 @@ export function createFakeServices() {
     location: createFakeLocation({ clock }),
     orientation: createFakeOrientation(),
     tileSource: createFakeTileSource(),
+    documents: createFakeDocuments(),
   };
 }
