@@ -49,5 +49,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
-  input: { paddingHorizontal: spacing.sm },
+  input: { paddingStart: spacing.sm },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
@@ -11,6 +11,7 @@ import {
   type TextVariant,
 } from '../theme';
 import { getCoordinateDirectionStyle, isRightToLeft } from './direction';
+import { MaxFontScaleContext } from './TextScaleLimit';
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -18,8 +19,6 @@ export type TextProps = NativeTextProps & {
   align?: 'start' | 'center' | 'end';
   children: ReactNode;
 };
-
-const DEFAULT_MAX_FONT_SCALE = 2;
 
 function getDirectionStyle(variant: TextVariant, align: TextProps['align']): TextStyle {
   const isMonospace = isMonospaceVariant(variant);
@@ -32,10 +31,11 @@ function getDirectionStyle(variant: TextVariant, align: TextProps['align']): Tex
 
 export function Text({ variant = 'body', color, align, style, ...textProps }: TextProps): ReactElement {
   const { colors } = useAppTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const colorName = color ?? (variant === 'label' ? 'textSecondary' : 'text');
   return (
     <PaperText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant] ?? Infinity, maxFontScale)}
       style={[
         typography[variant],
         getDirectionStyle(variant, align),

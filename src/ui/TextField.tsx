@@ -42,7 +42,7 @@ export function TextField({
           <TextInput
             accessibilityLabel={label}
             accessibilityHint={error ?? hint}
-            style={inputProps.multiline && styles.multiline}
+            style={[inputProps.multiline && styles.multiline, Boolean(trailing) && styles.beforeTrailing]}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);
@@ -84,5 +84,6 @@ const useStyles = createStyles(({ colors }) => ({
   focused: { padding: 1, borderWidth: 2, borderColor: colors.primary },
   invalid: { borderColor: colors.error },
   multiline: { maxHeight: 160, textAlignVertical: 'top' },
+  beforeTrailing: { paddingEnd: 0 },
   unit: { flexShrink: 0, paddingEnd: spacing.md },
 }));

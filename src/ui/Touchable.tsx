@@ -36,7 +36,7 @@ export function Touchable({
       borderless
       role={role}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[style, isDisabled && { opacity: DISABLED_OPACITY }]}
       {...pressableProps}
     >

@@ -39,6 +39,7 @@ export { StatusPill } from './StatusPill';
 export { SwitchRow } from './SwitchRow';
 export { Text, type TextProps } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
+export { TextScaleLimit } from './TextScaleLimit';
 export { TONE_COLORS, type Tone } from './tone';
 export { Touchable } from './Touchable';
 export type { Action, Option } from './types';

@@ -1,0 +1,54 @@
+import { getStoredPrecision, selectReading } from '../../../src/lib/conversion';
+import { getBuiltInDatum, parseCoordinates } from '../../../src/lib/coordinates';
+import { computeDistanceM, WGS84_DATUM } from '../../../src/lib/geodesy';
+
+const AMBIGUOUS_TEXT = '18S 300000 4300000';
+const TWO_COORDINATES = 'RV 30U VC 7125 4790, LZ 30U VC 7210 4655';
+
+function selectFromText(text: string, options: { chosenText?: string; selectsFirstCoordinate?: boolean } = {}) {
+  return selectReading(parseCoordinates(text), { datum: WGS84_DATUM, ...options });
+}
+
+describe('selectReading', () => {
+  it('selects no reading of an ambiguous coordinate', () => {
+    expect(selectFromText(AMBIGUOUS_TEXT, { selectsFirstCoordinate: true }).reading).toBeUndefined();
+  });
+
+  it('selects the reading that the user chose', () => {
+    const chosenText = selectFromText(AMBIGUOUS_TEXT).readings[1].text;
+    expect(selectFromText(AMBIGUOUS_TEXT, { chosenText }).reading?.position.latitude).toBeCloseTo(-51.41588, 4);
+  });
+
+  it('selects none of several coordinates by default', () => {
+    expect(selectFromText(TWO_COORDINATES).reading).toBeUndefined();
+  });
+
+  it('selects the first of several coordinates on request', () => {
+    expect(selectFromText(TWO_COORDINATES, { selectsFirstCoordinate: true }).reading?.text).toBe('30U VC 7125 4790');
+  });
+
+  it('withholds the reading when the text names another datum', () => {
+    expect(selectFromText('30U VC 7125 4790 ED50')).toMatchObject({ reading: undefined, conflictingDatumName: 'ED50' });
+  });
+
+  it('accepts a datum name beside a format that defines its own datum', () => {
+    expect(selectFromText('TQ 30591 79571 OSGB36').reading?.format).toBe('bng');
+  });
+});
+
+describe('getStoredPrecision', () => {
+  it('keeps the precision of a six-figure grid', () => {
+    expect(getStoredPrecision(parseCoordinates('30U VC 712 479').matches[0])).toBe(3);
+  });
+
+  it('treats short decimal degrees as an exact point', () => {
+    expect(getStoredPrecision(parseCoordinates('51.5, -0.12').matches[0])).toBe(5);
+  });
+});
+
+it('can restore a map link from the text and input datum that a recent conversion stores', () => {
+  const datum = getBuiltInDatum('EPSG:1314');
+  const [reading] = parseCoordinates('geo:51.50001,-0.12001', { datum }).matches;
+  const [restored] = parseCoordinates(reading.text, { datum }).matches;
+  expect(computeDistanceM(reading.position, restored.position)).toBeLessThan(1);
+});
