@@ -14,6 +14,9 @@ export const MORE_SECTIONS: MoreSection[] = [
   },
   {
     key: 'data',
-    rows: [{ key: 'settings', icon: 'cog-outline', route: 'Settings' }],
+    rows: [
+      { key: 'regions', icon: 'download-outline', route: 'Regions' },
+      { key: 'settings', icon: 'cog-outline', route: 'Settings' },
+    ],
   },
 ];
