@@ -12,6 +12,8 @@ const config: ExpoConfig = {
   backgroundColor: '#000000',
   ios: {
     bundleIdentifier: 'app.romer.navigator',
+    // Voice guidance continues with the screen off.
+    infoPlist: { UIBackgroundModes: ['audio'] },
   },
   android: {
     package: 'app.romer.navigator',
@@ -21,8 +23,14 @@ const config: ExpoConfig = {
       backgroundColor: '#102a43',
     },
     allowBackup: false,
-    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    permissions: [
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      'android.permission.POST_NOTIFICATIONS',
+      // expo-task-manager schedules persisted jobs.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
     blockedPermissions: [
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -49,9 +57,16 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission:
           'Romer shows your grid, guides you and records tracks. Your location stays on this phone.',
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/icons/notification.png',
       },
     ],
     ['expo-sensors', { motionPermission: 'Romer uses the motion sensors for the compass.' }],
+    [
+      'expo-build-properties',
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
     './plugins/withAndroidBackupDisabled',
     './plugins/withICloudBackupExcluded',
     './plugins/withMlKitMetricsBlocked',

@@ -1,5 +1,6 @@
 import type { Services } from '../../src/services';
 import { getSimulatedNowMs } from './simulator/simulator';
+import { createBackgroundLocationStandIn } from './standIns/backgroundLocation';
 import { createPreviewDatabaseFile } from './standIns/database';
 import {
   createPreviewAppState,
@@ -13,6 +14,8 @@ import { createBrowserDocuments } from './standIns/documents';
 import { createPreviewFiles } from './standIns/files';
 import type { FileStorage } from './standIns/fileStorage';
 import { createPreviewLocale } from './standIns/locale';
+import { createNotificationStandIn } from './standIns/notifications';
+import { createSpeechStandIn } from './standIns/speech';
 import { createPreviewSystem } from './standIns/system';
 import { createWebcamCamera } from './standIns/camera';
 import { createBrowserImages } from './standIns/images';
@@ -46,5 +49,8 @@ export function createPreviewServices(storage: FileStorage): Services {
     orientation: createOrientationStandIn(),
     tileSource: createSampleTileSource(),
     documents: createBrowserDocuments(),
+    backgroundLocation: createBackgroundLocationStandIn(),
+    notifications: createNotificationStandIn(),
+    speech: createSpeechStandIn(),
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../services';
+import { createBackgroundLocationService } from './backgroundLocation';
 import { createCameraService } from './camera';
 import { createDatabaseFileService } from './database';
 import { createAppStateService } from './appState';
@@ -14,9 +15,11 @@ import { createLinksService } from './links';
 import { createLocaleService } from './locale';
 import { createLocationService } from './location';
 import { createMapViewService } from './mapView';
+import { createNotificationService } from './notifications';
 import { createOrientationService } from './orientation';
 import { createRecognizer } from './recognizer';
 import { createShareService } from './share';
+import { createSpeechService } from './speech';
 import { createSystemService } from './system';
 import { createTileSource } from './tileSource';
 
@@ -44,5 +47,8 @@ export function createPlatformServices(): Services {
     orientation: createOrientationService(),
     tileSource: createTileSource({ appVersion: system.appVersion }),
     documents: createDocumentsService(),
+    backgroundLocation: createBackgroundLocationService(),
+    notifications: createNotificationService(),
+    speech: createSpeechService(),
   };
 }

@@ -1,4 +1,5 @@
 import type { AppStateService } from './appState';
+import type { BackgroundLocationService } from './backgroundLocation';
 import type { CameraService } from './camera';
 import type { ClipboardService } from './clipboard';
 import type { ClockService } from './clock';
@@ -13,9 +14,11 @@ import type { LinksService } from './links';
 import type { LocaleService } from './locale';
 import type { LocationService } from './location';
 import type { MapViewService } from './mapView';
+import type { NotificationService } from './notifications';
 import type { OrientationService } from './orientation';
 import type { Recognizer } from './recognizer';
 import type { ShareService } from './share';
+import type { SpeechService } from './speech';
 import type { SystemService } from './system';
 import type { TileSource } from './tileSource';
 
@@ -41,4 +44,7 @@ export type Services = {
   orientation: OrientationService;
   tileSource: TileSource;
   documents: DocumentsService;
+  backgroundLocation: BackgroundLocationService;
+  notifications: NotificationService;
+  speech: SpeechService;
 };

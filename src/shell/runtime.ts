@@ -5,6 +5,7 @@ import { createI18n } from '../i18n/createI18n';
 import { resolveLanguage } from '../lib/settings';
 import type { Services } from '../services';
 import { createStores, loadStores, type Stores } from '../store/createStores';
+import { connectBackgroundEvents } from './backgroundEvents';
 
 /** The part of the app that runs without React, shared by the screens and the background tasks. */
 export type Runtime = {
@@ -46,6 +47,7 @@ function createRuntime(services: Services): Runtime {
 
   const runtime = { services, database, i18n, stores, start: () => (startup ??= runStartup()) };
   followLanguageSetting(runtime);
+  connectBackgroundEvents(runtime);
   return runtime;
 }
 

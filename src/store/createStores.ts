@@ -1,7 +1,9 @@
 import { createAveragingStore, type AveragingStore } from './averagingStore';
+import { createBackgroundStore, type BackgroundStore } from './backgroundStore';
 import { createConversionStore, type ConversionStore } from './conversionStore';
 import type { StoreDependencies } from './dependencies';
 import { createFolderStore, type FolderStore } from './folderStore';
+import { createGuidanceStore, type GuidanceStore } from './guidanceStore';
 import { createLayerStore, type LayerStore } from './layerStore';
 import { createLocationStore, type LocationStore } from './locationStore';
 import { createMapStore, type MapStore } from './mapStore';
@@ -12,6 +14,7 @@ import { createRegionStore, type RegionStore } from './regionStore';
 import { createRouteStore, type RouteStore } from './routeStore';
 import { createScanRequestStore, type ScanRequestStore } from './scanRequestStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createTrackStore, type TrackStore } from './trackStore';
 import { createWaypointStore, type WaypointStore } from './waypointStore';
 
 export type Stores = {
@@ -29,6 +32,9 @@ export type Stores = {
   map: MapStore;
   routes: RouteStore;
   regions: RegionStore;
+  guidance: GuidanceStore;
+  tracks: TrackStore;
+  background: BackgroundStore;
 };
 
 export function createStores(dependencies: StoreDependencies): Stores {
@@ -46,6 +52,17 @@ export function createStores(dependencies: StoreDependencies): Stores {
   const map = createMapStore(dependencies);
   const routes = createRouteStore({ ...dependencies, waypoints });
   const regions = createRegionStore({ ...dependencies, map, settings });
+  const guidance = createGuidanceStore({ ...dependencies, locationStore: location, waypoints });
+  const tracks = createTrackStore({ ...dependencies, locationStore: location });
+  const background = createBackgroundStore({
+    ...dependencies,
+    locationStore: location,
+    guidance,
+    tracks,
+    waypoints,
+    settings,
+    referenceSystems,
+  });
   return {
     settings,
     photos,
@@ -61,6 +78,9 @@ export function createStores(dependencies: StoreDependencies): Stores {
     map,
     routes,
     regions,
+    guidance,
+    tracks,
+    background,
   };
 }
 
@@ -74,4 +94,7 @@ export async function loadStores(stores: Stores): Promise<void> {
   await stores.conversions.getState().load();
   await stores.routes.getState().load();
   await stores.regions.getState().load();
+  await stores.guidance.getState().load();
+  await stores.tracks.getState().load();
+  await stores.background.getState().load();
 }

@@ -1,3 +1,4 @@
+import { createFakeBackgroundLocation } from './backgroundLocation';
 import { createFakeCamera } from './camera';
 import { createFakeDatabaseFile } from './database';
 import {
@@ -17,8 +18,10 @@ import { createFakeFiles } from './files';
 import { createFakeImages } from './images';
 import { createFakeLocation } from './location';
 import { createFakeMapView } from './mapView';
+import { createFakeNotifications } from './notifications';
 import { createFakeOrientation } from './orientation';
 import { createFakeRecognizer } from './recognizer';
+import { createFakeSpeech } from './speech';
 import { createFakeTileSource } from './tileSource';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -47,5 +50,8 @@ export function createFakeServices() {
     orientation: createFakeOrientation(),
     tileSource: createFakeTileSource(),
     documents: createFakeDocuments(),
+    backgroundLocation: createFakeBackgroundLocation(),
+    notifications: createFakeNotifications(),
+    speech: createFakeSpeech(),
   };
 }

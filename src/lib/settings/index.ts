@@ -31,6 +31,8 @@ export type Settings = {
   /** URL templates of another tile server; null is the default provider. */
   baseTileUrl: string | null;
   terrainTileUrl: string | null;
+  isLockScreenAllowed: boolean;
+  isScreenKeptAwake: boolean;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -53,4 +55,6 @@ export const DEFAULT_SETTINGS: Settings = {
   isMapHillshadeVisible: true,
   baseTileUrl: null,
   terrainTileUrl: null,
+  isLockScreenAllowed: false,
+  isScreenKeptAwake: false,
 };
