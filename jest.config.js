@@ -19,7 +19,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
-const NODE_TEST_DIRECTORIES = ['lib', 'db', 'native'].map((name) => `<rootDir>/test/${name}/`);
+const NODE_TEST_DIRECTORIES = ['lib', 'db', 'native', 'network'].map((name) => `<rootDir>/test/${name}/`);
 
 module.exports = {
   globalSetup: '<rootDir>/test/support/globalSetup.js',

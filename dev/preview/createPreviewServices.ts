@@ -15,6 +15,7 @@ import { createPreviewFiles } from './standIns/files';
 import type { FileStorage } from './standIns/fileStorage';
 import { createPreviewLocale } from './standIns/locale';
 import { createNotificationStandIn } from './standIns/notifications';
+import { createPreviewPrint } from './standIns/print';
 import { createSpeechStandIn } from './standIns/speech';
 import { createPreviewSystem } from './standIns/system';
 import { createWebcamCamera } from './standIns/camera';
@@ -52,5 +53,6 @@ export function createPreviewServices(storage: FileStorage): Services {
     backgroundLocation: createBackgroundLocationStandIn(),
     notifications: createNotificationStandIn(),
     speech: createSpeechStandIn(),
+    print: createPreviewPrint(files),
   };
 }

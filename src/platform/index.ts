@@ -17,6 +17,7 @@ import { createLocationService } from './location';
 import { createMapViewService } from './mapView';
 import { createNotificationService } from './notifications';
 import { createOrientationService } from './orientation';
+import { createPrintService } from './print';
 import { createRecognizer } from './recognizer';
 import { createShareService } from './share';
 import { createSpeechService } from './speech';
@@ -50,5 +51,6 @@ export function createPlatformServices(): Services {
     backgroundLocation: createBackgroundLocationService(),
     notifications: createNotificationService(),
     speech: createSpeechService(),
+    print: createPrintService(),
   };
 }

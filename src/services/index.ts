@@ -16,6 +16,7 @@ import type { LocationService } from './location';
 import type { MapViewService } from './mapView';
 import type { NotificationService } from './notifications';
 import type { OrientationService } from './orientation';
+import type { PrintService } from './print';
 import type { Recognizer } from './recognizer';
 import type { ShareService } from './share';
 import type { SpeechService } from './speech';
@@ -47,4 +48,5 @@ export type Services = {
   backgroundLocation: BackgroundLocationService;
   notifications: NotificationService;
   speech: SpeechService;
+  print: PrintService;
 };

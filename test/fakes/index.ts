@@ -20,6 +20,7 @@ import { createFakeLocation } from './location';
 import { createFakeMapView } from './mapView';
 import { createFakeNotifications } from './notifications';
 import { createFakeOrientation } from './orientation';
+import { createFakePrint } from './print';
 import { createFakeRecognizer } from './recognizer';
 import { createFakeSpeech } from './speech';
 import { createFakeTileSource } from './tileSource';
@@ -53,5 +54,6 @@ export function createFakeServices() {
     backgroundLocation: createFakeBackgroundLocation(),
     notifications: createFakeNotifications(),
     speech: createFakeSpeech(),
+    print: createFakePrint(files),
   };
 }

@@ -10,7 +10,10 @@ type MoreSection = { key: keyof MoreStrings['sections']; rows: MoreRow[] };
 export const MORE_SECTIONS: MoreSection[] = [
   {
     key: 'navigation',
-    rows: [{ key: 'waypoints', icon: 'map-marker-multiple-outline', route: 'Waypoints' }],
+    rows: [
+      { key: 'waypoints', icon: 'map-marker-multiple-outline', route: 'Waypoints' },
+      { key: 'routes', icon: 'map-marker-path', route: 'Routes' },
+    ],
   },
   {
     key: 'data',
