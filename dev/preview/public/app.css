@@ -121,3 +121,8 @@ textarea {
 button {
   text-align: start;
 }
+
+/* Focusing a field makes a browser scroll its overflow: hidden ancestors, which would displace a sheet. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}
