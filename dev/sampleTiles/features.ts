@@ -18,9 +18,8 @@ import {
 
 const STREAM_NAMES = ['Nant Ddu', 'Nant Sere', 'Nant Gwyn', 'Nant Crew', 'Nant Oer'];
 const PEAK_NAMES = ['Moel Fach', 'Carn Goch', 'Twyn Du', 'Craig Wen', 'Bryn Glas', 'Moel Hir', 'Carn Lwyd', 'Y Foel'];
-const PATHS: Ray[] = [48, 118, 200, 335].map((angleDeg) => ({ angleDeg, startM: 0, endM: 3400 }));
-const ROAD_RADIUS_M = 3400;
-const LANE: Ray = { angleDeg: 88, startM: 1250, endM: ROAD_RADIUS_M };
+const PATHS: Ray[] = [48, 118, 200, 335].map((angleDeg) => ({ angleDeg, startM: 0, endM: 5500 }));
+const LANE: Ray = { angleDeg: 88, startM: 1250, endM: 2800 };
 const VILLAGE = getRayPoint(LANE, 1500);
 const LAKE = getRayPoint(VALLEYS[4], 1250);
 
@@ -52,6 +51,15 @@ function traceRay(ray: Ray): GroundPoint[] {
   return Array.from({ length }, (_, index) => getRayPoint(ray, ray.startM + index * stepM));
 }
 
+/** Runs east and west from the end of the lane. */
+function traceRoad(): GroundPoint[] {
+  const junction = getRayPoint(LANE, LANE.endM);
+  return Array.from({ length: 321 }, (_, index) => {
+    const offsetM = (index - 160) * 50;
+    return { x: junction.x + offsetM, y: junction.y + 600 * Math.sin(offsetM / 2100) + 110 * Math.sin(offsetM / 430) };
+  });
+}
+
 /** `wobble` is the share by which noise varies the radius. */
 function traceRing(
   center: GroundPoint,
@@ -70,7 +78,7 @@ function traceRing(
 
 /** Woods grow in patches on the lower ground. */
 function createWoods(): Feature {
-  const cellM = 50;
+  const cellM = 60;
   const sideCount = (2 * MASSIF_RADIUS_M) / cellM;
   const toGround = ([column, row]: number[]): GroundPoint => ({
     x: column * cellM - MASSIF_RADIUS_M,
@@ -91,11 +99,11 @@ function createWoods(): Feature {
 /** The highest points that are at least 900 m from any higher one. */
 function createPeaks(): Feature[] {
   const candidates: (GroundPoint & { elevationM: number })[] = [];
-  for (let x = -4000; x <= 4000; x += 50) {
-    for (let y = -4000; y <= 4000; y += 50) {
+  for (let x = -4000; x <= 4000; x += 80) {
+    for (let y = -4000; y <= 4000; y += 80) {
       const elevationM = getElevationM({ x, y });
       const isHighest = (): boolean =>
-        traceRing({ x, y }, 50, 0, 8).every((neighbor) => getElevationM(neighbor) < elevationM);
+        traceRing({ x, y }, 80, 0, 8).every((neighbor) => getElevationM(neighbor) < elevationM);
       if (elevationM > 500 && Math.hypot(x, y) > 500 && isHighest()) candidates.push({ x, y, elevationM });
     }
   }
@@ -135,7 +143,7 @@ export function createSampleLayers(): Record<string, Feature[]> {
     transportation: [
       ...PATHS.map((path) => createLine(traceRay(path), { class: 'path' })),
       createLine(traceRay(LANE), { class: 'minor' }),
-      createLine(traceRing({ x: 0, y: 0 }, ROAD_RADIUS_M - 150, 0.1, 240), { class: 'secondary' }),
+      createLine(traceRoad(), { class: 'secondary' }),
     ],
     building: createBuildings(),
     place: [createPoint(VILLAGE, { class: 'village', name: 'Cwm Sere' })],

@@ -1,5 +1,6 @@
 import type { AppDriver } from '../support/appDriver';
 import { dragMap, longPressMap } from '../support/mapGestures';
+import { downloadSampleRegion } from '../support/sampleRegion';
 import type { Scene } from '../support/scene';
 
 async function addWaypoints({ evaluate, waitForIdle }: AppDriver): Promise<void> {
@@ -26,7 +27,14 @@ async function zoomOut({ tap }: AppDriver, levelCount: number): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: 'map-home', setUp: addWaypoints },
+  {
+    name: 'map-home',
+    async setUp(app) {
+      await downloadSampleRegion(app);
+      await addWaypoints(app);
+    },
+  },
+  { name: 'map-no-tiles', setUp: addWaypoints },
   {
     name: 'map-crosshair',
     async setUp(app) {

@@ -6,7 +6,7 @@ export const SAMPLE_REGION: RegionDraft = {
   name: 'Search area B',
   kind: 'region',
   bounds: { west: -3.49, south: 51.85, east: -3.36, north: 51.92 },
-  minZoom: 11,
+  minZoom: 9,
   maxZoom: 14,
 };
 

@@ -11,7 +11,7 @@ import { encodeTerrainTile } from '../support/terrainTiles';
 const BANNER = 'Offline, no map tiles';
 const LONDON = { latitude: 51.5, longitude: -0.12 };
 const NEARBY = computeDestination(FAKE_POSITION, 90, 500);
-const TILE_AREA = { bounds: { west: -4, south: 51.5, east: -3, north: 52 }, minZoom: 0, maxZoom: 14 };
+const TILE_AREA = { bounds: { west: -3.45, south: 51.87, east: -3.42, north: 51.9 }, minZoom: 12, maxZoom: 14 };
 
 function getFeatures(mapView: FakeMapView, overlayId: string): Feature[] {
   const data = mapView.getOverlay(overlayId)?.data ?? '{"features":[]}';
@@ -29,6 +29,16 @@ async function renderMap(options?: Parameters<typeof renderApp>[0]) {
 function renderMapWithWaypoint() {
   return renderMap({
     seed: ({ stores }) => stores.waypoints.getState().createWaypoint({ name: 'RV 1', position: NEARBY }),
+  });
+}
+
+function renderMapWithRegion() {
+  return renderMap({
+    seed: async ({ stores }) => {
+      const { createRegions, downloadRegion } = stores.regions.getState();
+      const [{ id }] = await createRegions([{ ...TILE_AREA, name: 'Area', kind: 'region' }]);
+      await downloadRegion(id);
+    },
   });
 }
 
@@ -148,12 +158,12 @@ describe('tiles', () => {
   });
 
   it('hides the banner inside a stored area', async () => {
-    await renderMap({ seed: async ({ stores }) => stores.map.getState().setTileAreas([TILE_AREA]) });
+    await renderMapWithRegion();
     expect(screen.queryByText(BANNER)).toBeNull();
   });
 
   it('shows the banner while a tile request is slow', async () => {
-    const { stores } = await renderMap({ seed: async ({ stores }) => stores.map.getState().setTileAreas([TILE_AREA]) });
+    const { stores } = await renderMapWithRegion();
     act(() => stores.map.getState().setTileRequestSlow(true));
     expect(screen.getByText(BANNER)).toBeVisible();
   });

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../store/StoresContext';
-import { ChipRow, RowGroup, SectionHeader, Sheet, SwitchRow, Text } from '../../ui';
+import { ChipRow, ListRow, RowGroup, SectionHeader, Sheet, SwitchRow, Text } from '../../ui';
 import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { LayerChips } from '../waypoints/LayerChips';
 
@@ -13,9 +14,16 @@ const SWITCHES = [
 ] as const;
 
 export function MapLayersSheet({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }): ReactElement {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'regions']);
+  const navigation = useNavigation();
   const settings = useAppStore('settings', (state) => state.settings);
   const updateSettings = useUpdateSettings();
+
+  function openRegions(): void {
+    onClose();
+    navigation.navigate('Regions');
+  }
+
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={t('layers.title')}>
       <RowGroup>
@@ -28,6 +36,7 @@ export function MapLayersSheet({ isVisible, onClose }: { isVisible: boolean; onC
             onChange={(value) => updateSettings({ [setting]: value })}
           />
         ))}
+        <ListRow hasChevron icon="download-box-outline" title={t('regions:title')} onPress={openRegions} />
       </RowGroup>
       <SectionHeader title={t('layers.waypoints')} />
       <ChipRow>

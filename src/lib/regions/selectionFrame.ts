@@ -8,7 +8,7 @@ export type SelectionFrame = { left: number; top: number; right: number; bottom:
 
 export type FrameCorner = { horizontal: 'left' | 'right'; vertical: 'top' | 'bottom' };
 
-export const INITIAL_FRAME: SelectionFrame = { left: 0.2, top: 0.25, right: 0.8, bottom: 0.75 };
+export const INITIAL_FRAME: SelectionFrame = { left: 0.24, top: 0.25, right: 0.76, bottom: 0.75 };
 
 /** In screen points. They keep the corner handles apart and on the screen. */
 const MIN_FRAME_SIDE = 56;
