@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { ANDROID_DOCUMENT_INTENT_FILTERS, IOS_DOCUMENT_INFO_PLIST } from './plugins/documentTypes';
+
 const config: ExpoConfig = {
   name: 'Romer',
   slug: 'romer',
@@ -12,8 +14,11 @@ const config: ExpoConfig = {
   backgroundColor: '#000000',
   ios: {
     bundleIdentifier: 'app.romer.navigator',
-    // Voice guidance continues with the screen off.
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: {
+      ...IOS_DOCUMENT_INFO_PLIST,
+      // Voice guidance continues with the screen off.
+      UIBackgroundModes: ['audio'],
+    },
   },
   android: {
     package: 'app.romer.navigator',
@@ -22,6 +27,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/adaptive-monochrome.png',
       backgroundColor: '#102a43',
     },
+    intentFilters: ANDROID_DOCUMENT_INTENT_FILTERS,
     allowBackup: false,
     permissions: [
       'android.permission.HIGH_SAMPLING_RATE_SENSORS',

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FilesService } from '../services/files';
 
@@ -22,6 +22,16 @@ async function writeAtomically(uri: string, content: Uint8Array | string): Promi
   }
 }
 
+async function readRange(uri: string, offset: number, length: number): Promise<Uint8Array> {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
 export function createFilesService(): FilesService {
   return {
     getDataUri: (relativePath) => Paths.join(Paths.document, relativePath),
@@ -31,6 +41,8 @@ export function createFilesService(): FilesService {
       return file.exists ? file.size : null;
     },
     readBytes: (uri) => new File(uri).bytes(),
+    readRange,
+    append: async (uri, text) => new File(uri).write(text, { append: true }),
     write: writeAtomically,
     copy: async (sourceUri, destinationUri) => {
       const destination = new File(destinationUri);

@@ -10,6 +10,10 @@ export type FilesService = {
   /** Returns null when the file does not exist. */
   getSizeBytes: (uri: string) => Promise<number | null>;
   readBytes: (uri: string) => Promise<Uint8Array>;
+  /** Returns fewer than `length` bytes at the end of the file. */
+  readRange: (uri: string, offset: number, length: number) => Promise<Uint8Array>;
+  /** Appends UTF-8 text to an existing file. */
+  append: (uri: string, text: string) => Promise<void>;
   /** Creates or replaces a file atomically, with its parent directories. A string is written as UTF-8. */
   write: (uri: string, content: Uint8Array | string) => Promise<void>;
   /** Creates the parent directories of `destinationUri` and replaces an existing file. */

@@ -19,6 +19,9 @@ export function createFakeFiles({ freeSpaceBytes = 8e9 } = {}) {
     getCacheUri: (relativePath) => `file:///cache/${relativePath}`,
     getSizeBytes: async (uri) => contents.get(uri)?.length ?? null,
     readBytes,
+    readRange: async (uri, offset, length) => (await readBytes(uri)).slice(offset, offset + length),
+    append: async (uri, text) =>
+      void contents.set(uri, Uint8Array.from(Buffer.concat([await readBytes(uri), Buffer.from(text)]))),
     write: async (uri, content) => {
       contents.set(uri, typeof content === 'string' ? new TextEncoder().encode(content) : content);
     },

@@ -28,6 +28,9 @@ export function createPreviewFiles(storage: FileStorage): FilesService {
     getCacheUri: (relativePath) => `${FILES_ROOT_URI}cache/${encodePath(relativePath)}`,
     getSizeBytes: async (uri) => (await findBytes(uri))?.length ?? null,
     readBytes,
+    readRange: async (uri, offset, length) => (await readBytes(uri)).slice(offset, offset + length),
+    append: async (uri, text) =>
+      write(uri, new TextDecoder('utf-8', { ignoreBOM: true }).decode(await readBytes(uri)) + text),
     write,
     copy: async (sourceUri, destinationUri) => write(destinationUri, await readBytes(sourceUri)),
     deleteFile: storage.deleteFile,
