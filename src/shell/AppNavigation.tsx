@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
+import { useGuidanceEffects } from '../features/guidance/useGuidanceEffects';
 import { navigationRef } from '../navigation/navigationRef';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { useServices } from '../services/ServicesContext';
@@ -23,6 +24,7 @@ function useNavigationTheme(): Theme {
 /** Runs the behaviour that belongs to no screen but needs sheets, snackbars or navigation. */
 function AppEffects(): null {
   useLayoutDirectionSync();
+  useGuidanceEffects();
   return null;
 }
 

@@ -13,6 +13,7 @@ export const MORE_SECTIONS: MoreSection[] = [
     rows: [
       { key: 'waypoints', icon: 'map-marker-multiple-outline', route: 'Waypoints' },
       { key: 'routes', icon: 'map-marker-path', route: 'Routes' },
+      { key: 'tracks', icon: 'record-circle-outline', route: 'Tracks' },
     ],
   },
   {
