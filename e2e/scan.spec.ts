@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import type { AppDriver } from './support/appDriver';
 import { getLaunchOptions } from './support/browser';
+import { showScriptedPage } from './support/scriptedPage';
 import { expect, test } from './support/test';
 
 const PHOTO_DIRECTORY = path.resolve(__dirname, '../test/fixtures/scanPhotos');
@@ -52,11 +53,20 @@ test('several waypoints are saved from one page', async ({ app }) => {
   ]);
 });
 
-test('a tap on a box selects its row', async ({ app }) => {
-  await scanAssignment(app);
+test('a tap on a box selects its row and scrolls to it', async ({ app }) => {
+  await app.open();
+  await showScriptedPage(
+    app,
+    Array.from({ length: 9 }, (_, index) => `CP ${index + 1} 30U VC 71${index}5 4790`),
+  );
+  await app.navigate('Scan');
+  await app.tap('Read coordinates');
+  await app.waitForText('9 coordinates found');
+  await app.waitForIdle();
+
   const box = (await app.page.getByTestId('scan-box').last().boundingBox())!;
   await app.page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
-  await expect(app.page.getByRole('checkbox', { name: 'Drop-off' })).toBeChecked();
+  await expect(app.page.getByRole('checkbox', { name: 'CP 9', checked: true })).toBeInViewport();
 });
 
 test('the box lands on the text for every EXIF orientation', async ({ app }) => {

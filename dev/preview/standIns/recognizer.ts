@@ -8,6 +8,10 @@ import { loadBitmap } from './images';
 
 /** Photos are resampled to this size, at which a page's text has a height that Tesseract reads well. */
 const WORKING_SIDE_PX = 1200;
+/** Tesseract overestimates the height of blurred text, so it is limited to this many character widths. */
+const MAX_ROW_HEIGHT_WIDTHS = 1.5;
+/** The middle of a digit, as a fraction of the row height. */
+const CENTER_ABOVE_BASELINE = 0.4;
 
 /** tesseract.js, with its worker, engine and language data served from node_modules. */
 export function createTesseractRecognizer(): Recognizer {
@@ -45,11 +49,12 @@ function convertLine(line: Line, scale: number): LocatedLine {
 }
 
 /** Tesseract's boxes are upright and include specks and rulings, so the height and slope come from the line. */
-function getCorners({ x0, x1 }: Bbox, { baseline, rowAttributes }: Line, scale: number): Quad {
+function getCorners({ x0, x1 }: Bbox, { baseline, rowAttributes, words }: Line, scale: number): Quad {
   const slope = (baseline.y1 - baseline.y0) / Math.max(1, baseline.x1 - baseline.x0);
-  const { rowHeight, descenders } = rowAttributes;
+  const characterWidth = Math.max(...words.map(({ bbox, text }) => (bbox.x1 - bbox.x0) / text.length));
+  const rowHeight = Math.min(rowAttributes.rowHeight, characterWidth * MAX_ROW_HEIGHT_WIDTHS);
   const centerX = (x0 + x1) / 2;
-  const centerY = baseline.y0 + (centerX - baseline.x0) * slope - (rowHeight - descenders) / 2;
+  const centerY = baseline.y0 + (centerX - baseline.x0) * slope - rowHeight * CENTER_ABOVE_BASELINE;
   return getBoxCorners({
     center: { x: centerX / scale, y: centerY / scale },
     width: (x1 - x0) / scale,

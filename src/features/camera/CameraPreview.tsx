@@ -19,7 +19,7 @@ export function CameraPreview({ access, ...viewProps }: CameraPreviewProps): Rea
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.ground]}>
-      {camera.supportsBlending ? <NightTint>{view}</NightTint> : view}
+      {camera.supportsBlending ? <NightTint style={[StyleSheet.absoluteFill, styles.ground]}>{view}</NightTint> : view}
       {!camera.supportsBlending && isNight && <View style={[StyleSheet.absoluteFill, styles.translucentTint]} />}
     </View>
   );

@@ -24,7 +24,7 @@ import { useViewSize } from './useViewSize';
 
 export type RowBox = { rowId: number; box: TextBox; tone: Tone; isSelected: boolean };
 
-type PhotoOverviewProps = {
+export type PhotoOverviewProps = {
   image: UprightImage;
   rowBoxes?: RowBox[];
   /** What to keep in view, if not the rows' boxes. */
@@ -59,8 +59,8 @@ export function PhotoOverview({
   const tap = Gesture.Tap().runOnJS(true).withTestId('scan-photo-tap').onStart(handleTap);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.ground]}>
-      <NightTint>
+    <View style={StyleSheet.absoluteFill}>
+      <NightTint style={[StyleSheet.absoluteFill, styles.ground]}>
         <View style={[StyleSheet.absoluteFill, insets]}>
           {placement && <PlacedPhoto image={image} placement={placement} />}
         </View>
@@ -106,7 +106,7 @@ function BoxOutline({ box, tone, isSelected }: RowBox): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  ground: { overflow: 'hidden', backgroundColor: colors.camera },
+  ground: { backgroundColor: colors.camera },
   boxLayer: { ...leftToRight, alignItems: 'center', justifyContent: 'center' },
   box: { position: 'absolute', borderRadius: 6, pointerEvents: 'none' },
   tick: {

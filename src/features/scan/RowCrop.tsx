@@ -40,7 +40,7 @@ export function RowCrop({
     <View accessible role="img" accessibilityLabel={t('crop', { name })} onLayout={handleLayout} style={styles.strips}>
       {crops.map(({ placement, viewHeight, textStart, textEnd }, index) => (
         <View key={index} style={[styles.strip, { height: viewHeight }]}>
-          <NightTint>
+          <NightTint isDimmed={false} style={styles.ground}>
             <PlacedPhoto image={image} placement={placement} />
           </NightTint>
           <View style={[styles.surroundings, { start: 0, width: Math.max(0, textStart - spacing.xs) }]} />
@@ -53,7 +53,8 @@ export function RowCrop({
 
 const useStyles = createStyles(({ colors }) => ({
   strips: { minHeight: TEXT_HEIGHT, gap: spacing.xs },
-  strip: { ...leftToRight, overflow: 'hidden', borderRadius: radii.small, backgroundColor: colors.outline },
+  strip: { ...leftToRight, overflow: 'hidden', borderRadius: radii.small },
+  ground: { flex: 1, backgroundColor: colors.outline },
   // Shaded, so that a neighbouring word is not taken for part of the coordinate while a dropped digit still shows.
   surroundings: { position: 'absolute', top: 0, bottom: 0, backgroundColor: withOpacity(colors.camera, 0.28) },
 }));

@@ -8,8 +8,9 @@ import { findNameError, type Waypoint } from '../../lib/waypoints';
 import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../../store/StoresContext';
 import { spacing } from '../../theme';
-import { Button, Sheet, TextField, useSnackbar } from '../../ui';
+import { Button, Sheet, useSnackbar } from '../../ui';
 import { FolderField } from '../waypoints/FolderField';
+import { NameField } from '../waypoints/NameField';
 import { useConfirmDiscard } from '../waypoints/useConfirmDiscard';
 import { useNameError } from '../waypoints/useNameError';
 import { useReportedWrite } from '../waypoints/useReportedWrite';
@@ -98,17 +99,7 @@ function NamedRow({ row, label, name, isSubmitted, onChange }: NamedRowProps): R
   return (
     <View style={styles.namedRow}>
       <MarkedText text={row.text} marks={row.marks} variant="coordinate" />
-      <TextField
-        label={label}
-        isLabelHidden
-        placeholder={label}
-        value={name}
-        error={error}
-        onChangeText={onChange}
-        selectTextOnFocus
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <NameField hiddenLabel={label} name={name} error={error} onChange={onChange} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -22,6 +22,7 @@ import { ScanStage } from './ScanStage';
 import { SelectionHint } from './SelectionHint';
 import { useIsCompact } from './useIsCompact';
 import { type ListedRow, useListedRows } from './useListedRows';
+import { useRowScrolling } from './useRowScrolling';
 import type { ScanExits } from './useScanExits';
 import type { ScanReview } from './useScanReview';
 
@@ -45,7 +46,7 @@ export function ScanResults({
 }: ScanResultsProps): ReactElement {
   const { t } = useTranslation('scan');
   const isCompact = useIsCompact();
-  const listRef = useRef<FlatList<ListedRow>>(null);
+  const { listRef, scrollToIndex, handleScrollToIndexFailed } = useRowScrolling<ListedRow>(review.rows.length);
   const [editedRowId, setEditedRowId] = useState<number | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const { captures } = progress;
@@ -75,7 +76,7 @@ export function ScanResults({
 
   function handlePressBox(id: number): void {
     selectRow(id, true);
-    listRef.current?.scrollToIndex({ index: rows.findIndex((row) => row.id === id) });
+    scrollToIndex(rows.findIndex((row) => row.id === id));
   }
 
   function handleSaved(savedRows: ValidScanRow[]): void {
@@ -139,9 +140,7 @@ export function ScanResults({
           // Each mounted row holds the decoded photo.
           initialNumToRender={4}
           windowSize={3}
-          onScrollToIndexFailed={({ index, averageItemLength }) =>
-            listRef.current?.scrollToOffset({ offset: index * averageItemLength })
-          }
+          onScrollToIndexFailed={handleScrollToIndexFailed}
           style={styles.list}
           contentContainerStyle={styles.listContent}
           renderItem={({ item }) => (

@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { UprightImage } from '../../services/images';
 import { radii, spacing, TOUCH_TARGET } from '../../theme';
 import { Row } from '../../ui';
-import { PhotoOverview, type RowBox } from './PhotoOverview';
+import { PhotoOverview, type PhotoOverviewProps } from './PhotoOverview';
 
-type ScanStageProps = {
+type ScanStageProps = Pick<PhotoOverviewProps, 'rowBoxes' | 'focusBoxes' | 'onPressRow'> & {
   headerHeight: number;
   image: UprightImage | null;
-  rowBoxes?: RowBox[];
-  onPressRow?: (rowId: number) => void;
   /** Floats over the bottom of the photo. */
   controls?: ReactNode;
 };
@@ -20,11 +18,11 @@ const MIN_HEIGHT = '37%';
 const CONTROLS_HEIGHT = TOUCH_TARGET + spacing.sm;
 
 /** The area above the panel. It shows the photo, or else lets the camera behind it show. */
-export function ScanStage({ headerHeight, image, rowBoxes, onPressRow, controls }: ScanStageProps): ReactElement {
+export function ScanStage({ headerHeight, image, controls, ...overviewProps }: ScanStageProps): ReactElement {
   const insets = { top: headerHeight, bottom: radii.sheet + (controls ? CONTROLS_HEIGHT : 0) };
   return (
     <View style={styles.stage}>
-      {image && <PhotoOverview image={image} rowBoxes={rowBoxes} insets={insets} onPressRow={onPressRow} />}
+      {image && <PhotoOverview image={image} insets={insets} {...overviewProps} />}
       <Row isWrapping style={styles.controls}>
         {controls}
       </Row>

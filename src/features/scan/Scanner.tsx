@@ -51,6 +51,7 @@ export function Scanner({ mode, datumId }: { mode: ScanMode; datumId?: string })
   const isOverPicture = isCameraOn || !isAiming;
   const torch = useTorch(isCameraOn);
   const headerHeight = headerSize?.height ?? 0;
+  const lineBoxes = locateLines(session.captures[0]?.lines ?? []);
 
   async function restartScan(): Promise<void> {
     if (!hasUnusedEdits || (await confirmDiscard())) session.reset();
@@ -125,7 +126,7 @@ export function Scanner({ mode, datumId }: { mode: ScanMode; datumId?: string })
       )}
       {!hasRows && !isAiming && (
         <>
-          <ScanStage headerHeight={headerHeight} image={session.firstImage} />
+          <ScanStage headerHeight={headerHeight} image={session.firstImage} focusBoxes={lineBoxes} />
           <ScanStatusPanel progress={session} onRestart={session.reset} onType={startTyping} />
         </>
       )}
@@ -138,7 +139,7 @@ export function Scanner({ mode, datumId }: { mode: ScanMode; datumId?: string })
           photo={
             session.firstImage && (
               <View style={styles.sheetPhoto}>
-                <PhotoOverview image={session.firstImage} focusBoxes={locateLines(session.captures[0]?.lines ?? [])} />
+                <PhotoOverview image={session.firstImage} focusBoxes={lineBoxes} />
               </View>
             )
           }
