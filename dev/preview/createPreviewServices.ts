@@ -10,6 +10,7 @@ import {
   createPreviewLinks,
   createPreviewShare,
 } from './standIns/device';
+import { createPreviewDirectories } from './standIns/directories';
 import { createBrowserDocuments } from './standIns/documents';
 import { createPreviewFiles } from './standIns/files';
 import type { FileStorage } from './standIns/fileStorage';
@@ -54,5 +55,6 @@ export function createPreviewServices(storage: FileStorage): Services {
     notifications: createNotificationStandIn(),
     speech: createSpeechStandIn(),
     print: createPreviewPrint(files),
+    directories: createPreviewDirectories(files),
   };
 }

@@ -6,6 +6,7 @@ import { createCameraService } from './camera';
 import { createDatabaseFileService } from './database';
 import { createAppStateService } from './appState';
 import { createClipboardService } from './clipboard';
+import { createDirectoriesService } from './directories';
 import { createDocumentsService } from './documents';
 import { createFilesService } from './files';
 import { createFlagsService } from './flags';
@@ -52,5 +53,6 @@ export function createPlatformServices(): Services {
     notifications: createNotificationService(),
     speech: createSpeechService(),
     print: createPrintService(),
+    directories: createDirectoriesService(),
   };
 }

@@ -4,6 +4,7 @@ import type { CameraService } from './camera';
 import type { ClipboardService } from './clipboard';
 import type { ClockService } from './clock';
 import type { DatabaseFileService } from './database';
+import type { DirectoriesService } from './directories';
 import type { DocumentsService } from './documents';
 import type { FilesService } from './files';
 import type { FlagsService } from './flags';
@@ -49,4 +50,5 @@ export type Services = {
   notifications: NotificationService;
   speech: SpeechService;
   print: PrintService;
+  directories: DirectoriesService;
 };

@@ -14,6 +14,7 @@ import { createRegionStore, type RegionStore } from './regionStore';
 import { createRouteStore, type RouteStore } from './routeStore';
 import { createScanRequestStore, type ScanRequestStore } from './scanRequestStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createTeamStore, type TeamStore } from './teamStore';
 import { createTrackStore, type TrackStore } from './trackStore';
 import { createWaypointStore, type WaypointStore } from './waypointStore';
 
@@ -35,6 +36,7 @@ export type Stores = {
   guidance: GuidanceStore;
   tracks: TrackStore;
   background: BackgroundStore;
+  teams: TeamStore;
 };
 
 export function createStores(dependencies: StoreDependencies): Stores {
@@ -63,6 +65,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
     settings,
     referenceSystems,
   });
+  const teams = createTeamStore({ ...dependencies, waypoints, folders });
   return {
     settings,
     photos,
@@ -81,6 +84,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
     guidance,
     tracks,
     background,
+    teams,
   };
 }
 
@@ -97,4 +101,5 @@ export async function loadStores(stores: Stores): Promise<void> {
   await stores.guidance.getState().load();
   await stores.tracks.getState().load();
   await stores.background.getState().load();
+  await stores.teams.getState().load();
 }

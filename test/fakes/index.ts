@@ -13,6 +13,7 @@ import {
   createFakeShare,
   createFakeSystem,
 } from './device';
+import { createFakeDirectories } from './directories';
 import { createFakeDocuments } from './documents';
 import { createFakeFiles } from './files';
 import { createFakeImages } from './images';
@@ -55,5 +56,6 @@ export function createFakeServices() {
     notifications: createFakeNotifications(),
     speech: createFakeSpeech(),
     print: createFakePrint(files),
+    directories: createFakeDirectories({ files }),
   };
 }
