@@ -1,9 +1,11 @@
 import { createAveragingStore, type AveragingStore } from './averagingStore';
 import { createBackgroundStore, type BackgroundStore } from './backgroundStore';
+import { createBackupStore, type BackupStore } from './backupStore';
 import { createConversionStore, type ConversionStore } from './conversionStore';
 import type { StoreDependencies } from './dependencies';
 import { createFolderStore, type FolderStore } from './folderStore';
 import { createGuidanceStore, type GuidanceStore } from './guidanceStore';
+import { createInterchangeStore, type InterchangeStore } from './interchangeStore';
 import { createLayerStore, type LayerStore } from './layerStore';
 import { createLocationStore, type LocationStore } from './locationStore';
 import { createMapStore, type MapStore } from './mapStore';
@@ -37,6 +39,8 @@ export type Stores = {
   tracks: TrackStore;
   background: BackgroundStore;
   teams: TeamStore;
+  interchange: InterchangeStore;
+  backup: BackupStore;
 };
 
 export function createStores(dependencies: StoreDependencies): Stores {
@@ -66,6 +70,8 @@ export function createStores(dependencies: StoreDependencies): Stores {
     referenceSystems,
   });
   const teams = createTeamStore({ ...dependencies, waypoints, folders });
+  const interchange = createInterchangeStore({ ...dependencies, waypoints, routes, tracks });
+  const backup = createBackupStore(dependencies);
   return {
     settings,
     photos,
@@ -85,6 +91,8 @@ export function createStores(dependencies: StoreDependencies): Stores {
     tracks,
     background,
     teams,
+    interchange,
+    backup,
   };
 }
 
