@@ -139,7 +139,7 @@ describe('a failure', () => {
     expect(app.files.contents.size).toBe(10);
   });
 
-  it('is followed by a retry that fetches only the missing tiles', async () => {
+  it('part-way is followed by a retry that fetches only the missing tiles', async () => {
     const app = await startApp();
     app.failAfter(10, () => ({ outcome: 'unreachable' }));
     await app.download();

@@ -16,14 +16,15 @@ export function ViewDownloadButton({ controller }: { controller: MapController }
   const [viewId, setViewId] = useState<string | null>(null);
 
   async function downloadView(): Promise<void> {
-    const { createRegions, downloadRegion } = regions.getState();
+    const { createRegions, deleteRegions, downloadRegion } = regions.getState();
     try {
       const area = getViewArea(controller.store.getState().viewport);
       const [{ id }] = await createRegions([{ ...area, kind: 'view', name: '' }]);
       setViewId(id);
       await downloadRegion(id);
-      const failure = regions.getState().regions.find((region) => region.id === id)?.failure;
-      if (failure) showSnackbar({ message: formatFailure(failure), tone: 'error' });
+      const view = regions.getState().regions.find((region) => region.id === id);
+      if (view?.failure) showSnackbar({ message: formatFailure(view.failure), tone: 'error' });
+      if (view?.storedTileCount === 0) await deleteRegions([id]);
     } catch {
       showSnackbar({ message: t('common:saveFailed'), tone: 'error' });
     }
