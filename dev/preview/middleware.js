@@ -1,6 +1,8 @@
 const connect = require('connect');
 const path = require('node:path');
+const { json } = require('node:stream/consumers');
 const serveStatic = require('serve-static');
+const tsx = require('tsx/cjs/api');
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
@@ -17,8 +19,21 @@ const STATIC_MOUNTS = {
   '/preview': 'dev/preview/public',
 };
 
+async function handlePrintRequest(request, response, next) {
+  try {
+    const { html, pageSize } = await json(request);
+    // Loaded on first use, which keeps Playwright out of the server's start-up.
+    const { renderPdf } = tsx.require('./renderPdf.ts', __filename);
+    const pdf = await renderPdf(html, pageSize);
+    response.setHeader('Content-Type', 'application/pdf').end(pdf);
+  } catch (error) {
+    next(error);
+  }
+}
+
 function createPreviewMiddleware() {
   const app = connect();
+  app.use('/preview/print', handlePrintRequest);
   for (const [urlPath, directory] of Object.entries(STATIC_MOUNTS)) {
     app.use(urlPath, serveStatic(path.join(PROJECT_DIRECTORY, directory)));
   }

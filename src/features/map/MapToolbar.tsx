@@ -8,6 +8,7 @@ import { Icon, Text, Touchable } from '../../ui';
 
 const TOOLBAR_ITEMS = [
   { route: 'Waypoints', labelKey: 'toolbar.waypoints', icon: 'map-marker-multiple-outline' },
+  { route: 'Routes', labelKey: 'toolbar.routes', icon: 'map-marker-path' },
 ] as const;
 
 export function MapToolbar(): ReactElement {

@@ -1,12 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FieldError, FormResult } from '../../lib/referenceSystems';
 import { MAX_NAME_LENGTH } from '../../lib/waypoints';
 import { useServices } from '../../services/ServicesContext';
 import { useConfirm, useSnackbar } from '../../ui';
-import { useConfirmDiscard } from '../waypoints/useConfirmDiscard';
+import { useLeaveGuard } from '../editing/useLeaveGuard';
 
 type EditorOptions<Form, Draft> = {
   initialForm: Form;
@@ -34,23 +33,16 @@ export function useEditorForm<Form extends { name: string }, Draft>(
   options: EditorOptions<Form, Draft>,
 ): EditorForm<Form> {
   const { t } = useTranslation(['settings', 'common']);
-  const navigation = useNavigation();
   const { haptics } = useServices();
   const confirm = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
   const showSnackbar = useSnackbar();
   const [initialForm] = useState(options.initialForm);
   const [form, setForm] = useState(initialForm);
-  const [status, setStatus] = useState<'editing' | 'refused' | 'writing' | 'done'>('editing');
+  const [status, setStatus] = useState<'editing' | 'refused' | 'writing'>('editing');
   const { draft, errors } = options.readForm(form);
 
   const isEdited = JSON.stringify(form) !== JSON.stringify(initialForm);
-  usePreventRemove(isEdited && status !== 'done', async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
-  useEffect(() => {
-    if (status === 'done') navigation.goBack();
-  }, [status, navigation]);
+  const { closeScreen } = useLeaveGuard({ isEdited, isSaving: status === 'writing' });
 
   function describeError(error: FieldError): string {
     if (error.code === 'nameRequired') return t('common:nameRequired');
@@ -62,7 +54,7 @@ export function useEditorForm<Form extends { name: string }, Draft>(
     setStatus('writing');
     try {
       await write();
-      setStatus('done');
+      closeScreen();
     } catch {
       setStatus('editing');
       showSnackbar({ message: failureMessage, tone: 'error' });
@@ -106,7 +98,7 @@ export function useEditorForm<Form extends { name: string }, Draft>(
       const error = errors[field];
       return status === 'refused' && error ? describeError(error) : undefined;
     },
-    isWriting: status === 'writing' || status === 'done',
+    isWriting: status === 'writing',
     save,
     confirmDeletion,
   };

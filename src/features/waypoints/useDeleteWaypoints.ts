@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { findBrokenRoutes } from '../../lib/routes';
 import type { Waypoint } from '../../lib/waypoints';
 import { useStores } from '../../store/StoresContext';
 import { useSnackbar } from '../../ui';
@@ -8,22 +9,31 @@ import { useReportedWrite } from './useReportedWrite';
 type WaypointDeletion = {
   /** Deletes and reports. Resolves to whether the waypoints were deleted. */
   deleteWaypoints: (waypoints: readonly Waypoint[]) => Promise<boolean>;
-  /** Tells the user that `waypoints` were deleted. Every deletion is reported here. */
+  /** Tells the user that `waypoints` were deleted, and warns of routes left without a leg. Every deletion is reported here. */
   reportDeletion: (waypoints: readonly Waypoint[], onUndo?: () => void) => void;
 };
 
 export function useDeleteWaypoints(): WaypointDeletion {
-  const { t } = useTranslation('waypoints');
+  const { t } = useTranslation(['waypoints', 'routes']);
   const stores = useStores();
   const showSnackbar = useSnackbar();
   const reportWrite = useReportedWrite();
 
   const reportDeletion: WaypointDeletion['reportDeletion'] = (waypoints, onUndo) => {
-    const message =
+    const deletion =
       waypoints.length === 1
         ? t('deletedNamed', { name: waypoints[0].name })
         : t('deleted', { count: waypoints.length });
-    showSnackbar({ message, onUndo });
+    const brokenRoutes = findBrokenRoutes(
+      stores.routes.getState().routes,
+      new Set(waypoints.map((waypoint) => waypoint.id)),
+      stores.waypoints.getState().waypointsById,
+    );
+    const warning =
+      brokenRoutes.length === 1
+        ? t('routes:brokenNamed', { deletion, name: brokenRoutes[0].name })
+        : t('routes:broken', { deletion, count: brokenRoutes.length });
+    showSnackbar({ message: brokenRoutes.length === 0 ? deletion : warning, onUndo });
   };
 
   async function restoreWaypoints(ids: readonly string[]): Promise<void> {

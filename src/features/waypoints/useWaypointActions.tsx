@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +26,8 @@ type DestinationField = 'folderId' | 'layerId';
 
 /** The actions on the waypoint of the detail screen and on the selection of the list. */
 export function useWaypointActions(waypoints: readonly Waypoint[], { onMoved, onDeleted }: Callbacks): WaypointActions {
-  const { t } = useTranslation(['waypoints', 'common']);
+  const { t } = useTranslation(['waypoints', 'routes', 'common']);
+  const navigation = useNavigation();
   const stores = useStores();
   const showSnackbar = useSnackbar();
   const reportWrite = useReportedWrite();
@@ -60,6 +62,11 @@ export function useWaypointActions(waypoints: readonly Waypoint[], { onMoved, on
     },
   };
   const actions: SheetAction[] = [
+    {
+      label: t('routes:makeRoute'),
+      icon: 'map-marker-path',
+      onPress: () => navigation.navigate('RouteEditor', { waypointIds: waypoints.map((waypoint) => waypoint.id) }),
+    },
     {
       label: t('shareAsText'),
       icon: 'share-variant-outline',

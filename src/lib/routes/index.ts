@@ -1,4 +1,5 @@
 export * from './measurement';
+export * from './sketch';
 export * from './stops';
 export * from './travelTime';
 export * from './types';

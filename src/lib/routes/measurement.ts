@@ -1,5 +1,6 @@
 import type { ProfilePoint } from '../elevation/profile';
 import { computeDestination, computeLine, type GeodesicLine, type Position } from '../geodesy';
+import { hasShape } from './stops';
 import type { Leg } from './types';
 
 /** How much of a leg or a route has stored terrain. The rest is treated as flat. */
@@ -12,6 +13,7 @@ export type MeasuredLeg = Leg & {
   distanceM: number;
   cumulativeDistanceM: number;
   climbM: number;
+  cumulativeClimbM: number;
   coverage: TerrainCoverage;
 };
 
@@ -47,11 +49,11 @@ export function measureFlatRoute(legs: readonly Leg[]): RouteMeasurement {
   let cumulativeDistanceM = 0;
   const measuredLegs = legs.map((leg): MeasuredLeg => {
     const directLine = computeLine(leg.from.position, leg.to.position);
-    const segments = leg.path.length > 2 ? computeSegments(leg.path) : [directLine];
+    const segments = hasShape(leg) ? computeSegments(leg.path) : [directLine];
     const distanceM = sumValues(segments.map((segment) => segment.distanceM));
     const bearingDeg = directLine.distanceM < MIN_BEARING_DISTANCE_M ? null : directLine.bearingDeg;
     cumulativeDistanceM += distanceM;
-    return { ...leg, bearingDeg, distanceM, cumulativeDistanceM, climbM: 0, coverage: 'none' };
+    return { ...leg, bearingDeg, distanceM, cumulativeDistanceM, climbM: 0, cumulativeClimbM: 0, coverage: 'none' };
   });
   return { legs: measuredLegs, distanceM: cumulativeDistanceM, climbM: 0, coverage: 'none', profile: [] };
 }
@@ -97,13 +99,15 @@ export async function measureTerrain(
   const intervalM = Math.max(SAMPLE_INTERVAL_M, flatRoute.distanceM / MAX_SAMPLE_COUNT);
   const legs: MeasuredLeg[] = [];
   const profile: ProfilePoint[] = [];
+  let cumulativeClimbM = 0;
   for (const leg of flatRoute.legs) {
     const samples = listSamples(leg, intervalM);
     const elevationsM = await sampleElevations(samples.map((sample) => sample.position));
     const legProfile = samples.map(({ distanceM }, index) => ({ distanceM, elevationM: elevationsM[index] }));
-    legs.push({ ...leg, climbM: computeClimbM(legProfile), coverage: getCoverage(legProfile) });
+    const climbM = computeClimbM(legProfile);
+    cumulativeClimbM += climbM;
+    legs.push({ ...leg, climbM, cumulativeClimbM, coverage: getCoverage(legProfile) });
     profile.push(...legProfile);
   }
-  const climbM = sumValues(legs.map((leg) => leg.climbM));
-  return { legs, distanceM: flatRoute.distanceM, climbM, coverage: getCoverage(profile), profile };
+  return { legs, distanceM: flatRoute.distanceM, climbM: cumulativeClimbM, coverage: getCoverage(profile), profile };
 }

@@ -34,6 +34,10 @@ export function listLegs(stops: readonly ResolvedStop[]): Leg[] {
   });
 }
 
+export function hasShape(leg: Leg): boolean {
+  return leg.path.length > 2;
+}
+
 /** Every vertex of the route in order, with `waypoint` set at the stops. */
 export function listVertices(stops: readonly ResolvedStop[]): { position: Position; waypoint?: Waypoint }[] {
   return stops.flatMap(({ waypoint }, index) => [

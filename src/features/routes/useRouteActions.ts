@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { MIN_STOP_COUNT, reverseStops, toRouteStops, type ResolvedStop, type Route } from '../../lib/routes';
+import { useStores } from '../../store/StoresContext';
+import { useSnackbar, type SheetAction } from '../../ui';
+import { useReportedWrite } from '../waypoints/useReportedWrite';
+
+/** The menu of the detail screen. */
+export function useRouteActions(route: Route, stops: readonly ResolvedStop[]): SheetAction[] {
+  const { t } = useTranslation(['routes', 'waypoints', 'common']);
+  const navigation = useNavigation();
+  const { saveRoute, deleteRoute } = useStores().routes.getState();
+  const showSnackbar = useSnackbar();
+  const reportWrite = useReportedWrite();
+
+  async function restoreRoute(): Promise<void> {
+    try {
+      await saveRoute(route);
+    } catch {
+      showSnackbar({ message: t('waypoints:undoFailed'), tone: 'error', onUndo: restoreRoute });
+    }
+  }
+
+  async function handleReverse(): Promise<void> {
+    const isSaved = await reportWrite(saveRoute({ ...route, stops: toRouteStops(reverseStops(stops)) }));
+    if (isSaved) showSnackbar({ message: t('reversed'), onUndo: restoreRoute });
+  }
+
+  async function handleDelete(): Promise<void> {
+    if (!(await reportWrite(deleteRoute(route.id)))) return;
+    navigation.goBack();
+    showSnackbar({ message: t('waypoints:deletedNamed', { name: route.name }), onUndo: restoreRoute });
+  }
+
+  const legActions: SheetAction[] = [{ label: t('reverse'), icon: 'swap-vertical', onPress: handleReverse }];
+  return [
+    ...(stops.length >= MIN_STOP_COUNT ? legActions : []),
+    { label: t('common:delete'), icon: 'trash-can-outline', isDestructive: true, onPress: handleDelete },
+  ];
+}

@@ -1,0 +1,3 @@
+export * from './document';
+export * from './paper';
+export * from './types';
