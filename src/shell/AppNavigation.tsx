@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { useMemo, type ReactElement } from 'react';
 
 import { useGuidanceEffects } from '../features/guidance/useGuidanceEffects';
+import { useIncomingDocuments } from '../features/interchange/useIncomingDocuments';
 import { navigationRef } from '../navigation/navigationRef';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { useServices } from '../services/ServicesContext';
@@ -24,6 +25,7 @@ function useNavigationTheme(): Theme {
 /** Runs the behaviour that belongs to no screen but needs sheets, snackbars or navigation. */
 function AppEffects(): null {
   useLayoutDirectionSync();
+  useIncomingDocuments();
   useGuidanceEffects();
   return null;
 }
