@@ -6,6 +6,7 @@ import { selectFolderWaypoints, selectVisibleWaypoints, type Folder, type Waypoi
 import type { FolderContentAction } from '../../store/folderStore';
 import { useAppStore, useStores } from '../../store/StoresContext';
 import { ActionSheet, NamePromptSheet, useConfirm, useSnackbar, type SheetAction } from '../../ui';
+import { useExportAction } from '../interchange/useExportAction';
 import { FolderPickerSheet } from './FolderPickerSheet';
 import { useDeleteWaypoints } from './useDeleteWaypoints';
 import { useReportedWrite } from './useReportedWrite';
@@ -35,6 +36,7 @@ export function FolderMenu({ folder, isVisible, onSelect, onClose }: FolderMenuP
   const content = selectFolderWaypoints(waypoints, folders, folder.id);
   const listedContent = selectVisibleWaypoints(content, layers);
   const { createFolder, updateFolder, deleteFolder } = stores.folders.getState();
+  const { exportAction, exportSheet } = useExportAction({ waypoints: content }, folder.name);
   const deleteTitle = t('deleteTitle', { name: folder.name });
 
   function getSheetProps(sheet: FollowUpSheet): { isVisible: boolean; onClose: () => void } {
@@ -72,6 +74,7 @@ export function FolderMenu({ folder, isVisible, onSelect, onClose }: FolderMenuP
       isDisabled: listedContent.length === 0,
       onPress: () => onSelect(listedContent),
     },
+    exportAction,
     { label: t('common:rename'), icon: 'pencil-outline', onPress: () => setOpenSheet('rename') },
     { label: t('moveToFolder'), icon: 'folder-move-outline', onPress: () => setOpenSheet('newParent') },
     {
@@ -124,6 +127,7 @@ export function FolderMenu({ folder, isVisible, onSelect, onClose }: FolderMenuP
         excludedId={folder.id}
         onPick={(folderId) => deleteWithContent({ kind: 'move', folderId })}
       />
+      {exportSheet}
     </>
   );
 }

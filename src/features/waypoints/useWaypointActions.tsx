@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Waypoint } from '../../lib/waypoints';
 import { useStores } from '../../store/StoresContext';
 import { useSnackbar, type SheetAction } from '../../ui';
+import { useExportAction } from '../interchange/useExportAction';
 import { useTextActions } from '../textActions/useTextActions';
 import { FolderPickerSheet } from './FolderPickerSheet';
 import { LayerPickerSheet } from './LayerPickerSheet';
@@ -34,6 +35,8 @@ export function useWaypointActions(waypoints: readonly Waypoint[], { onMoved, on
   const { deleteWaypoints } = useDeleteWaypoints();
   const { shareText } = useTextActions();
   const getWaypointText = useWaypointText();
+  const exportTitle = waypoints.length === 1 ? waypoints[0].name : t('title');
+  const { exportAction, exportSheet } = useExportAction({ waypoints }, exportTitle);
   const [pickedField, setPickedField] = useState<DestinationField | null>(null);
 
   async function moveWaypoints(field: DestinationField, destinationId: string | null): Promise<void> {
@@ -73,6 +76,7 @@ export function useWaypointActions(waypoints: readonly Waypoint[], { onMoved, on
       onPress: () =>
         shareText(waypoints.map((waypoint) => `${waypoint.name}: ${getWaypointText(waypoint)}`).join('\n')),
     },
+    exportAction,
     moveAction,
     { label: t('moveToLayer'), icon: 'layers-outline', onPress: () => setPickedField('layerId') },
     deleteAction,
@@ -95,6 +99,7 @@ export function useWaypointActions(waypoints: readonly Waypoint[], { onMoved, on
         onPick={(layerId) => moveWaypoints('layerId', layerId)}
         onClose={() => setPickedField(null)}
       />
+      {exportSheet}
     </>
   );
   return { actions, moveAction, deleteAction, actionSheets };

@@ -1,0 +1,23 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { buildPreviewGeometry, type FileContent } from '../../lib/interchange';
+import { createStyles, radii } from '../../theme';
+import { LineOverlay } from '../map/LineOverlay';
+import { MarkerOverlay } from '../map/MarkerOverlay';
+import { TopoMap } from '../map/TopoMap';
+
+export function ImportMap({ content }: { content: FileContent }): ReactElement | null {
+  const styles = useStyles();
+  const { markers, lines, positions } = useMemo(() => buildPreviewGeometry(content), [content]);
+  if (positions.length === 0) return null;
+  return (
+    <TopoMap fitPositions={positions} isInteractive={false} style={styles.map}>
+      <LineOverlay id="import-lines" lines={lines} />
+      <MarkerOverlay id="import-markers" markers={markers} />
+    </TopoMap>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  map: { height: 220, borderRadius: radii.card, borderWidth: 1, borderColor: colors.outline },
+}));

@@ -1,0 +1,10 @@
+import type { DocumentKind } from '../../lib/interchange/documentKind';
+
+/** The screen that opens each kind of file. Each takes the parameters `{ document }`. */
+export const DOCUMENT_ROUTES = {
+  backup: 'Restore',
+  json: 'Import',
+  zip: 'Import',
+  xml: 'Import',
+  other: 'Import',
+} as const satisfies Record<DocumentKind, string>;
