@@ -11,11 +11,11 @@ export const SAMPLE_REGION: RegionDraft = {
 };
 
 /** Downloads a region of sample tiles, so that the maps of a scene show terrain. Returns its id. */
-export async function downloadSampleRegion(
-  { evaluate, waitForIdle }: Pick<AppDriver, 'evaluate' | 'waitForIdle'>,
+export function downloadSampleRegion(
+  { evaluate }: Pick<AppDriver, 'evaluate'>,
   changes: Partial<RegionDraft> = {},
 ): Promise<string> {
-  const regionId = await evaluate(
+  return evaluate(
     async ({ runtime }, draft) => {
       const { createRegions, downloadRegion } = runtime.stores.regions.getState();
       const [{ id }] = await createRegions([draft]);
@@ -24,6 +24,4 @@ export async function downloadSampleRegion(
     },
     { ...SAMPLE_REGION, ...changes },
   );
-  await waitForIdle();
-  return regionId;
 }

@@ -12,7 +12,10 @@ import { formatPosition } from '../lib/coordinates';
 import { getBoundsCenter } from '../lib/regions/selectionFrame';
 import { useRouteParams } from '../navigation/useRouteParams';
 import { useStores } from '../store/StoresContext';
-import { Button, NamePromptSheet, Screen } from '../ui';
+import { Button, NamePromptSheet, Screen, TextScaleLimit } from '../ui';
+
+/** Larger text would leave no room for the rectangle. */
+const MAX_TEXT_SCALE = 1.3;
 
 export function RegionPickerScreen(): ReactElement {
   const { t } = useTranslation('regions');
@@ -46,8 +49,10 @@ export function RegionPickerScreen(): ReactElement {
         />
       }
     >
-      <PickerMap controller={controller} selection={selection} />
-      <PickerPanel controller={controller} selection={selection} />
+      <TextScaleLimit max={MAX_TEXT_SCALE}>
+        <PickerMap controller={controller} selection={selection} />
+        <PickerPanel controller={controller} selection={selection} />
+      </TextScaleLimit>
       <NamePromptSheet
         isVisible={chosenSelection !== null}
         title={formatExtent(area.bounds)}

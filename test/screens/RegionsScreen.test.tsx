@@ -67,7 +67,7 @@ describe('the picker', () => {
   it('refuses an area that needs too many parts', async () => {
     const { mapView } = await openPicker();
     act(() => mapView.pan({ center: FAKE_POSITION, zoom: 3 }));
-    expect(screen.getByText(/needs more than 24 downloads/)).toBeVisible();
+    expect(screen.getByText(/^Over 24 parts/)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Download this area' })).toBeDisabled();
   });
 });

@@ -6,7 +6,7 @@ import { MAX_PART_COUNT } from '../../lib/regions/downloadPlan';
 import { DOWNLOAD_LIMITS } from '../../lib/regions/tileServers';
 import { useAppStore } from '../../store/StoresContext';
 import { leftToRight, spacing, TOUCH_TARGET } from '../../theme';
-import { Banner, IconButton, StatusPill } from '../../ui';
+import { IconButton, StatusPill } from '../../ui';
 import { GoToSheet } from '../map/GoToSheet';
 import type { MapController } from '../map/mapController';
 import { OwnPositionOverlay } from '../map/OwnPositionOverlay';
@@ -24,18 +24,18 @@ export const PICKER_ZOOM = 10.5;
 function SelectionNotice({ selection: { plan, obstacle } }: Pick<PickerMapProps, 'selection'>): ReactElement {
   const { t } = useTranslation('regions');
   const { formatByteSize, formatNumber } = useFormatters();
-  if (obstacle === 'tooLarge') return <Banner tone="error" message={t('picker.tooLarge', { limit: MAX_PART_COUNT })} />;
-  if (obstacle === 'storageFull') return <Banner tone="error" message={t('failure.storageFull')} />;
+  if (obstacle) {
+    const label = obstacle === 'tooLarge' ? t('picker.tooLarge', { limit: MAX_PART_COUNT }) : t('failure.storageFull');
+    return <StatusPill isFloating tone="error" icon="alert-circle-outline" label={label} />;
+  }
   if (plan.parts.length > 1) {
     const tileCount = formatNumber(DOWNLOAD_LIMITS.tileCount, 0);
     const size = formatByteSize(DOWNLOAD_LIMITS.sizeBytes).text;
-    return <Banner icon="view-grid-outline" message={t('picker.parts', { tileCount, size })} />;
+    return (
+      <StatusPill isFloating tone="primary" icon="view-grid-outline" label={t('picker.parts', { tileCount, size })} />
+    );
   }
-  return (
-    <View style={styles.hint}>
-      <StatusPill isFloating icon="vector-square" label={t('picker.hint')} />
-    </View>
-  );
+  return <StatusPill isFloating icon="vector-square" label={t('picker.hint')} />;
 }
 
 /** The notice floats over the map: if it changed the map's height, it would change the area that it describes. */
@@ -58,7 +58,11 @@ export function PickerMap({ controller, selection }: PickerMapProps): ReactEleme
         <OwnPositionOverlay />
       </TopoMap>
       <SelectionFrameView frame={frame} size={mapSize} onMoveCorner={moveFrameCorner} />
-      <View style={styles.notice} onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}>
+      <View
+        aria-live="polite"
+        style={styles.notice}
+        onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
+      >
         <SelectionNotice selection={selection} />
       </View>
       <View style={styles.controls}>
@@ -83,7 +87,15 @@ export function PickerMap({ controller, selection }: PickerMapProps): ReactEleme
 
 const styles = StyleSheet.create({
   map: { ...leftToRight, flex: 1, overflow: 'hidden' },
-  notice: { position: 'absolute', top: 0, left: 0, right: 0, padding: spacing.sm, pointerEvents: 'none' },
-  hint: { flexDirection: 'row', justifyContent: 'center' },
+  notice: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    padding: spacing.sm,
+    pointerEvents: 'none',
+  },
   controls: { position: 'absolute', right: spacing.sm, bottom: spacing.md, gap: spacing.sm, pointerEvents: 'box-none' },
 });

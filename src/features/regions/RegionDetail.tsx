@@ -48,11 +48,6 @@ export function RegionDetail({ region }: { region: Region }): ReactElement {
         </ButtonRow>
       }
     >
-      <Card isPadded={false} style={styles.map}>
-        <TopoMap isInteractive={false} fitPositions={outlines[0]}>
-          <LineOverlay id="region" lines={outlines} />
-        </TopoMap>
-      </Card>
       <Card>
         <Row isWrapping style={styles.summary}>
           <Text variant="rowTitle">{formatExtent(region.bounds)}</Text>
@@ -62,6 +57,11 @@ export function RegionDetail({ region }: { region: Region }): ReactElement {
           {t('zoomRange', { min: region.minZoom, max: region.maxZoom })}
         </Text>
         {action && <DownloadProgress region={region} download={download} />}
+      </Card>
+      <Card isPadded={false} style={styles.map}>
+        <TopoMap isInteractive={false} fitPositions={outlines[0]}>
+          <LineOverlay id="region" lines={outlines} />
+        </TopoMap>
       </Card>
       <ReadoutRow>
         <Readout label={t('tiles')} value={formatNumber(download.tileCount, 0)} />
@@ -79,6 +79,6 @@ export function RegionDetail({ region }: { region: Region }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 260 },
+  map: { flexGrow: 1, minHeight: 220 },
   summary: { justifyContent: 'space-between' },
 });
