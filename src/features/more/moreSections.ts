@@ -20,6 +20,7 @@ export const MORE_SECTIONS: MoreSection[] = [
     key: 'data',
     rows: [
       { key: 'regions', icon: 'download-outline', route: 'Regions' },
+      { key: 'team', icon: 'account-group-outline', route: 'Teams' },
       { key: 'interchange', icon: 'swap-vertical', route: 'Interchange' },
       { key: 'settings', icon: 'cog-outline', route: 'Settings' },
     ],
