@@ -15,8 +15,6 @@ export type Palette = {
   warningContainer: string;
   error: string;
   errorContainer: string;
-  /** Text and controls drawn over a camera view. */
-  onCamera: string;
   qrBackground: string;
 };
 
@@ -36,7 +34,6 @@ function createNightPalette(shades: Pick<Palette, 'text' | 'textSecondary' | 'ou
     warningContainer: primaryContainer,
     error: text,
     errorContainer: primaryContainer,
-    onCamera: text,
     qrBackground: text,
   };
 }
@@ -57,7 +54,6 @@ export const PALETTES: Record<ThemeName, Palette> = {
     warningContainer: '#fff0d9',
     error: '#ba1b1b',
     errorContainer: '#fde8e6',
-    onCamera: '#ffffff',
     qrBackground: '#ffffff',
   },
   dark: {
@@ -75,7 +71,6 @@ export const PALETTES: Record<ThemeName, Palette> = {
     warningContainer: '#3d2e14',
     error: '#ff7a70',
     errorContainer: '#3f1d20',
-    onCamera: '#ffffff',
     qrBackground: '#ffffff',
   },
   red: createNightPalette({

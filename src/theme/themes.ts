@@ -5,7 +5,7 @@ import { DISABLED_OPACITY } from './metrics';
 import { BLACK, PALETTES, type Palette, type ThemeName } from './palettes';
 import { fontFamilies } from './typography';
 
-type SharedColors = { camera: string; cameraScrim: string; qrForeground: string; transparent: string };
+type SharedColors = { camera: string; qrForeground: string; transparent: string };
 
 export type ThemeColors = MD3Theme['colors'] & Palette & SharedColors;
 export type ColorName = Exclude<keyof ThemeColors, 'elevation'>;
@@ -13,7 +13,6 @@ export type AppTheme = Omit<MD3Theme, 'colors'> & { name: ThemeName; isNight: bo
 
 const SHARED_COLORS: SharedColors = {
   camera: BLACK,
-  cameraScrim: withOpacity(BLACK, 0.6),
   qrForeground: BLACK,
   transparent: withOpacity(BLACK, 0),
 };

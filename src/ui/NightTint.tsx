@@ -33,8 +33,8 @@ export function NightTint({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  container: { isolation: 'isolate', overflow: 'hidden' },
+const useStyles = createStyles(({ colors, isNight }) => ({
+  container: { backgroundColor: isNight ? colors.camera : undefined, isolation: 'isolate', overflow: 'hidden' },
   tint: { backgroundColor: colors.primary, mixBlendMode: 'multiply', pointerEvents: 'none' },
   translucent: { opacity: 0.6 },
   dimmer: { backgroundColor: withOpacity(colors.scrim, 0.45), pointerEvents: 'none' },

@@ -17,7 +17,6 @@ const TEXT_PAIRS: [ColorName, ColorName][] = [
   ['error', 'errorContainer'],
   ['inverseOnSurface', 'inverseSurface'],
   ['inversePrimary', 'inverseSurface'],
-  ['onCamera', 'camera'],
 ];
 
 /** WCAG 2.2 relative luminance. */

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { getReadingDatum } from '../../lib/conversion';
 import { useStores } from '../../store/StoresContext';
 import { useSnackbar } from '../../ui';
 import type { CoordinateInputState } from '../coordinateInput';
@@ -16,7 +17,7 @@ export function useRecordConversion({ reading, datum }: CoordinateInputState): (
       .addConversion({
         text: reading.text,
         format: reading.format,
-        datumId: datum.id,
+        datumId: getReadingDatum(reading, datum).id,
         localGridId: reading.localGrid?.id ?? null,
       })
       .catch(() => showSnackbar({ message: t('recentFailed'), tone: 'error' }));

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFormatDatum, hasFixedDatum } from '../../lib/coordinates';
+import { getReadingDatum } from '../../lib/conversion';
+import { hasFixedDatum } from '../../lib/coordinates';
 import { ChipRow, OptionChip, type Option } from '../../ui';
 import { useCoordinateNames, useDatumList, useFormatList, type FormatChoice } from '../coordinates';
 import type { CoordinateInputState } from './useCoordinateInput';
@@ -21,7 +22,8 @@ export function InputChips({ input, hasDatumChip, children }: InputChipsProps): 
     { value: undefined, label: t('detectFormat'), description: t('detectFormatHint') },
     ...formatList.options,
   ];
-  const hasOwnDatum = shownFormat !== undefined && hasFixedDatum(shownFormat.format);
+  const shownDatum = reading ? getReadingDatum(reading, input.datum) : input.datum;
+  const isDatumFixed = shownDatum !== input.datum || (shownFormat !== undefined && hasFixedDatum(shownFormat.format));
 
   return (
     <ChipRow>
@@ -38,8 +40,8 @@ export function InputChips({ input, hasDatumChip, children }: InputChipsProps): 
         <OptionChip
           title={t('inputDatum')}
           options={datumList.options}
-          value={hasOwnDatum ? getFormatDatum(shownFormat) : input.datum}
-          isDisabled={hasOwnDatum}
+          value={shownDatum}
+          isDisabled={isDatumFixed}
           onChange={input.setDatum}
         />
       )}

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFormatDatum, usesOldLettering } from '../../lib/coordinates';
+import { getReadingDatum } from '../../lib/conversion';
+import { usesOldLettering } from '../../lib/coordinates';
 import { isOutsideDatumArea } from '../../lib/geodesy';
 import { Banner, OptionSheet } from '../../ui';
 import { useCoordinateNames, useDatumList } from '../coordinates';
@@ -40,7 +41,7 @@ export function InputNotices({ input }: { input: CoordinateInputState }): ReactE
   const getErrorMessage = useParseErrorMessage();
   const { text, reading, parseResult, conflictingDatumName } = input;
   const rejections = parseResult.error ? [] : parseResult.rejections;
-  const datum = reading ? getFormatDatum({ ...reading, datum: input.datum }) : input.datum;
+  const datum = reading ? getReadingDatum(reading, input.datum) : input.datum;
 
   return (
     <>

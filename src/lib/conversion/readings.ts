@@ -1,14 +1,18 @@
 import {
+  getFormatDatum,
   hasFixedDatum,
+  parseCoordinates,
   type CoordinateReading,
   type DatumName,
   type ParseResult,
   type PositionFormat,
   type PrecisionDigits,
 } from '../coordinates';
-import type { Datum } from '../geodesy';
+import { computeDistanceM, WGS84_DATUM, type Datum } from '../geodesy';
 
 const SQUARE_FORMATS: readonly PositionFormat[] = ['mgrs', 'usng', 'bng', 'georef', 'maidenhead'];
+
+const SAME_POSITION_TOLERANCE_M = 0.5;
 
 export type ReadingSelection = {
   /** Every reading of every coordinate, in text order. */
@@ -26,6 +30,17 @@ type SelectionOptions = {
   /** Starts on the first of several coordinates, unless that one is ambiguous. */
   selectsFirstCoordinate?: boolean;
 };
+
+/** Returns the datum that the text of `reading` is on, which for some formats and for map links is not the input datum. */
+export function getReadingDatum(reading: CoordinateReading, inputDatum: Datum): Datum {
+  const { format, text, position } = reading;
+  if (hasFixedDatum(format) || inputDatum === WGS84_DATUM) return getFormatDatum(reading);
+  // A map link is read on WGS 84, so its text names another position on the input datum.
+  const reparsed = parseCoordinates(text, { format, datum: inputDatum }).matches.at(0);
+  return reparsed && computeDistanceM(reparsed.position, position) < SAME_POSITION_TOLERANCE_M
+    ? inputDatum
+    : WGS84_DATUM;
+}
 
 export function selectReading({ matches, datumName }: ParseResult, options: SelectionOptions): ReadingSelection {
   const { datum, chosenText, selectsFirstCoordinate = false } = options;

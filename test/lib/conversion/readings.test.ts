@@ -1,4 +1,4 @@
-import { getStoredPrecision, selectReading } from '../../../src/lib/conversion';
+import { getReadingDatum, getStoredPrecision, selectReading } from '../../../src/lib/conversion';
 import { getBuiltInDatum, parseCoordinates } from '../../../src/lib/coordinates';
 import { computeDistanceM, WGS84_DATUM } from '../../../src/lib/geodesy';
 
@@ -46,9 +46,21 @@ describe('getStoredPrecision', () => {
   });
 });
 
-it('can restore a map link from the text and input datum that a recent conversion stores', () => {
+it('can restore a map link from the text and datum that a recent conversion stores', () => {
   const datum = getBuiltInDatum('EPSG:1314');
   const [reading] = parseCoordinates('geo:51.50001,-0.12001', { datum }).matches;
-  const [restored] = parseCoordinates(reading.text, { datum }).matches;
+  const [restored] = parseCoordinates(reading.text, { datum: getReadingDatum(reading, datum) }).matches;
   expect(computeDistanceM(reading.position, restored.position)).toBeLessThan(1);
 });
+
+it.each(['51.5, -0.12', '51°30′N 0°07′W', '30U XC 998 093', '30U 699889 5709362', 'GR 998093'])(
+  'reports the input datum as the datum of %s',
+  (text) => {
+    const datum = getBuiltInDatum('EPSG:1314');
+    const [reading] = parseCoordinates(text, {
+      datum,
+      referencePosition: { latitude: 51.5, longitude: -0.12 },
+    }).matches;
+    expect(getReadingDatum(reading, datum)).toBe(datum);
+  },
+);
