@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   '@maplibre',
   '@mapbox',
   '@exodus',
+  '@notifee',
   'saxen',
   'encoding-sniffer',
   'd3-',
