@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { BearingLockControls } from '../features/compass/BearingLockControls';
 import { CompassControls } from '../features/compass/CompassControls';
-import { CompassDial } from '../features/compass/CompassDial';
 import { CompassNotices } from '../features/compass/CompassNotices';
 import { NorthAngles } from '../features/compass/NorthAngles';
 import { useBearingLock } from '../features/compass/useBearingLock';
 import { useCompassFrame } from '../features/compass/useCompassFrame';
+import { GuidanceCard } from '../features/guidance/GuidanceCard';
+import { GuidedCompassDial } from '../features/guidance/GuidedCompassDial';
 import { LocationNotice } from '../features/location/LocationNotice';
 import { useOrientationStatus } from '../features/orientation/useHeading';
 import { EmptyState, Screen } from '../ui';
@@ -24,11 +25,15 @@ export function CompassScreen(): ReactElement {
       <CompassNotices />
       {hasSensor ? (
         <>
-          <CompassDial frame={frame} lockedTrueBearingDeg={lock.trueBearingDeg} />
+          <GuidedCompassDial frame={frame} lockedTrueBearingDeg={lock.trueBearingDeg} />
+          <GuidanceCard />
           <BearingLockControls frame={frame} lock={lock} />
         </>
       ) : (
-        <EmptyState icon="compass-off-outline" title={t('noSensor.title')} message={t('noSensor.message')} />
+        <>
+          <GuidanceCard />
+          <EmptyState icon="compass-off-outline" title={t('noSensor.title')} message={t('noSensor.message')} />
+        </>
       )}
       {frame.hasPosition && <NorthAngles offsets={frame} />}
       {!frame.hasPosition && !hasSensor && <LocationNotice />}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStartGuidance } from '../features/guidance/useStartGuidance';
 import { LocationNotice } from '../features/location/LocationNotice';
 import { PhotoThumbnails } from '../features/photos/PhotoThumbnails';
 import { useWaypointPhotos } from '../features/photos/useWaypointPhotos';
@@ -11,6 +12,7 @@ import { useWaypointActions } from '../features/waypoints/useWaypointActions';
 import { WaypointGridCard } from '../features/waypoints/WaypointGridCard';
 import { WaypointMapCard } from '../features/waypoints/WaypointMapCard';
 import { WaypointProperties } from '../features/waypoints/WaypointProperties';
+import { createWaypointPlan } from '../lib/guidance/plans';
 import type { Waypoint } from '../lib/waypoints';
 import { useOpenTab } from '../navigation/useOpenTab';
 import { useRouteParams } from '../navigation/useRouteParams';
@@ -24,9 +26,10 @@ export function WaypointDetailScreen(): ReactElement {
 }
 
 function WaypointDetail({ waypoint }: { waypoint: Waypoint }): ReactElement {
-  const { t } = useTranslation(['waypoints', 'common']);
+  const { t } = useTranslation(['waypoints', 'guidance', 'common']);
   const navigation = useNavigation();
   const openTab = useOpenTab();
+  const startGuidance = useStartGuidance();
   const photos = useWaypointPhotos(waypoint.id);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { actions, actionSheets } = useWaypointActions([waypoint], { onDeleted: () => navigation.goBack() });
@@ -50,6 +53,11 @@ function WaypointDetail({ waypoint }: { waypoint: Waypoint }): ReactElement {
             icon="map-outline"
             label={t('showOnMap')}
             onPress={() => openTab('Map', { position, name, precisionDigits })}
+          />
+          <Button
+            icon="navigation"
+            label={t('guidance:navigateTo')}
+            onPress={() => void startGuidance(createWaypointPlan(waypoint))}
           />
         </ButtonRow>
       }

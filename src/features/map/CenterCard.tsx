@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createCoordinatePlan, createWaypointPlan } from '../../lib/guidance/plans';
+import { useStartGuidance } from '../guidance/useStartGuidance';
 import { type MapController, useViewport } from './mapController';
 import { PointCard } from './PointCard';
 import type { MapPin } from './useMapFocus';
@@ -20,20 +22,25 @@ export function CenterCard({ controller, pin, onSave }: CenterCardProps): ReactE
   const navigation = useNavigation();
   const { center } = useViewport(controller);
   const waypoint = usePinnedWaypoint(pin);
+  const startGuidance = useStartGuidance();
+  const point = pin ?? { position: center };
+  const navigateToPoint = (): void =>
+    void startGuidance(waypoint ? createWaypointPlan(waypoint) : createCoordinatePlan(point));
 
   if (waypoint) {
     const openWaypoint = (): void => navigation.navigate('WaypointDetail', { waypointId: waypoint.id });
     return (
       <PointCard
         point={waypoint}
+        onNavigate={navigateToPoint}
         action={{ icon: 'information-outline', label: t('openWaypoint'), onPress: openWaypoint }}
       />
     );
   }
-  const point = pin ?? { position: center };
   return (
     <PointCard
       point={{ ...point, name: point.name || t(pin ? 'pin' : 'crosshair') }}
+      onNavigate={navigateToPoint}
       action={{ icon: 'map-marker-plus-outline', label: t('saveWaypoint'), onPress: () => onSave(point) }}
     />
   );

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, TOUCH_TARGET } from '../../theme';
 import { IconButton } from '../../ui';
 import { AccuracyPill } from '../location/AccuracyPill';
+import { RecordingPill } from '../tracks/RecordingPill';
 import { GridPill } from './GridPill';
 import type { MapController } from './mapController';
 import { MapLayersSheet } from './MapLayersSheet';
@@ -25,6 +26,7 @@ export function MapHeader({ controller, onHeightChange }: MapHeaderProps): React
       <View style={styles.pills}>
         <AccuracyPill isFloating />
         <GridPill controller={controller} />
+        <RecordingPill />
         <NoTilesBanner controller={controller} />
       </View>
       <IconButton

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles, radii, spacing, withOpacity } from '../../theme';
 import { Divider } from '../../ui';
+import { TargetRow } from '../guidance/TargetRow';
 import { MapToolbar } from './MapToolbar';
 import { OwnGridRow } from './OwnGridRow';
 
@@ -16,6 +17,7 @@ export function MapPanel(): ReactElement {
     <View style={styles.panel}>
       <View style={styles.rows}>
         <OwnGridRow />
+        <TargetRow />
       </View>
       <Divider />
       <MapToolbar />

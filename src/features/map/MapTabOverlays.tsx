@@ -3,6 +3,8 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { selectVisibleWaypoints } from '../../lib/waypoints';
 import { useAppStore } from '../../store/StoresContext';
+import { GuidanceOverlay } from '../guidance/GuidanceOverlay';
+import { LiveTrackOverlay } from '../tracks/TrackOverlay';
 import { MarkerOverlay } from './MarkerOverlay';
 import { OwnPositionOverlay } from './OwnPositionOverlay';
 import type { MapPin } from './useMapFocus';
@@ -28,6 +30,8 @@ export function MapTabOverlays({ pin, onPressPin }: MapTabOverlaysProps): ReactE
 
   return (
     <>
+      <LiveTrackOverlay />
+      <GuidanceOverlay visibleWaypoints={visibleWaypoints} />
       <WaypointOverlay waypoints={visibleWaypoints} onPressWaypoint={openWaypoint} />
       {pin && !isPinDrawnAsWaypoint && <MarkerOverlay id="pin" markers={pinMarkers} onPress={() => onPressPin(pin)} />}
       <OwnPositionOverlay />

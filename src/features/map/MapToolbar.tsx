@@ -9,6 +9,7 @@ import { Icon, Text, Touchable } from '../../ui';
 const TOOLBAR_ITEMS = [
   { route: 'Waypoints', labelKey: 'toolbar.waypoints', icon: 'map-marker-multiple-outline' },
   { route: 'Routes', labelKey: 'toolbar.routes', icon: 'map-marker-path' },
+  { route: 'Tracks', labelKey: 'toolbar.tracks', icon: 'record-circle-outline' },
 ] as const;
 
 export function MapToolbar(): ReactElement {

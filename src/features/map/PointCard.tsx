@@ -17,12 +17,17 @@ import type { MapPin } from './useMapFocus';
 type PointCardProps = {
   point: MapPin & { name: string };
   action: { icon: IconName; label: string; onPress: () => void };
+  onNavigate?: () => void;
 };
 
 /** The grid of a point on the map, with its range and bearing from the user. A tap copies the grid. */
-export function PointCard({ point: { name, position, precisionDigits = 5 }, action }: PointCardProps): ReactElement {
+export function PointCard({
+  point: { name, position, precisionDigits = 5 },
+  action,
+  onNavigate,
+}: PointCardProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'guidance']);
   const { copyText } = useTextActions();
   const names = useCoordinateNames();
   const { formatRangeAndBearing } = useFormatters();
@@ -44,7 +49,12 @@ export function PointCard({ point: { name, position, precisionDigits = 5 }, acti
           {caption}
         </Text>
       </Touchable>
-      <IconButton {...action} color="primary" />
+      <View style={styles.actions}>
+        {onNavigate && (
+          <IconButton icon="navigation-outline" label={t('guidance:navigateTo')} color="primary" onPress={onNavigate} />
+        )}
+        <IconButton {...action} color="primary" />
+      </View>
     </View>
   );
 }
@@ -53,6 +63,7 @@ const useStyles = createStyles(({ colors }) => ({
   card: {
     flexShrink: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     backgroundColor: colors.surface,
     borderColor: colors.outline,
@@ -60,6 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     boxShadow: `0 2px 8px ${withOpacity(colors.shadow, 0.16)}`,
   },
+  actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   readout: {
     flexShrink: 1,
     minHeight: TOUCH_TARGET,

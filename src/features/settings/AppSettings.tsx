@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LANGUAGE_NAMES, LANGUAGES, type NightMode, type Settings } from '../../lib/settings';
 import { useSetting } from '../../store/StoresContext';
-import { ListRow, OptionRow, RowGroup, SwitchRow } from '../../ui';
+import { ListRow, OptionRow, RowGroup } from '../../ui';
 import { useUpdateSettings } from './useUpdateSettings';
 
 export function AppSettings(): ReactElement {
@@ -23,13 +23,6 @@ export function AppSettings(): ReactElement {
         ]}
         value={useSetting('nightMode')}
         onChange={(nightMode) => updateSettings({ nightMode })}
-      />
-      <SwitchRow
-        icon="volume-high"
-        title={t('voice.title')}
-        subtitle={t('voice.summary')}
-        value={useSetting('isVoiceEnabled')}
-        onChange={(isVoiceEnabled) => updateSettings({ isVoiceEnabled })}
       />
       <OptionRow<Settings['language']>
         icon="translate"

@@ -1,5 +1,13 @@
+import { TrackDetailScreen } from '../../screens/TrackDetailScreen';
+import { TracksScreen } from '../../screens/TracksScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
-export type TrackParamList = Record<never, undefined>;
+export type TrackParamList = {
+  Tracks: undefined;
+  TrackDetail: { trackId: string };
+};
 
-export const trackRoutes: RouteDefinitions<TrackParamList> = {};
+export const trackRoutes: RouteDefinitions<TrackParamList> = {
+  Tracks: { getComponent: () => TracksScreen },
+  TrackDetail: { getComponent: () => TrackDetailScreen },
+};

@@ -1,0 +1,136 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getPointName } from '../../i18n/activityText';
+import type { GuidancePlan } from '../../lib/guidance/types';
+import { limitPrecision } from '../../lib/waypoints';
+import { useAppStore } from '../../store/StoresContext';
+import { spacing } from '../../theme';
+import { Card, IconButton, Row, StatusPill, Text } from '../../ui';
+import { GridText, useFormatOptions } from '../coordinates';
+import { useFormatters } from '../units/useFormatters';
+import { BackgroundNotice } from './BackgroundNotice';
+import { FigureRow } from './FigureRow';
+import { GuidanceArrow } from './GuidanceArrow';
+import { GuidanceOptionsSheet } from './GuidanceOptionsSheet';
+import { useGuidanceFigures } from './useGuidanceFigures';
+import { useStopGuidance } from './useStopGuidance';
+
+type PlanProps = { plan: GuidancePlan; pointIndex: number };
+
+/** What lies beyond the arrow: the next bend of a shaped leg, and the rest of a route. */
+function useOutlook(): string[] {
+  const { t } = useTranslation('guidance');
+  const { formatDistance, formatDuration } = useFormatters();
+  const reading = useAppStore('guidance', (state) => (state.progress.hasArrived ? null : state.reading));
+  const isOffRoute = useAppStore('guidance', (state) => state.progress.isOffRoute);
+  if (reading === null) return [];
+
+  const { aimRangeM, rangeM, totalRangeM, totalTimeMs } = reading;
+  const outlook: string[] = [];
+  if (Math.round(aimRangeM) < Math.round(rangeM)) {
+    outlook.push(t(isOffRoute ? 'toPath' : 'nextBend', { distance: formatDistance(aimRangeM).text }));
+  }
+  if (totalRangeM > rangeM) {
+    outlook.push(t('toFinish', { distance: formatDistance(totalRangeM).text, time: formatDuration(totalTimeMs).text }));
+  }
+  return outlook;
+}
+
+function GuidanceReadout(): ReactElement {
+  const { t } = useTranslation('guidance');
+  const { figures, status } = useGuidanceFigures();
+  const outlook = useOutlook();
+  return (
+    <>
+      {figures && (
+        <FigureRow
+          figures={[
+            { label: t('range'), quantity: figures.range },
+            { label: t('bearing'), quantity: figures.bearing },
+            { label: t('time'), quantity: figures.time },
+          ]}
+        />
+      )}
+      <Row isWrapping gap={spacing.sm}>
+        <StatusPill {...status} />
+        {outlook.map((text) => (
+          <Text key={text} variant="caption" color="textSecondary" style={styles.outlook}>
+            {text}
+          </Text>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+function TargetTitle({ plan, pointIndex }: PlanProps): ReactElement {
+  const { t, i18n } = useTranslation('guidance');
+  const { position, precisionDigits = 5 } = plan.points[pointIndex];
+  const options = limitPrecision(useFormatOptions(), { precisionDigits });
+  return (
+    <View style={styles.title}>
+      {plan.kind !== 'point' && (
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {plan.kind === 'route'
+            ? t('routePoint', { name: plan.name, number: pointIndex + 1, total: plan.points.length })
+            : t('backtrackOf', { name: plan.name })}
+        </Text>
+      )}
+      <Text variant="section" numberOfLines={2}>
+        {getPointName(i18n, plan, pointIndex)}
+      </Text>
+      <GridText position={position} options={options} size="small" color="textSecondary" />
+    </View>
+  );
+}
+
+function ActiveGuidance({ plan, pointIndex }: PlanProps): ReactElement {
+  const { t } = useTranslation(['guidance', 'common']);
+  const stopGuidance = useStopGuidance();
+  const hasArrived = useAppStore('guidance', (state) => state.progress.hasArrived);
+  const isOffRoute = useAppStore('guidance', (state) => state.progress.isOffRoute);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const runningTone = isOffRoute ? 'error' : 'primary';
+  return (
+    <>
+      <Card tone={hasArrived ? 'success' : runningTone} isPadded={false} style={styles.card}>
+        <Row isWrapping gap={spacing.sm} style={styles.header}>
+          <GuidanceArrow />
+          <TargetTitle plan={plan} pointIndex={pointIndex} />
+          <Row gap={0}>
+            <IconButton icon="tune-variant" label={t('options')} onPress={() => setIsSheetVisible(true)} />
+            <IconButton
+              icon={hasArrived ? 'check' : 'close'}
+              label={t(hasArrived ? 'common:done' : 'stop')}
+              onPress={stopGuidance}
+            />
+          </Row>
+        </Row>
+        <GuidanceReadout />
+      </Card>
+      <BackgroundNotice />
+      <GuidanceOptionsSheet
+        plan={plan}
+        pointIndex={pointIndex}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+/** The target with its range, bearing, time and cross-track error. Nothing without guidance. */
+export function GuidanceCard(): ReactElement | null {
+  const plan = useAppStore('guidance', (state) => state.plan);
+  const pointIndex = useAppStore('guidance', (state) => state.progress.pointIndex);
+  return plan && <ActiveGuidance plan={plan} pointIndex={pointIndex} />;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  header: { marginEnd: -spacing.md, justifyContent: 'flex-end' },
+  title: { flexGrow: 1, flexBasis: 100 },
+  outlook: { flexShrink: 1 },
+});

@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeAlert } from '../../i18n/activityText';
+import { useServices } from '../../services/ServicesContext';
+import { isGuiding } from '../../store/guidanceStore';
+import { useAppStore, useSetting, useStores } from '../../store/StoresContext';
+import { useSnackbar } from '../../ui';
+
+/** Keeps the screen on during guidance if the user has chosen that, and shows its alerts on every screen. */
+export function useGuidanceEffects(): void {
+  const { i18n } = useTranslation();
+  const { appState, system } = useServices();
+  const { guidance } = useStores();
+  const showSnackbar = useSnackbar();
+  const isScreenKeptAwake = useSetting('isScreenKeptAwake');
+  const isGuidanceRunning = useAppStore('guidance', isGuiding);
+
+  useEffect(
+    () => (isScreenKeptAwake && isGuidanceRunning ? system.keepScreenAwake() : undefined),
+    [isScreenKeptAwake, isGuidanceRunning, system],
+  );
+
+  useEffect(
+    () =>
+      guidance.subscribe(({ plan, alert }, previous) => {
+        if (plan && alert && alert !== previous.alert && appState.isInForeground()) {
+          showSnackbar({ message: describeAlert(i18n, plan, alert) });
+        }
+      }),
+    [appState, guidance, i18n, showSnackbar],
+  );
+}
