@@ -19,8 +19,8 @@ import {
 const STREAM_NAMES = ['Nant Ddu', 'Nant Sere', 'Nant Gwyn', 'Nant Crew', 'Nant Oer'];
 const PEAK_NAMES = ['Moel Fach', 'Carn Goch', 'Twyn Du', 'Craig Wen', 'Bryn Glas', 'Moel Hir', 'Carn Lwyd', 'Y Foel'];
 const PATHS: Ray[] = [48, 118, 200, 335].map((angleDeg) => ({ angleDeg, startM: 0, endM: 5500 }));
-const LANE: Ray = { angleDeg: 88, startM: 1250, endM: 2800 };
-const VILLAGE = getRayPoint(LANE, 1500);
+const LANE: Ray = { angleDeg: 262, startM: 1050, endM: 2800 };
+const VILLAGE = getRayPoint(LANE, 1300);
 const LAKE = getRayPoint(VALLEYS[4], 1250);
 
 function toCoordinates({ x, y }: GroundPoint): number[] {
@@ -124,7 +124,7 @@ function createPeaks(): Feature[] {
 
 function createBuildings(): Feature[] {
   return Array.from({ length: 36 }, (_, index) => {
-    const { x, y } = getRayPoint(LANE, 1320 + index * 11);
+    const { x, y } = getRayPoint(LANE, 1120 + index * 11);
     const setbackM = (index % 2 === 0 ? 1 : -1) * (24 + 90 * sampleNoise({ x: index, y: 0 }, 0.3) ** 2);
     return createPolygon(traceRing({ x: x + setbackM, y }, 10, 0, 4, 0.6 + (index % 3) * 0.2), {});
   });

@@ -1,5 +1,4 @@
 import { listAreaTiles } from '../../src/lib/regions/areaTiles';
-import { getRegionStatus } from '../../src/lib/regions/regionStatus';
 import { DOWNLOAD_LIMITS } from '../../src/lib/regions/tileServers';
 import type { RegionDraft } from '../../src/lib/regions/types';
 import type { TileResponse } from '../../src/services/tileSource';
@@ -7,52 +6,15 @@ import { SLOW_REQUEST_MS } from '../../src/store/regions/tileFetcher';
 import { getTileUri } from '../../src/store/regions/tileFiles';
 import { createFakeFiles } from '../fakes/files';
 import { FAKE_POSITION } from '../fakes/location';
-import { createFakeTileSource, stallRequest, TERRAIN_ELEVATION_M } from '../fakes/tileSource';
-import { startRuntime, type RuntimeOptions } from '../support/startRuntime';
+import { stallRequest, TERRAIN_ELEVATION_M } from '../fakes/tileSource';
+import { DRAFT, runToEnd, startApp } from '../support/regionRuntime';
+import { startRuntime } from '../support/startRuntime';
 
-const DRAFT: RegionDraft = {
-  name: 'Search area',
-  kind: 'region',
-  bounds: { west: -3.49, south: 51.85, east: -3.36, north: 51.92 },
-  minZoom: 11,
-  maxZoom: 14,
-};
 const OVERLAPPING_DRAFT: RegionDraft = { ...DRAFT, bounds: { ...DRAFT.bounds, west: -3.42, east: -3.3 } };
 const TILE_COUNT = listAreaTiles(DRAFT).length;
 
 function createHttpError(status: number, retryAfter: string | null = null): TileResponse {
   return { outcome: 'httpError', status, retryAfter };
-}
-
-/** Starts the app, with `DRAFT` stored unless `services` hold a region already. */
-async function startApp({ services: overrides, settings }: RuntimeOptions = {}) {
-  const clock = { getNowMs: () => Date.now(), advanceMs: jest.advanceTimersByTime };
-  const { services, stores } = await startRuntime({ services: { clock, ...overrides }, settings });
-  const actions = stores.regions.getState();
-  const [{ id }] = actions.regions.length > 0 ? actions.regions : await actions.createRegions([DRAFT]);
-  const getRegion = () => stores.regions.getState().regions.find((region) => region.id === id)!;
-  const { tileSource } = services;
-  return {
-    ...services,
-    stores,
-    actions,
-    id,
-    getRegion,
-    getStatus: () => getRegionStatus(getRegion(), stores.regions.getState().queuedIds),
-    download: (regionId = id) => runToEnd(actions.downloadRegion(regionId)),
-    /** Serves `requestCount` more requests, and answers the rest with `respond`. */
-    failAfter(requestCount: number, respond: Parameters<typeof tileSource.setResponder>[0]) {
-      const lastServedCount = tileSource.requests.length + requestCount;
-      tileSource.setResponder((request) =>
-        tileSource.requests.length > lastServedCount ? respond?.(request) : undefined,
-      );
-    },
-    restart: () => startApp({ services: { ...services, tileSource: createFakeTileSource() } }),
-  };
-}
-
-async function runToEnd(operation: Promise<void>): Promise<void> {
-  await Promise.all([operation, jest.runAllTimersAsync()]);
 }
 
 beforeEach(() => jest.useFakeTimers());
