@@ -1,12 +1,12 @@
 import { chromium } from '@playwright/test';
 
 import { getLaunchOptions } from '../../e2e/support/browser';
-import type { PageSize } from '../../src/services/print';
+import type { PaperSize } from '../../src/lib/routeCard';
 
 const POINTS_PER_INCH = 72;
 
 /** Prints `html` with Chromium, as Android's WebView does. The page runs no script and loads nothing. */
-export async function renderPdf(html: string, { width, height }: PageSize): Promise<Buffer> {
+export async function renderPdf(html: string, { width, height }: PaperSize): Promise<Buffer> {
   const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });

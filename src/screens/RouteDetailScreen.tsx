@@ -24,7 +24,7 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
   const stops = useResolvedStops(route);
   const flatMeasurement = useFlatMeasurement(stops);
   const measurement = useTerrainMeasurement(flatMeasurement);
-  const actions = useRouteActions(route, stops);
+  const { actions, actionSheets } = useRouteActions(route, stops);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const hasLegs = stops.length >= MIN_STOP_COUNT;
   const openEditor = (): void => navigation.navigate('RouteEditor', { routeId: route.id });
@@ -61,6 +61,7 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
         actions={actions}
         onClose={() => setIsMenuVisible(false)}
       />
+      {actionSheets}
     </Screen>
   );
 }

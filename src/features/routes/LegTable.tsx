@@ -103,7 +103,7 @@ export function LegRow({ leg, legNumber, isLast, format }: LegRowProps): ReactEl
     ),
     format.isReadingTerrain ? NO_FIGURE : String(toWholeMinutes(durationMs)),
   ].map((figure, index) => (
-    <Text key={index} variant={index === 0 ? 'rowTitle' : 'row'} align="end" numberOfLines={1} adjustsFontSizeToFit>
+    <Text key={index} variant="row" align="end" numberOfLines={1} adjustsFontSizeToFit>
       {figure}
     </Text>
   ));

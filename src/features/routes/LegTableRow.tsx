@@ -10,7 +10,7 @@ type LegTableRowProps = {
   figures?: ReactElement[];
 };
 
-const FIGURE_WIDTHS = [60, 46, 52, 38];
+const FIGURE_WIDTHS = [58, 48, 52, 40];
 /** On a narrower screen, or with larger text, the figures get a line of their own. */
 const MIN_WIDTH_FOR_ONE_LINE = 360;
 
@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, paddingHorizontal: 14, paddingVertical: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center' },
   name: { gap: spacing.sm },
-  fill: { flex: 1 },
+  fill: { flex: 1, paddingEnd: spacing.xs },
 });

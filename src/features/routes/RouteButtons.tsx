@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createRoutePlan } from '../../lib/guidance/plans';
 import type { Route, RouteMeasurement } from '../../lib/routes';
+import { listGuidancePoints } from '../../lib/routes/guidancePoints';
 import { Button, ButtonRow } from '../../ui';
+import { useStartGuidance } from '../guidance/useStartGuidance';
 import { useRouteCard } from './useRouteCard';
 
 /** `measurement` is null while the terrain is being read. */
@@ -11,6 +14,7 @@ type RouteButtonsProps = { route: Route; measurement: RouteMeasurement | null };
 export function RouteButtons({ route, measurement }: RouteButtonsProps): ReactElement {
   const { t } = useTranslation('routes');
   const { isCreating, shareRouteCard } = useRouteCard();
+  const startGuidance = useStartGuidance();
   return (
     <ButtonRow>
       <Button
@@ -20,6 +24,14 @@ export function RouteButtons({ route, measurement }: RouteButtonsProps): ReactEl
         isDisabled={!measurement}
         isLoading={isCreating}
         onPress={() => measurement && shareRouteCard(route, measurement)}
+      />
+      <Button
+        icon="navigation"
+        label={t('startRoute')}
+        isDisabled={!measurement}
+        onPress={() =>
+          measurement && startGuidance(createRoutePlan({ ...route, points: listGuidancePoints(measurement.legs) }))
+        }
       />
     </ButtonRow>
   );

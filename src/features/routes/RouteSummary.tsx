@@ -1,14 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { NO_FIGURE } from '../../i18n/routeText';
-import { estimateDurationMs, SPEED_PROFILES, type Route, type RouteMeasurement } from '../../lib/routes';
+import { fitCamera } from '../../lib/map/viewport';
+import { estimateDurationMs, SPEED_PROFILES, type Leg, type Route, type RouteMeasurement } from '../../lib/routes';
 import { useStores } from '../../store/StoresContext';
+import { spacing } from '../../theme';
 import { Banner, Card, Loading, Readout, ReadoutRow, SegmentedControl } from '../../ui';
 import { ElevationChart } from '../elevation/ElevationChart';
 import { useFormatters } from '../units/useFormatters';
 import { useReportedWrite } from '../waypoints/useReportedWrite';
 
+type FlatGroundNoticeProps = { legs: readonly Leg[]; coverage: 'partial' | 'none' };
 type RouteSummaryProps = { route: Route; measurement: RouteMeasurement; isReadingTerrain: boolean };
 
 /** With more legs, the marks of their ends hide the profile. */
@@ -48,10 +53,22 @@ export function RouteSummary({ route, measurement, isReadingTerrain }: RouteSumm
           <Loading label={t('terrain.loading')} />
         </Card>
       )}
-      {!isReadingTerrain && coverage !== 'full' && (
-        <Banner tone="warning" icon="terrain" message={t(`terrain.${coverage}`)} />
-      )}
+      {!isReadingTerrain && coverage !== 'full' && <FlatGroundNotice legs={legs} coverage={coverage} />}
       <ElevationChart points={profile} markDistancesM={markDistancesM} />
     </>
   );
+}
+
+function FlatGroundNotice({ legs, coverage }: FlatGroundNoticeProps): ReactElement {
+  const { t } = useTranslation(['routes', 'regions']);
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+
+  function openRegionPicker(): void {
+    const positions = legs.flatMap((leg) => leg.path);
+    navigation.navigate('RegionPicker', { camera: fitCamera(positions, { width, height: width }, 2 * spacing.xxl) });
+  }
+
+  const action = { label: t('regions:download'), onPress: openRegionPicker };
+  return <Banner tone="warning" icon="terrain" message={t(`terrain.${coverage}`)} action={action} />;
 }

@@ -37,7 +37,8 @@ export function useRouteCard(): RouteCard {
       formatOptions,
       nowMs: clock.getNowMs(),
     });
-    const temporaryUri = await print.createPdf(buildRouteCardHtml(content), getPaperSize(locale.getLanguageTags()[0]));
+    const paperSize = getPaperSize(locale.getLanguageTags()[0]);
+    const temporaryUri = await print.createPdf(buildRouteCardHtml(content, paperSize), paperSize);
     try {
       const uri = files.getCacheUri(`${CARD_DIRECTORY}/${toFileName(route.name, 'pdf')}`);
       await files.deleteDirectory(files.getCacheUri(CARD_DIRECTORY));

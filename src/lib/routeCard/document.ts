@@ -1,6 +1,7 @@
 import { renderProfile, renderSketch } from './figures';
 import { html, type Html } from './html';
 import { paginateCard } from './pagination';
+import type { PaperSize } from './paper';
 import { CARD_STYLES } from './styles';
 import type { RouteCardContent } from './types';
 
@@ -26,7 +27,7 @@ function renderSummary({ totals, notes, warnings }: RouteCardContent): Html {
     ({ label, value }) =>
       html`<div>
         <dt>${label}</dt>
-        <dd>${value}</dd>
+        <dd><bdi>${value}</bdi></dd>
       </div>`,
   );
   return html`<dl>${tiles}</dl>
@@ -38,7 +39,7 @@ function renderRow({ rows, labels, figureHeadings }: RouteCardContent, stopIndex
   const { name, grid, figures } = rows[stopIndex];
   const cells = isOrigin
     ? html`<td colspan="${figureHeadings.length}">${stopIndex === 0 && labels.start}</td>`
-    : figures.map((figure, index) => html`<td class="${getFigureClass(index)}">${figure}</td>`);
+    : figures.map((figure, index) => html`<td class="${getFigureClass(index)}"><bdi>${figure}</bdi></td>`);
   return html`<tr>
     <td class="number">${stopIndex}</td>
     <td class="waypoint">
@@ -64,9 +65,9 @@ function renderTable(content: RouteCardContent, rowIndexes: readonly number[]): 
   </table>`;
 }
 
-/** A self-contained document that fits both A4 and Letter. */
-export function buildRouteCardHtml(content: RouteCardContent): string {
-  const pages = paginateCard(content);
+/** A self-contained document for A4 or Letter. */
+export function buildRouteCardHtml(content: RouteCardContent, paperSize: PaperSize): string {
+  const pages = paginateCard(content, paperSize);
   const sections = pages.map(
     ({ rowIndexes, sketchHeight }, pageIndex) =>
       html`<section>

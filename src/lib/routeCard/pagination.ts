@@ -2,6 +2,7 @@
  * The card is divided into pages here, because WebKit does not repeat a table's header when it prints.
  * Heights are in CSS pixels and are upper estimates of those that `styles.ts` produces.
  */
+import type { PaperSize } from './paper';
 import type { CardRow, RouteCardContent } from './types';
 
 /** `sketchHeight` is set on the last page, which holds the sketch and the profile. */
@@ -9,8 +10,9 @@ export type CardPage = { rowIndexes: number[]; sketchHeight?: number };
 
 export const PROFILE_HEIGHT = 150;
 
-/** Letter, the shorter paper, inside the margins at WebKit's 1.25 pixels per point. */
-const PAGE_HEIGHT = 900;
+/** WebKit's scale. Chromium fits more, 1.33. */
+const PIXELS_PER_POINT = 1.25;
+const MARGINS_HEIGHT = 90;
 const HEADER_HEIGHT = 84;
 const TOTALS_HEIGHT = 72;
 const TABLE_HEADER_HEIGHT = 54;
@@ -35,8 +37,11 @@ function estimateRowHeight({ name, grid }: CardRow): number {
 }
 
 /** Each further page starts with the last stop of the previous one, so that its first leg has an origin. */
-export function paginateCard({ rows, notes, warnings, measurement }: RouteCardContent): CardPage[] {
-  const bodyHeight = PAGE_HEIGHT - HEADER_HEIGHT;
+export function paginateCard(
+  { rows, notes, warnings, measurement }: RouteCardContent,
+  paperSize: PaperSize,
+): CardPage[] {
+  const bodyHeight = Math.floor(paperSize.height * PIXELS_PER_POINT) - MARGINS_HEIGHT - HEADER_HEIGHT;
   const notesHeight = [...notes, ...warnings].reduce(
     (height, note) => height + estimateTextHeight(note, CHARACTERS_PER_LINE.note),
     0,

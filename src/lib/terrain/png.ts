@@ -52,21 +52,49 @@ function* inflateImageData(bytes: Uint8Array, view: DataView, expectedLength: nu
   return output;
 }
 
-function predictPaeth(left: number, above: number, aboveLeft: number): number {
-  const leftError = Math.abs(above - aboveLeft);
-  const aboveError = Math.abs(left - aboveLeft);
-  const aboveLeftError = Math.abs(left + above - 2 * aboveLeft);
-  if (leftError <= aboveError && leftError <= aboveLeftError) return left;
-  return aboveError <= aboveLeftError ? above : aboveLeft;
-}
+/** Reverses a filter in place. Both rows start with one pixel of zeros, the left neighbour of their first pixel. */
+type Unfilter = (row: Uint8Array, previousRow: Uint8Array, channelCount: number) => void;
 
-/** Indexed by filter type (section 9.2). */
-const PREDICTORS: ((left: number, above: number, aboveLeft: number) => number)[] = [
-  () => 0,
-  (left) => left,
-  (_left, above) => above,
-  (left, above) => (left + above) >> 1,
-  predictPaeth,
+/** Without a JIT compiler, a function call per byte would take most of the decoding time, so this loop has none. */
+const unfilterPaeth: Unfilter = (row, previousRow, channelCount) => {
+  const { length } = row;
+  for (let channel = 0; channel < channelCount; channel++) {
+    let left = 0;
+    let aboveLeft = 0;
+    for (let index = channelCount + channel; index < length; index += channelCount) {
+      const above = previousRow[index];
+      const aboveStep = above - aboveLeft;
+      const leftStep = left - aboveLeft;
+      const bothSteps = aboveStep + leftStep;
+      const leftError = aboveStep < 0 ? -aboveStep : aboveStep;
+      const aboveError = leftStep < 0 ? -leftStep : leftStep;
+      const aboveLeftError = bothSteps < 0 ? -bothSteps : bothSteps;
+      let prediction = left;
+      if (leftError > aboveError || leftError > aboveLeftError) {
+        prediction = aboveError <= aboveLeftError ? above : aboveLeft;
+      }
+      left = (row[index] + prediction) & 0xff;
+      row[index] = left;
+      aboveLeft = above;
+    }
+  }
+};
+
+/** Indexed by filter type (section 9.2): None, Sub, Up, Average and Paeth. */
+const UNFILTERS: Unfilter[] = [
+  () => undefined,
+  (row, _previousRow, channelCount) => {
+    for (let index = channelCount, { length } = row; index < length; index++) row[index] += row[index - channelCount];
+  },
+  (row, previousRow, channelCount) => {
+    for (let index = channelCount, { length } = row; index < length; index++) row[index] += previousRow[index];
+  },
+  (row, previousRow, channelCount) => {
+    for (let index = channelCount, { length } = row; index < length; index++) {
+      row[index] += (row[index - channelCount] + previousRow[index]) >> 1;
+    }
+  },
+  unfilterPaeth,
 ];
 
 export function* decodePng(bytes: Uint8Array): SlicedTask<RgbImage> {
@@ -76,19 +104,16 @@ export function* decodePng(bytes: Uint8Array): SlicedTask<RgbImage> {
   const filtered = yield* inflateImageData(bytes, view, (rowLength + 1) * height);
 
   const pixels = new Uint8Array(rowLength * height);
-  let previousRow = new Uint8Array(rowLength);
+  let row = new Uint8Array(channelCount + rowLength);
+  let previousRow = new Uint8Array(channelCount + rowLength);
   for (let y = 0; y < height; y++) {
     const start = y * (rowLength + 1);
-    const predict = PREDICTORS[filtered[start]];
-    if (!predict) throw new Error(`Row ${y} has the unknown filter type ${filtered[start]}.`);
-    const row = pixels.subarray(y * rowLength, (y + 1) * rowLength);
-    for (let index = 0; index < rowLength; index++) {
-      const hasLeft = index >= channelCount;
-      const left = hasLeft ? row[index - channelCount] : 0;
-      const aboveLeft = hasLeft ? previousRow[index - channelCount] : 0;
-      row[index] = filtered[start + 1 + index] + predict(left, previousRow[index], aboveLeft);
-    }
-    previousRow = row;
+    const unfilter = UNFILTERS[filtered[start]];
+    if (!unfilter) throw new Error(`Row ${y} has the unknown filter type ${filtered[start]}.`);
+    row.set(filtered.subarray(start + 1, start + 1 + rowLength), channelCount);
+    unfilter(row, previousRow, channelCount);
+    pixels.set(row.subarray(channelCount), y * rowLength);
+    [row, previousRow] = [previousRow, row];
     yield;
   }
   return { width, height, channelCount, pixels };
