@@ -8,6 +8,7 @@ import type { Runtime } from '../../src/shell/runtime';
 import { allowMaps } from './deferMapView';
 import { layoutDirection } from './emulation/layoutDirection';
 import { simulator } from './simulator/simulator';
+import { simulateTeammate, type TeammateAction } from './simulator/teammate';
 import { openLink } from './standIns/device';
 
 /** The value of `window.romer`, for browser tests and the developer console. */
@@ -20,6 +21,7 @@ export type PreviewApi = {
   openTab: (name: HomeName, params?: HomeParamList[HomeName]) => void;
   openLink: (url: string) => void;
   allowMaps: () => void;
+  simulateTeammate: (action: TeammateAction) => Promise<void>;
   /** Changes settings in memory only, so that it also works while the database is failing. */
   overrideSettings: (changes: Partial<Settings>) => void;
   /** Changes the language and the layout direction without the restart that a phone needs. */
@@ -49,6 +51,7 @@ export function createPreviewApi(runtime: Runtime): PreviewApi {
     },
     openLink,
     allowMaps,
+    simulateTeammate: (action) => simulateTeammate(runtime, action),
     overrideSettings,
     overrideLanguage: (language) => {
       layoutDirection.setState(isRightToLeftLanguage(language) ? 'rtl' : 'ltr');

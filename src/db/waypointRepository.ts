@@ -84,6 +84,14 @@ export function readDeletedWaypoints(executor: SqlExecutor): Promise<Waypoint[]>
   return readWhere(executor, 'is_deleted');
 }
 
+export function readTeamWaypoints(
+  executor: SqlExecutor,
+  teamId: string,
+  { isDeleted }: { isDeleted: boolean },
+): Promise<Waypoint[]> {
+  return readWhere(executor, 'team_id = ? AND is_deleted = ?', [teamId, Number(isDeleted)]);
+}
+
 /** Inserts or updates `waypoints`, and restores any of them that was deleted. */
 export function writeWaypoints(transaction: SqlExecutor, waypoints: readonly Waypoint[]): Promise<void> {
   return upsertRows(transaction, 'waypoints', waypoints.map(convertToRow));

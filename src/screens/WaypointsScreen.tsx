@@ -2,6 +2,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QrMenu } from '../features/qr/QrMenu';
+import { useShowQrAction } from '../features/qr/useQrActions';
 import { NoMatchState } from '../features/waypoints/NoMatchState';
 import { useWaypointActions } from '../features/waypoints/useWaypointActions';
 import { useWaypointList } from '../features/waypoints/useWaypointList';
@@ -16,10 +18,10 @@ import { ActionSheet, Button, ButtonRow, EmptyState, FloatingButton, Screen, use
 type ScreenChrome = Omit<ComponentProps<typeof Screen>, 'children'>;
 
 export function WaypointsScreen(): ReactElement {
-  const { t } = useTranslation(['waypoints', 'common']);
+  const { t } = useTranslation(['waypoints', 'qr', 'common']);
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const [openMenu, setOpenMenu] = useState<'list' | 'selection' | null>(null);
+  const [openMenu, setOpenMenu] = useState<'list' | 'qr' | 'selection' | null>(null);
   const waypointsById = useAppStore('waypoints', (state) => state.waypointsById);
   const hasFolders = useAppStore('folders', (state) => state.folders.length > 0);
   const content = useWaypointList(query);
@@ -30,6 +32,7 @@ export function WaypointsScreen(): ReactElement {
     onMoved: endSelection,
     onDeleted: endSelection,
   });
+  const createShowQrAction = useShowQrAction();
   useBackHandler(useIsFocused() && selectedIds !== null, endSelection);
 
   const isEmpty = waypointsById.size === 0 && !hasFolders;
@@ -44,7 +47,10 @@ export function WaypointsScreen(): ReactElement {
 
   const listChrome: ScreenChrome = {
     title: t('title'),
-    actions: [{ ...menuButton, onPress: () => setOpenMenu('list') }],
+    actions: [
+      { icon: 'qrcode', label: t('qr:title'), onPress: () => setOpenMenu('qr') },
+      { ...menuButton, onPress: () => setOpenMenu('list') },
+    ],
     floatingAction: !isEmpty && !content.isSearching && <FloatingButton {...newWaypointAction} />,
   };
   const selectionChrome: ScreenChrome = {
@@ -52,6 +58,7 @@ export function WaypointsScreen(): ReactElement {
     onBack: endSelection,
     actions: [
       { icon: 'select-all', label: t('list.selectAll'), onPress: () => selectWaypoints(content.listedWaypoints) },
+      { ...createShowQrAction(selectedWaypoints), isDisabled },
       { ...menuButton, isDisabled, onPress: () => setOpenMenu('selection') },
     ],
     footer: (
@@ -92,6 +99,7 @@ export function WaypointsScreen(): ReactElement {
         actions={actions}
         onClose={() => setOpenMenu(null)}
       />
+      <QrMenu isVisible={openMenu === 'qr'} onClose={() => setOpenMenu(null)} />
       {actionSheets}
     </Screen>
   );

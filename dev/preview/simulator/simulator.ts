@@ -30,6 +30,8 @@ export type SimulatorState = {
   microphonePermission: SimulatedPermission;
   notificationPermission: SimulatedPermission;
   isOnline: boolean;
+  /** Makes the directory picker find nothing, and ends access to a picked directory, when false. */
+  hasCloudStorage: boolean;
   isInForeground: boolean;
   /** Makes database and file writes fail. */
   isStorageFull: boolean;
@@ -63,6 +65,7 @@ export const simulator = createStore<SimulatorState>(() => ({
   microphonePermission: 'granted',
   notificationPermission: 'granted',
   isOnline: true,
+  hasCloudStorage: true,
   isInForeground: true,
   isStorageFull: false,
   isDatabaseBroken: false,

@@ -3,7 +3,7 @@ import type { DocumentKind } from '../../lib/interchange/documentKind';
 /** The screen that opens each kind of file. Each takes the parameters `{ document }`. */
 export const DOCUMENT_ROUTES = {
   backup: 'Restore',
-  json: 'Import',
+  json: 'TeamDocument',
   zip: 'Import',
   xml: 'Import',
   other: 'Import',

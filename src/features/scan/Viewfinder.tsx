@@ -5,9 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CameraHandle } from '../../services/camera';
-import { createStyles, leftToRight, radii, spacing } from '../../theme';
-import { getCameraBarColor, getScanBoxColor } from '../../theme/scanColors';
+import { createStyles, spacing } from '../../theme';
+import { getCameraBarColor } from '../../theme/scanColors';
 import { IconButton, Row, StatusPill } from '../../ui';
+import { AimingCorners } from '../camera/AimingCorners';
 import { CameraPreview } from '../camera/CameraPreview';
 import { ShutterButton } from '../camera/ShutterButton';
 import type { CameraAccess } from '../camera/useCameraAccess';
@@ -25,8 +26,6 @@ type ViewfinderProps = {
 const ZOOM_STEP = 0.25;
 /** A pinch by this factor covers the whole zoom range. */
 const PINCH_RANGE = 4;
-const CORNER_SIZE = 36;
-const CORNER_ROTATIONS_DEG = [0, 90, 180, 270];
 
 export function Viewfinder({ access, headerHeight, isTorchOn, hasControls, onCapture }: ViewfinderProps): ReactElement {
   const styles = useStyles();
@@ -55,14 +54,7 @@ export function Viewfinder({ access, headerHeight, isTorchOn, hasControls, onCap
         <>
           <GestureDetector gesture={pinch}>
             <View style={[styles.aimingArea, { marginTop: headerHeight }]}>
-              <View style={styles.guide}>
-                {CORNER_ROTATIONS_DEG.map((rotationDeg, index) => (
-                  <View
-                    key={rotationDeg}
-                    style={[styles.corner, CORNER_POSITIONS[index], { transform: [{ rotate: `${rotationDeg}deg` }] }]}
-                  />
-                ))}
-              </View>
+              <AimingCorners style={styles.guide} />
               <StatusPill isFloating icon="line-scan" label={t('aimHint')} />
             </View>
           </GestureDetector>
@@ -94,24 +86,8 @@ export function Viewfinder({ access, headerHeight, isTorchOn, hasControls, onCap
   );
 }
 
-const CORNER_POSITIONS = [
-  { top: 0, left: 0 },
-  { top: 0, right: 0 },
-  { bottom: 0, right: 0 },
-  { bottom: 0, left: 0 },
-];
-
 const useStyles = createStyles((theme) => ({
   aimingArea: { flex: 1, alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
-  guide: { ...leftToRight, flex: 1, alignSelf: 'stretch' },
-  corner: {
-    position: 'absolute',
-    width: CORNER_SIZE,
-    height: CORNER_SIZE,
-    borderColor: getScanBoxColor('primary', theme),
-    borderTopWidth: spacing.xs,
-    borderLeftWidth: spacing.xs,
-    borderTopLeftRadius: radii.card,
-  },
+  guide: { flex: 1, alignSelf: 'stretch' },
   controls: { justifyContent: 'space-evenly', paddingTop: spacing.xl, backgroundColor: getCameraBarColor(theme) },
 }));

@@ -5,6 +5,7 @@ import { formatDateTimeGroup, getDeviceUtcOffsetMinutes } from '../../lib/time/d
 import type { Waypoint } from '../../lib/waypoints';
 import { useAppStore } from '../../store/StoresContext';
 import { ListRow, RowGroup } from '../../ui';
+import { TeamPropertyRow } from '../team/TeamPropertyRow';
 import { useFormatters } from '../units/useFormatters';
 import { useFolderLabel } from './useFolderLabel';
 import { useLayerName } from './useLayerName';
@@ -21,6 +22,7 @@ export function WaypointProperties({ waypoint }: { waypoint: Waypoint }): ReactE
       {altitudeM !== null && <ListRow title={t('detail.altitude')} value={formatAltitude(altitudeM).text} />}
       <ListRow title={t('folder.label')} value={folderLabel} />
       <ListRow title={t('layer.label')} value={getLayerName(layer)} />
+      {waypoint.teamId !== null && <TeamPropertyRow waypoint={waypoint} />}
       <ListRow title={t('detail.source')} value={t(`detail.sources.${source}`)} />
       <ListRow
         title={t('detail.created')}

@@ -6,6 +6,8 @@ import type { Waypoint } from '../../lib/waypoints';
 import { useStores } from '../../store/StoresContext';
 import { useSnackbar, type SheetAction } from '../../ui';
 import { useExportAction } from '../interchange/useExportAction';
+import { useShowQrAction } from '../qr/useQrActions';
+import { useTeamActions } from '../team/useTeamActions';
 import { useTextActions } from '../textActions/useTextActions';
 import { FolderPickerSheet } from './FolderPickerSheet';
 import { LayerPickerSheet } from './LayerPickerSheet';
@@ -37,6 +39,8 @@ export function useWaypointActions(waypoints: readonly Waypoint[], { onMoved, on
   const getWaypointText = useWaypointText();
   const exportTitle = waypoints.length === 1 ? waypoints[0].name : t('title');
   const { exportAction, exportSheet } = useExportAction({ waypoints }, exportTitle);
+  const createShowQrAction = useShowQrAction();
+  const { teamActions, teamSheet } = useTeamActions(waypoints);
   const [pickedField, setPickedField] = useState<DestinationField | null>(null);
 
   async function moveWaypoints(field: DestinationField, destinationId: string | null): Promise<void> {
@@ -77,6 +81,8 @@ export function useWaypointActions(waypoints: readonly Waypoint[], { onMoved, on
         shareText(waypoints.map((waypoint) => `${waypoint.name}: ${getWaypointText(waypoint)}`).join('\n')),
     },
     exportAction,
+    createShowQrAction(waypoints),
+    ...teamActions,
     moveAction,
     { label: t('moveToLayer'), icon: 'layers-outline', onPress: () => setPickedField('layerId') },
     deleteAction,
@@ -100,6 +106,7 @@ export function useWaypointActions(waypoints: readonly Waypoint[], { onMoved, on
         onClose={() => setPickedField(null)}
       />
       {exportSheet}
+      {teamSheet}
     </>
   );
   return { actions, moveAction, deleteAction, actionSheets };
