@@ -2,6 +2,7 @@ import type { Services } from '../../src/services';
 import { getSimulatedNowMs } from './simulator/simulator';
 import { createBackgroundLocationStandIn } from './standIns/backgroundLocation';
 import { createPreviewDatabaseFile } from './standIns/database';
+import { createBrowserDatePicker } from './standIns/datePicker';
 import {
   createPreviewAppState,
   createPreviewClipboard,
@@ -18,6 +19,7 @@ import { createPreviewLocale } from './standIns/locale';
 import { createNotificationStandIn } from './standIns/notifications';
 import { createPreviewPrint } from './standIns/print';
 import { createSpeechStandIn } from './standIns/speech';
+import { createCanvasStamper } from './standIns/stamper';
 import { createPreviewSystem } from './standIns/system';
 import { createWebcamCamera } from './standIns/camera';
 import { createBrowserImages } from './standIns/images';
@@ -56,5 +58,7 @@ export function createPreviewServices(storage: FileStorage): Services {
     speech: createSpeechStandIn(),
     print: createPreviewPrint(files),
     directories: createPreviewDirectories(files),
+    datePicker: createBrowserDatePicker(),
+    stamper: createCanvasStamper(),
   };
 }

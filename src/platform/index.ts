@@ -6,6 +6,7 @@ import { createCameraService } from './camera';
 import { createDatabaseFileService } from './database';
 import { createAppStateService } from './appState';
 import { createClipboardService } from './clipboard';
+import { createDatePickerService } from './datePicker';
 import { createDirectoriesService } from './directories';
 import { createDocumentsService } from './documents';
 import { createFilesService } from './files';
@@ -22,6 +23,7 @@ import { createPrintService } from './print';
 import { createRecognizer } from './recognizer';
 import { createShareService } from './share';
 import { createSpeechService } from './speech';
+import { createStamperService } from './stamper';
 import { createSystemService } from './system';
 import { createTileSource } from './tileSource';
 
@@ -54,5 +56,7 @@ export function createPlatformServices(): Services {
     speech: createSpeechService(),
     print: createPrintService(),
     directories: createDirectoriesService(),
+    datePicker: createDatePickerService(),
+    stamper: createStamperService(),
   };
 }

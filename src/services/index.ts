@@ -4,6 +4,7 @@ import type { CameraService } from './camera';
 import type { ClipboardService } from './clipboard';
 import type { ClockService } from './clock';
 import type { DatabaseFileService } from './database';
+import type { DatePickerService } from './datePicker';
 import type { DirectoriesService } from './directories';
 import type { DocumentsService } from './documents';
 import type { FilesService } from './files';
@@ -21,6 +22,7 @@ import type { PrintService } from './print';
 import type { Recognizer } from './recognizer';
 import type { ShareService } from './share';
 import type { SpeechService } from './speech';
+import type { StamperService } from './stamper';
 import type { SystemService } from './system';
 import type { TileSource } from './tileSource';
 
@@ -51,4 +53,6 @@ export type Services = {
   speech: SpeechService;
   print: PrintService;
   directories: DirectoriesService;
+  datePicker: DatePickerService;
+  stamper: StamperService;
 };

@@ -11,6 +11,7 @@ import { createLocationStore, type LocationStore } from './locationStore';
 import { createMapStore, type MapStore } from './mapStore';
 import { createOrientationStore, type OrientationStore } from './orientationStore';
 import { createPhotoStore, type PhotoStore } from './photoStore';
+import { createReckoningStore, type ReckoningStore } from './reckoningStore';
 import { createReferenceSystemStore, type ReferenceSystemStore } from './referenceSystemStore';
 import { createRegionStore, type RegionStore } from './regionStore';
 import { createRouteStore, type RouteStore } from './routeStore';
@@ -41,6 +42,7 @@ export type Stores = {
   teams: TeamStore;
   interchange: InterchangeStore;
   backup: BackupStore;
+  reckoning: ReckoningStore;
 };
 
 export function createStores(dependencies: StoreDependencies): Stores {
@@ -72,6 +74,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
   const teams = createTeamStore({ ...dependencies, waypoints, folders });
   const interchange = createInterchangeStore({ ...dependencies, waypoints, routes, tracks });
   const backup = createBackupStore(dependencies);
+  const reckoning = createReckoningStore(dependencies);
   return {
     settings,
     photos,
@@ -93,6 +96,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
     teams,
     interchange,
     backup,
+    reckoning,
   };
 }
 
@@ -110,4 +114,5 @@ export async function loadStores(stores: Stores): Promise<void> {
   await stores.tracks.getState().load();
   await stores.background.getState().load();
   await stores.teams.getState().load();
+  await stores.reckoning.getState().load();
 }

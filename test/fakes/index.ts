@@ -1,6 +1,7 @@
 import { createFakeBackgroundLocation } from './backgroundLocation';
 import { createFakeCamera } from './camera';
 import { createFakeDatabaseFile } from './database';
+import { createFakeDatePicker } from './datePicker';
 import {
   createFakeAppState,
   createFakeClipboard,
@@ -24,6 +25,7 @@ import { createFakeOrientation } from './orientation';
 import { createFakePrint } from './print';
 import { createFakeRecognizer } from './recognizer';
 import { createFakeSpeech } from './speech';
+import { createFakeStamper } from './stamper';
 import { createFakeTileSource } from './tileSource';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -57,5 +59,7 @@ export function createFakeServices() {
     speech: createFakeSpeech(),
     print: createFakePrint(files),
     directories: createFakeDirectories({ files }),
+    datePicker: createFakeDatePicker(),
+    stamper: createFakeStamper(),
   };
 }

@@ -24,6 +24,7 @@ import settings from './settings.json';
 import shell from './shell.json';
 import symbols from './symbols.json';
 import team from './team.json';
+import tools from './tools.json';
 import tracks from './tracks.json';
 import units from './units.json';
 import waypoints from './waypoints.json';
@@ -55,6 +56,7 @@ export const en = {
   shell,
   symbols,
   team,
+  tools,
   tracks,
   units,
   waypoints,
