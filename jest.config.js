@@ -40,7 +40,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: NODE_TEST_DIRECTORIES,
       resolver: '<rootDir>/test/support/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/loadDecoders.js'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
       transformIgnorePatterns,
     },
