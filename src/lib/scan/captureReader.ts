@@ -2,7 +2,7 @@
 import type { CoordinateMatch, TextSpan } from '../coordinates/parse/types';
 import type { Cell, Row } from './pageLayout';
 import { createPassage, doSpansOverlap, listSourceRanges, type Passage } from './passage';
-import type { PassageReading } from './finding';
+import type { Finding, PassageReading } from './finding';
 import { proposeLabel } from './pointLabels';
 import type { Frame, InvalidCandidate, SourceRange } from './types';
 
@@ -21,24 +21,17 @@ type Entry = { passage: Passage; span: TextSpan; sources: SourceRange[] };
 
 /** A coordinate can only break after a number or the letters of a square, and continue with a short word or a number. */
 const OPEN_END = /(?:\d\D{0,8}|\b[A-Z]{2})\W*$/;
-const CONTINUATION = /^\W*(?:[A-Za-z]{0,9}[\s:.]{0,2}\d\S*[\d°]|\S{0,3}\d{3})/;
+const CONTINUATION = /^\W*(?:[A-Za-z]{0,9}[\s:.=−-]{0,3}\d\S*[\d°]|\S{0,3}\d{3})/;
 const END_LENGTH = 16;
 
-/** The ranges of each line that belong to an accepted coordinate. */
-class Claims {
-  private readonly rangesByLine = new Map<number, SourceRange[]>();
+/** The ranges that belong to an accepted coordinate, by line index. */
+type Claims = Map<number, SourceRange[]>;
 
-  listRanges(lineIndex: number): SourceRange[] {
-    return this.rangesByLine.get(lineIndex) ?? [];
-  }
-
-  /** Adds the ranges unless one overlaps an earlier claim. */
-  claim(ranges: SourceRange[]): boolean {
-    if (ranges.some((range) => this.listRanges(range.lineIndex).some((other) => doSpansOverlap(range, other))))
-      return false;
-    for (const range of ranges) this.rangesByLine.set(range.lineIndex, [...this.listRanges(range.lineIndex), range]);
-    return true;
-  }
+/** Adds the ranges unless one overlaps an earlier claim, and returns whether it did. */
+function claimRanges(claims: Claims, ranges: SourceRange[]): boolean {
+  if (ranges.some((range) => claims.get(range.lineIndex)?.some((other) => doSpansOverlap(range, other)))) return false;
+  for (const range of ranges) claims.set(range.lineIndex, [...(claims.get(range.lineIndex) ?? []), range]);
+  return true;
 }
 
 function canContinue(upper: Row | undefined, lower: Row): upper is Row {
@@ -84,12 +77,12 @@ function findLabel({ passage, span }: Entry, firstCell: Cell, row: Row, claims: 
   const toRowIndex = (lineIndex: number, index: number): number =>
     rowPassage.segments.find((segment) => segment.lineIndex === lineIndex)!.start + index;
   const start = toRowIndex(firstCell.lineIndex, listSourceRanges(passage, span, 0)[0].start);
-  const claimed = row.flatMap(({ lineIndex }) => claims.listRanges(lineIndex));
+  const claimed = row.flatMap(({ lineIndex }) => claims.get(lineIndex) ?? []);
   const ends = claimed.map(({ lineIndex, end }) => toRowIndex(lineIndex, end));
   const before = rowPassage.text.slice(Math.max(0, ...ends.filter((end) => end <= start)), start);
   const after = rowPassage.text.slice(Math.max(start, ...ends));
   const { above } = firstCell;
-  return proposeLabel(before, after, above && claims.listRanges(above.lineIndex).length === 0 ? above.text : '');
+  return proposeLabel(before, after, above && !claims.has(above.lineIndex) ? above.text : '');
 }
 
 export function readCapture(rows: Row[], captureIndex: number, readPassage: PassageReader): CaptureReading {
@@ -98,7 +91,7 @@ export function readCapture(rows: Row[], captureIndex: number, readPassage: Pass
     span,
     sources: listSourceRanges(passage, span, captureIndex),
   });
-  const listEntries = (passages: Passage[]) =>
+  const listEntries = (passages: Passage[]): (Entry & { finding: Finding })[] =>
     passages.flatMap((passage) =>
       readPassage(passage.text).findings.map((finding) => ({ ...locate(passage, finding.match.span), finding })),
     );
@@ -115,15 +108,15 @@ export function readCapture(rows: Row[], captureIndex: number, readPassage: Pass
     (entry) => getText(entry).includes('\n') && !isColumnPair(entry.finding.match),
   );
 
-  const claims = new Claims();
+  const claims: Claims = new Map();
   const entries = [...rowEntries, ...stackedEntries]
     .sort((first, second) => second.finding.score - first.finding.score)
-    .filter(({ sources }) => claims.claim(sources));
+    .filter(({ sources }) => claimRanges(claims, sources));
   const invalidEntries = [...stackedPassages, ...rowPassages]
     .flatMap((passage) =>
       readPassage(passage.text).rejections.map(({ span, error }) => ({ ...locate(passage, span), error })),
     )
-    .filter(({ sources }) => claims.claim(sources));
+    .filter(({ sources }) => claimRanges(claims, sources));
 
   const cellsByLine = new Map(rows.flatMap((row, rowIndex) => row.map((cell) => [cell.lineIndex, { cell, rowIndex }])));
   const place = (entry: Entry): Placement => {

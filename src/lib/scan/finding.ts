@@ -29,18 +29,11 @@ export function createFinding(
   context: PageContext,
 ): Finding {
   const isNearAnchor = isNearAny(match.position, context.anchors, FAR_DISTANCE_M);
-  return { match, cost, isNearAnchor, score: computeBaseScore(writtenText, cost) + (isNearAnchor ? NEARBY_BONUS : 0) };
+  // Digits without a square always complete to a nearby position, which therefore says nothing.
+  const bonus = isNearAnchor && !match.completedPrefix?.includes(' ') ? NEARBY_BONUS : 0;
+  return { match, cost, isNearAnchor, score: computeBaseScore(writtenText, cost) + bonus };
 }
 
 export function doFindingsOverlap(first: Finding, second: Finding): boolean {
   return doSpansOverlap(first.match.span, second.match.span);
-}
-
-/** Whether more digits follow that the match could not read, as in "BQ 9274 G#84" and "IM67or%8". */
-export function isCutShort({ span, format, precisionDigits }: CoordinateMatch, text: string): boolean {
-  const after = text.slice(span.end, span.end + 8);
-  if (/^[^\s\w,;/|-]{1,2}\d/.test(after)) return true;
-  if (precisionDigits > 2 || format === 'maidenhead') return false;
-  const isSingleGroup = /[A-Z]\s?\d{2,4}$/i.test(text.slice(span.start, span.end));
-  return isSingleGroup && /^ \S{0,3}\d\S/.test(after);
 }

@@ -63,4 +63,7 @@ export const LOOK_ALIKES: Record<string, LookAlikes> = {
 };
 
 /** Specks, table rules and stray punctuation that can lie between the fields of a coordinate. */
-export const SPECKS = `.,:;'"°*^_~=|!?«»$§()[]{}<>\\/-+`;
+export const SPECKS = `.,:;'"°*^_~=?«»()[]{}<>\\/-+`;
+
+/** Specks that can also be a digit. Skipping one costs as much as reading it. */
+export const DIGIT_LIKE_SPECKS = '|!$§';

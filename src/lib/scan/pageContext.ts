@@ -4,6 +4,7 @@ import { isNearAny } from '../coordinates/parse/proximity';
 import type { ParseResult } from '../coordinates/parse/types';
 import type { Position } from '../geodesy/types';
 import { FAR_DISTANCE_M, findNeighbours } from './distanceFlags';
+import { isCutShort, isIrregular } from './misreadingSigns';
 import type { ScanOptions } from './types';
 
 export type ExcerptParser = (text: string) => ParseResult;
@@ -56,7 +57,9 @@ export function createPageContext(rowTexts: string[][], options: ScanOptions): P
   const parseNearUser = createParser(options);
   const positionsByCapture = rowTexts.map((texts) =>
     texts
-      .flatMap((text) => parseNearUser(text).matches)
+      .flatMap((text) =>
+        parseNearUser(text).matches.filter((match) => !isIrregular(match, text) && !isCutShort(match, text)),
+      )
       .filter(({ completedPrefix, format }) => !completedPrefix && format !== 'bng')
       .map(({ position }) => position),
   );

@@ -20,7 +20,7 @@ const MINIMUM_PAIR_COUNT = 3;
 
 /** In line heights. */
 const ROW_TOLERANCE = 0.55;
-const MAXIMUM_LINE_GAP = 2;
+const MAXIMUM_LINE_GAP = 3;
 
 function getCentreX({ left, width }: Frame): number {
   return left + width / 2;

@@ -1,59 +1,83 @@
 // Reads one passage: as recognized where that is convincing, and otherwise through its most likely repair.
-import { isNearAny } from '../coordinates/parse/proximity';
-import type { CoordinateMatch, Rejection, TextSpan } from '../coordinates/parse/types';
+import { getMatchEnd } from '../coordinates/parse/patterns';
+import { isNearAny, removeDuplicatePositions } from '../coordinates/parse/proximity';
+import type { ParseError, Rejection, TextSpan } from '../coordinates/parse/types';
 import { alignCharacters } from './alignment';
-import { ALTERNATIVE_MARGIN, createFinding, doFindingsOverlap, isCutShort } from './finding';
+import { ALTERNATIVE_MARGIN, createFinding, doFindingsOverlap } from './finding';
 import type { Finding, PassageReading } from './finding';
 import { COSTS } from './lookAlikes';
+import { endsInsideNumber, isCutShort, isIrregular } from './misreadingSigns';
 import type { PageContext } from './pageContext';
 import { readRepairs } from './repairReader';
+import { prepareForRepair } from './repairs';
+
+/** A doubtful reading of the text as recognized. */
+type Literal = Finding & { isIrregular: boolean };
 
 /** Valid text is only overruled by a nearby reading when it is this far from every anchor. */
 const IMPLAUSIBLE_DISTANCE_M = 1_000_000;
 
-/** What remains of a zone that the grammar could not read, directly before a partial grid. */
-const ZONE_REMAINDER = /(?:^|\s)\w?\d\S{0,2}\s?$/;
+/** Puts irregular text behind a regular reading with one close repair. */
+const IRREGULARITY_PENALTY = 2;
 
-function hasUnequalDecimals({ text }: CoordinateMatch): boolean {
-  const decimals = text.match(/\.\d+/g) ?? [];
-  return decimals.length === 1 || (decimals.length === 2 && decimals[0].length !== decimals[1].length);
-}
+const MAXIMUM_ALTERNATIVE_COUNT = 3;
 
-/** Whether nothing about the finding suggests a misreading, so that no repair is tried. */
+/** Text that no repair could read, but that a user would take for a coordinate. */
+const DAMAGED_OUTLINES = [
+  /\b\d\d?[C-X] ?[A-Z]{2} ?\d\S{3,10}(?: \S{0,3}\d\S{1,4})?/,
+  /\d\S{2,12} ?[NS],?\s\S{0,2}\d\S{2,12}[°'"] ?[EW£€]/,
+  /\b[NS] ?\d\S{0,2}° ?\S{2,10}\s[EW£€] ?\S{1,3}° ?\S{2,10}/,
+];
+
+const UNREADABLE: ParseError = { code: 'unreadableCharacters', values: {} };
+
+/** Whether the finding stands apart from the text around it and lies where expected, so that no repair is tried. */
 function isConvincing({ match, isNearAnchor }: Finding, text: string, context: PageContext): boolean {
-  const before = text.slice(Math.max(0, match.span.start - 6), match.span.start);
-  if (/[^\s(:=]$/.test(before) || (match.completedPrefix && ZONE_REMAINDER.test(before))) return false;
-  if (hasUnequalDecimals(match) || (match.precisionDigits <= 2 && match.span.end < text.length)) return false;
+  if (/[^\s(:=]/.test(text[match.span.start - 1] ?? '')) return false;
+  if (match.precisionDigits <= 2 && match.span.end < text.length) return false;
   return isNearAnchor || context.anchors.length === 0;
 }
 
-/** A repair overrules valid text by explaining more of it, or by changing one character or the signs of an implausible one. */
-function canOverrule({ match }: Finding, { match: literal }: Finding, { anchors }: PageContext): boolean {
-  const isLonger = match.span.start < literal.span.start || match.span.end > literal.span.end;
-  if (isLonger || literal.format === 'bng') return true;
-  const isSimilar = alignCharacters(match.text.replace(/-/g, ''), literal.text.replace(/-/g, '')).distance <= 1;
-  return isSimilar && !isNearAny(literal.position, anchors, IMPLAUSIBLE_DISTANCE_M);
+/** A repair overrules regular text by explaining more of it, or by changing one character or the signs of an implausible one. */
+function canOverrule({ match }: Finding, literal: Literal, { anchors }: PageContext): boolean {
+  const { span, format, position, text } = literal.match;
+  if (literal.isIrregular || format === 'bng' || match.span.start < span.start || match.span.end > span.end)
+    return true;
+  const isSimilar = alignCharacters(match.text.replace(/[- ]/g, ''), text.replace(/[- ]/g, '')).distance <= 1;
+  return isSimilar && !isNearAny(position, anchors, IMPLAUSIBLE_DISTANCE_M);
+}
+
+function hasSameEnd(first: Finding, second: Finding): boolean {
+  return first.match.span.end === second.match.span.end;
 }
 
 /** Adds the close rivals of the best finding, and the text as recognized if that lost, to its alternatives. */
 function addRivals(best: Finding, overlapping: Finding[], literals: Finding[]): Finding {
-  const { format, precisionDigits, text, span } = best.match;
+  const { precisionDigits, span } = best.match;
   const rivals = overlapping
-    .filter(({ match }) => match.format === format && match.precisionDigits === precisionDigits && match.text !== text)
-    .filter((rival) => literals.includes(rival) || rival.score >= best.score - ALTERNATIVE_MARGIN);
-  const match = { ...best.match, alternatives: [...best.match.alternatives, ...rivals.map((rival) => rival.match)] };
+    .filter((rival) => rival !== best && Math.abs(rival.match.precisionDigits - precisionDigits) <= 1)
+    .filter(
+      (rival) =>
+        rival.score >= best.score - ALTERNATIVE_MARGIN || (literals.includes(rival) && hasSameEnd(rival, best)),
+    );
+  const readings = removeDuplicatePositions([
+    best.match,
+    ...best.match.alternatives,
+    ...rivals.map((rival) => rival.match),
+  ]);
+  const match = { ...best.match, alternatives: readings.slice(1, 1 + MAXIMUM_ALTERNATIVE_COUNT) };
 
   // A partial grid that overrules a complete one has a misread zone, which is repaired and not completed.
   const overruled = rivals.find((rival) => literals.includes(rival) && rival.match.span.start < span.start);
-  if (!overruled) return { ...best, match };
+  if (!overruled || !match.completedPrefix) return { ...best, match };
   return { ...best, cost: COSTS.guess, match: { ...match, span: overruled.match.span, completedPrefix: undefined } };
 }
 
-function chooseFindings(literals: Finding[], repaired: Finding[], context: PageContext): Finding[] {
+function chooseFindings(literals: Literal[], repaired: Finding[], context: PageContext): Finding[] {
   const rank = (first: Finding, second: Finding): number => second.score - first.score;
   const all = [...literals, ...repaired].sort(rank);
   const isAdmitted = (finding: Finding): boolean =>
-    literals.includes(finding) ||
+    !repaired.includes(finding) ||
     literals.every((literal) => !doFindingsOverlap(literal, finding) || canOverrule(finding, literal, context));
   const chosen: Finding[] = [];
   for (const finding of all) {
@@ -70,30 +94,45 @@ function listRemainingRegions(textLength: number, spans: TextSpan[]): TextSpan[]
 }
 
 /** The rejection includes the word that could not be read. */
-function rejectCutShort({ span }: CoordinateMatch, text: string): Rejection {
+function rejectCutShort({ span }: { span: TextSpan }, text: string): Rejection {
   const end = span.end + /^ ?\S*/.exec(text.slice(span.end))![0].length;
-  return { span: { start: span.start, end }, error: { code: 'unreadableCharacters', values: {} } };
+  return { span: { start: span.start, end }, error: UNREADABLE };
 }
 
+function listDamagedOutlines(text: string): Rejection[] {
+  return DAMAGED_OUTLINES.flatMap((outline) => {
+    const match = outline.exec(text);
+    return match ? [{ span: { start: match.index, end: getMatchEnd(match) }, error: UNREADABLE }] : [];
+  });
+}
+
+/** Rejections can overlap findings and one another; the earlier ones explain more. */
 export function readPassage(text: string, context: PageContext): PassageReading {
   const parsed = context.parse(text);
-  const rejections = [...parsed.rejections];
+  const rejections = parsed.rejections.map((rejection) =>
+    endsInsideNumber(rejection.span, text) ? rejectCutShort(rejection, text) : rejection,
+  );
   const convincing: Finding[] = [];
-  const literals: Finding[] = [];
+  const literals: Literal[] = [];
   for (const match of parsed.matches) {
     const finding = createFinding(match, text.slice(match.span.start, match.span.end), 0, context);
     if (isCutShort(match, text)) rejections.push(rejectCutShort(match, text));
-    else (isConvincing(finding, text, context) ? convincing : literals).push(finding);
+    else if (isIrregular(match, text))
+      literals.push({ ...finding, score: finding.score - IRREGULARITY_PENALTY, isIrregular: true });
+    else if (isConvincing(finding, text, context)) convincing.push(finding);
+    else literals.push({ ...finding, isIrregular: false });
   }
 
+  const preparedText = prepareForRepair(text);
   const repaired: Finding[] = [];
   for (const region of listRemainingRegions(
     text.length,
     convincing.map(({ match }) => match.span),
   )) {
-    const reading = readRepairs(text, region, literals, context);
+    const reading = readRepairs(preparedText, region, literals, context);
     repaired.push(...reading.findings);
     rejections.push(...reading.rejections);
   }
+  if (convincing.length === 0) rejections.push(...listDamagedOutlines(preparedText));
   return { findings: [...convincing, ...chooseFindings(literals, repaired, context)], rejections };
 }

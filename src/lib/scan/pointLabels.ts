@@ -2,14 +2,14 @@
 
 /** Military and search-and-rescue designators, with their number or code name: "CP 1", "OBJ JACKAL", "LZ". */
 const DESIGNATOR =
-  /(?<![A-Za-z0-9])([Cc][Pp]|[LPD]Z|HL[SZ]|[O0]B[J)]|[RSO]P|[OT]RP|RV|WPT?|PLS|LKP|CCP|NAI|TGT|POINT)/g;
+  /(?<![A-Za-z0-9])([Cc][Pp]|[LPD]Z|HL[SZ]|[O0]B[JIs)]|[RSO]P|[OT]RP|RV|WPT?|PLS|LKP|CCP|NAI|TGT|POINT)/g;
 const DESIGNATOR_SUFFIX = /^(?:[ -]?(\d{1,4}[A-Z]?)|([lIL])| ?([A-Z]{3,12}))?(?![A-Za-z0-9])/;
 
 /** Words that lead to the coordinate and are not part of its name. */
 const FILLER = /(?:^|\s)(?:at|vic|is|in|to|of|and|from|grid|gr|ref|mgrs|usng|utm|georef|locator|lat|latitude|zone)$/i;
 
 /** Headings that say what the value is and not which point it is. */
-const HEADING = /locat|position|coordinate|latitude|longitude|easting|northing|elev|datum|^name|^waypoint$/i;
+const HEADING = /locat|position|coordinate|latitude|longitude|easting|northing|elev|datum|^line|^name|^waypoint$/i;
 
 const MAXIMUM_WORD_COUNT = 3;
 const MAXIMUM_CONTEXT_LENGTH = 60;
@@ -36,9 +36,13 @@ function trimName(text: string): string {
 }
 
 function findShortName(text: string): string | undefined {
-  const name = trimName(text);
+  // A table rule or a speck ends the name.
+  const [name] = text
+    .split(/[|_=~]/)
+    .map(trimName)
+    .sort((first, second) => second.length - first.length);
   const isName =
-    name.length >= 2 && name.split(' ').length <= MAXIMUM_WORD_COUNT && !/^[a-z]|[^\s\w\u00C0-\uFFFF'./-]/.test(name);
+    name.length >= 3 && name.split(' ').length <= MAXIMUM_WORD_COUNT && !/^[a-z]|[^\s\w\u00C0-\uFFFF'./-]/.test(name);
   return isName && !HEADING.test(name) ? name : undefined;
 }
 

@@ -1,8 +1,9 @@
 // Passes the repairs of a part of a passage to the grammar, and keeps those that are credible.
 import type { CoordinateMatch, ParseError, Rejection, TextSpan } from '../coordinates/parse/types';
-import { ALTERNATIVE_MARGIN, computeBaseScore, createFinding, isCutShort, NEARBY_BONUS } from './finding';
+import { ALTERNATIVE_MARGIN, computeBaseScore, createFinding, NEARBY_BONUS } from './finding';
 import type { Finding, PassageReading } from './finding';
 import { COSTS } from './lookAlikes';
+import { isCutShort } from './misreadingSigns';
 import type { PageContext } from './pageContext';
 import { doSpansOverlap } from './passage';
 import { findRepairSites, listRepairs, type Repair } from './repairs';
@@ -65,13 +66,14 @@ function parseRepairs(repairs: Repair[], text: string, literals: Finding[], cont
 
     const { match, error } = parseRepair(repair, text, context);
     const finding = match && !isCutShort(match, text) ? createFinding(match, repair.text, cost, context) : undefined;
-    if (finding && isCredible(finding, repair)) findings.push(finding);
+    const isLiteral = cost === 0 && literals.some((literal) => literal.match.text === match?.text);
+    if (finding && !isLiteral && isCredible(finding, repair)) findings.push(finding);
     if (error && cost <= COSTS.close && !PARTIAL_GRID_ERRORS.includes(error.code)) rejections.push({ span, error });
   }
   return { findings, rejections };
 }
 
-/** `literals` are the doubtful readings of the text as recognized. The findings may overlap them and one another. */
+/** `text` is from `prepareForRepair`. `literals` are the doubtful readings of the text as recognized. The findings may overlap them and one another. */
 export function readRepairs(text: string, region: TextSpan, literals: Finding[], context: PageContext): PassageReading {
   const reading: PassageReading = { findings: [], rejections: [] };
   let sites = findRepairSites(text, region);
@@ -82,7 +84,9 @@ export function readRepairs(text: string, region: TextSpan, literals: Finding[],
     const { findings, rejections } = parseRepairs(repairs, text, literals, context);
     reading.findings.push(...findings);
     reading.rejections.push(...rejections);
-    const settledSpans = findings.filter(({ isNearAnchor }) => isNearAnchor).map(({ match }) => match.span);
+    const settledSpans = findings
+      .filter(({ match, isNearAnchor }) => isNearAnchor && !match.completedPrefix)
+      .map(({ match }) => match.span);
     sites = sites.filter((site) => !settledSpans.some((span) => doSpansOverlap(site, span)));
     previousBudget = budget;
   }

@@ -2,7 +2,7 @@
 import { normalizeCharacter } from '../coordinates/parse/normalizeText';
 import { compilePattern, getMatchEnd, matchAt } from '../coordinates/parse/patterns';
 import type { TextSpan } from '../coordinates/parse/types';
-import { COSTS } from './lookAlikes';
+import { COSTS, DIGIT_LIKE_SPECKS } from './lookAlikes';
 import { maskOtherNumbers } from './otherNumbers';
 import { REPAIRABLE_TEXT, SHAPES, type Shape } from './shapes';
 import type { Replacement, Slot } from './slots';
@@ -25,7 +25,7 @@ const WORD_START = /(?<![0-9A-Za-z]|\d[.:])[^\s#]|(?<=[A-Za-z]{3})\d/g;
 const DIGITS_AHEAD = compilePattern(/(?:[^\d#]{0,9}\d){0,24}/);
 
 /** A space or a speck before a digit. A space between two long numbers is not an accident. */
-const INTERRUPTION = compilePattern(/[.,']\d|(?<!\d{4}) \d| \d(?!\d\d)/);
+const INTERRUPTION = compilePattern(/[.,']\d|(?<!\w{4}) \d| \d(?!\d\d)/);
 
 const NO_REPLACEMENTS: Replacement[] = [];
 
@@ -74,11 +74,10 @@ function startSlot(search: Search, slotIndex: number, progress: Progress): void 
   }
 }
 
-/** A field of look-alikes alone is a word or another number, unless it is as short as a zone. */
 function isComplete(slot: Slot, progress: Progress, length: number, exactCount: number): boolean {
   if (length === 0 || length < slot.minimumLength) return false;
   if (slot.lengthRole === 'follower' && length !== progress.leaderLength) return false;
-  return exactCount > 0 || slot.kind === undefined || length <= (slot.kind === 'digits' ? 2 : 1);
+  return exactCount > 0 || length <= (slot.inexactLength ?? Infinity);
 }
 
 /** `length` characters are in the slot already, `exactCount` of them without repair. */
@@ -119,9 +118,14 @@ function countDigits(text: string): number {
   return text.length - text.replace(/\d+/g, '').length;
 }
 
-export function findRepairSites(text: string, region: TextSpan): RepairSite[] {
-  if (!REPAIRABLE_TEXT.test(text.slice(region.start, region.end))) return [];
-  const source = maskOtherNumbers(normalizeMarks(text.slice(0, region.end)));
+/** Returns the text in which to look for sites. It keeps its length. */
+export function prepareForRepair(text: string): string {
+  return REPAIRABLE_TEXT.test(text) ? maskOtherNumbers(normalizeMarks(text)) : text;
+}
+
+export function findRepairSites(preparedText: string, region: TextSpan): RepairSite[] {
+  if (!REPAIRABLE_TEXT.test(preparedText.slice(region.start, region.end))) return [];
+  const source = preparedText.slice(0, region.end);
   const sites: RepairSite[] = [];
   for (let word = matchAt(WORD_START, source, region.start); word; word = matchAt(WORD_START, source, word.index + 1)) {
     const start = word.index;
@@ -143,7 +147,8 @@ export function listRepairs(sites: RepairSite[], maximumCost: number): Repair[] 
   for (const { source, shape, start } of sites) {
     const { slots, baseCost = 0, label } = shape;
     const isLabelled = label?.test(source.slice(Math.max(0, start - LOOK_BEHIND_LENGTH), start));
-    const startCost = isLetter(source[start - 1]) ? COSTS.spacing : 0;
+    const touchesText = start > 0 && (isLetter(source[start - 1]) || DIGIT_LIKE_SPECKS.includes(source[start - 1]));
+    const startCost = touchesText ? COSTS.spacing : 0;
     const initial = { index: start, text: '', cost: startCost, hasGuess: false, leaderLength: 0 };
     startSlot(
       { source, slots, start, maximumCost, repairs },

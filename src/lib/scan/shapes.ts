@@ -10,6 +10,9 @@ import {
   DEGREE_MARK,
   GAP,
   LATITUDE_LETTER,
+  LOCATOR_FIELD,
+  GAP_OR_COMMA,
+  MARK_BEFORE_SECONDS,
   LONGITUDE_LETTER,
   MINUTE_MARK,
   OPTIONAL_DEGREE_MARK,
@@ -68,7 +71,7 @@ const METRES = [
   METRE_UNIT,
   NORTHING_LETTER,
 ];
-const LOCATOR = [createLetters('ABCDEFGHIJKLMNOPQR', 2), createDigits(2), createLetters('ABCDEFGHIJKLMNOPQRSTUVWX', 2)];
+const LOCATOR = [LOCATOR_FIELD, createDigits(2), createLetters('OIABCDEFGHJKLMNPQRSTUVWX', 2)];
 
 function createDecimals(minimumLength: number, maximumLength: number, role: Slot['lengthRole']): Slot[] {
   return [SPACE, DECIMAL_POINT, SPACE, createDigits(minimumLength, maximumLength, role)];
@@ -78,7 +81,7 @@ function createDecimals(minimumLength: number, maximumLength: number, role: Slot
 type AngleTail = (role: Slot['lengthRole']) => Slot[];
 
 const MINUTES = [SPACE, DEGREE_MARK, GAP, createDigits(2)];
-const SECONDS = [...MINUTES, MINUTE_MARK, GAP, createDigits(2)];
+const SECONDS = [...MINUTES, MARK_BEFORE_SECONDS, GAP, createDigits(2)];
 
 function createDecimalTail(minimumDecimalCount: number): AngleTail {
   return (role) => [...createDecimals(minimumDecimalCount, 8, role), OPTIONAL_DEGREE_MARK];
@@ -102,11 +105,11 @@ function createAngleShapes(
 const ALL_TAILS = [createDecimalTail(3), ...SEXAGESIMAL_TAILS];
 
 function arrangeSuffixed(latitude: Slot[], longitude: Slot[]): Slot[] {
-  return [...latitude, GAP, LATITUDE_LETTER, GAP, ...longitude, GAP, LONGITUDE_LETTER];
+  return [...latitude, GAP, LATITUDE_LETTER, GAP_OR_COMMA, ...longitude, GAP, LONGITUDE_LETTER];
 }
 
 function arrangePrefixed(latitude: Slot[], longitude: Slot[]): Slot[] {
-  return [LATITUDE_LETTER, GAP, ...latitude, GAP, LONGITUDE_LETTER, GAP, ...longitude];
+  return [LATITUDE_LETTER, GAP, ...latitude, GAP_OR_COMMA, LONGITUDE_LETTER, GAP, ...longitude];
 }
 
 function arrangeSigned(latitude: Slot[], longitude: Slot[]): Slot[] {
@@ -117,7 +120,7 @@ const LOCATOR_OPTIONS = { baseCost: COSTS.guess, label: /LOCAT[^I]|QTH|QRA|MAIDE
 
 /** Text without a few digits close together, a digit inside a word or the label of a locator has no shape. */
 export const REPAIRABLE_TEXT = new RegExp(
-  `(?:\\d\\D{0,4}){4}\\d|[A-Z]\\d\\w|\\d[A-Z]\\w|${LOCATOR_OPTIONS.label.source}`,
+  `(?:\\d\\D{0,4}){4}\\d|[A-Z]\\d\\w|\\d [A-Z]\\d|\\d[A-Z]\\w|${LOCATOR_OPTIONS.label.source}`,
   'i',
 );
 
@@ -137,8 +140,12 @@ const DEFINITIONS: ShapeDefinition[] = [
     baseCost: COSTS.guess,
     condition: /(?=\w?\w?\d\w?\w?[A-Z]{2})/,
   },
-  { slots: createAxisDigits(3, 5), condition: /(?<=(?:GRID|[Gg]rid|REF|[Rr]ef|LOCATION|Location|VIC|vic)\W{1,3})/ },
+  {
+    slots: createAxisDigits(3, 5),
+    condition: /(?<=(?:GRID|[Gg]rid|REF|[Rr]ef|LOCATION|Location|VIC|vic)\W{1,3})(?!\w+[.,]\d)/,
+  },
   { slots: [...GRID_ZONE, ...METRES] },
+  { slots: [createLetters('ABYZ', 1), GAP, createDigits(7), GAP, createDigits(7)], baseCost: COSTS.close },
   { slots: METRES, baseCost: COSTS.remote },
   { slots: [...SQUARE, ...SQUARE, ...createAxisDigits(2, 5)], baseCost: COSTS.remote, label: /REF/i },
   { slots: LOCATOR, ...LOCATOR_OPTIONS },

@@ -1,5 +1,5 @@
 // A slot is one field of a coordinate. What it can hold decides how a look-alike in it is read.
-import { COSTS, LOOK_ALIKES, SPECKS } from './lookAlikes';
+import { COSTS, DIGIT_LIKE_SPECKS, LOOK_ALIKES, SPECKS } from './lookAlikes';
 
 export type Replacement = { text: string; cost: number };
 
@@ -12,6 +12,8 @@ export type Slot = {
   omissions: Replacement[];
   /** Absent for marks and gaps. */
   kind?: 'digits' | 'letters';
+  /** A longer field of look-alikes alone is a word or another number. */
+  inexactLength?: number;
   /** `leader` records its length, and the following `follower` must have the same. */
   lengthRole?: 'leader' | 'follower';
 };
@@ -41,11 +43,12 @@ function createSlot(alphabet: string, omissions: Replacement[] = []): Slot {
 function createGap(specks: string): Slot {
   const replacements: Slot['replacements'] = new Map();
   addReplacements(replacements, ' \t\n', ' ', 0);
+  addReplacements(replacements, DIGIT_LIKE_SPECKS, ' ', COSTS.close);
   addReplacements(replacements, specks, ' ', COSTS.punctuation);
   return { replacements, minimumLength: 0, maximumLength: 5, omissions: [] };
 }
 
-const DIGIT: Slot = { ...createSlot('0123456789'), kind: 'digits' };
+const DIGIT: Slot = { ...createSlot('0123456789'), kind: 'digits', inexactLength: 2 };
 
 export function createDigits(
   minimumLength: number,
@@ -56,7 +59,7 @@ export function createDigits(
 }
 
 export function createLetters(alphabet: string, length: number): Slot {
-  return { ...createSlot(alphabet), kind: 'letters', minimumLength: length, maximumLength: length };
+  return { ...createSlot(alphabet), kind: 'letters', inexactLength: 1, minimumLength: length, maximumLength: length };
 }
 
 /** A letter that the text may have and that the grammar does not need, such as the "m" of "mE". */
@@ -64,7 +67,14 @@ export function createOptionalLetter(letter: string): Slot {
   return { ...createSlot(letter), minimumLength: 0 };
 }
 
+/** The first two letters of a locator are capitals, so a small l is more likely an I. Ties go to the first letter. */
+export const LOCATOR_FIELD: Slot = { ...createLetters('OIABCDEFGHJKLMNPQR', 2), inexactLength: 2 };
+LOCATOR_FIELD.replacements.get('l')!.find(({ text }) => text === 'L')!.cost = COSTS.spacing;
+
 export const GAP = createGap(SPECKS);
+
+export const GAP_OR_COMMA = createGap(SPECKS.replace(',', ''));
+addReplacements(GAP_OR_COMMA.replacements, ',', ' ', 0);
 
 /** A hyphen before a signed angle is priced by `SIGN`. */
 export const PAIR_SEPARATOR: Slot = { ...createGap(SPECKS.replace(/[-,;]/g, '')), minimumLength: 1 };
@@ -76,13 +86,15 @@ addReplacements(UNREADABLE_ZONE.replacements, '0123456789ABCDEFGHIJKLMNOPQRSTUVW
 
 export const DEGREE_MARK = createSlot('°', [{ text: '°', cost: COSTS.close }]);
 export const MINUTE_MARK = createSlot("'", [{ text: "'", cost: COSTS.punctuation }]);
+/** Without this mark, the seconds may be the decimals of the minutes. */
+export const MARK_BEFORE_SECONDS = createSlot("'", [{ text: "'", cost: COSTS.close }]);
 export const SECOND_MARK = createSlot('"', [{ text: '"', cost: COSTS.punctuation }]);
 export const OPTIONAL_DEGREE_MARK: Slot = { ...createSlot('°'), minimumLength: 0 };
 export const LATITUDE_LETTER = createSlot('NS');
 export const LONGITUDE_LETTER = createSlot('EW');
 
 export const DECIMAL_POINT = createSlot('.', [{ text: '.', cost: COSTS.lostPoint }]);
-addReplacements(DECIMAL_POINT.replacements, ' ', '.', COSTS.spacing);
+addReplacements(DECIMAL_POINT.replacements, ' ', '.', COSTS.close);
 
 /** A space on either side of a decimal point. */
 export const SPACE: Slot = { ...createSlot(''), minimumLength: 0 };
@@ -96,10 +108,17 @@ const DIGIT_AHEAD = /(?=\S{0,3}\d)/.source;
 const LETTER_AHEAD = /(?=.?[A-Za-z])/.source;
 
 /** Returns a pattern that matches at least every text that fits the slot, at whatever cost. */
-export function createSlotPattern({ replacements, minimumLength, maximumLength, omissions, kind }: Slot): string {
+export function createSlotPattern({
+  replacements,
+  minimumLength,
+  maximumLength,
+  omissions,
+  kind,
+  inexactLength = 0,
+}: Slot): string {
   const characterClass = `[${[...replacements.keys()].join('').replace(/[\\\]^-]/g, '\\$&')}]`;
   const count = `{${omissions.length > 0 ? 0 : minimumLength},${maximumLength}}`;
   if (kind === 'digits')
     return `${minimumLength > 2 ? DIGIT_AHEAD : ''}(?:${characterClass}|[ .,'](?<=\\w.)\\d)${count}`;
-  return (kind === 'letters' && minimumLength === 2 ? LETTER_AHEAD : '') + characterClass + count;
+  return (kind === 'letters' && minimumLength > inexactLength ? LETTER_AHEAD : '') + characterClass + count;
 }

@@ -69,6 +69,8 @@ function appendField(previous: Angle | undefined, number: RegExpExecArray, separ
   let fraction: string | undefined = number[2];
   let end = getMatchEnd(mark ?? number);
   if (!mark && previous && number[1].length > 2) return undefined;
+  // In "52 29'" after the degrees, the mark says minutes: a decimal point is missing.
+  if (fields.length === 2 && !previous!.isClosed && mark?.[0].endsWith("'")) return undefined;
   // A quotation mark may close a decimal number in JSON.
   const isQuotable = !previous && fraction !== undefined && text[end] === '"';
   if (!mark && !isQuotable && matchAt(ANY_MARK, text, end)) return undefined;

@@ -3,14 +3,16 @@ import type { Angle } from './angle';
 import { readAngleComponents, type AngleComponent } from './angleComponent';
 import type { Evidence } from './candidate';
 import { getEnglishDirection, isLatitudeDirection, listDirectionPairs } from './hemispheres';
-import { compilePattern, matchAt } from './patterns';
+import { compilePattern, matchAt, TOKEN_END } from './patterns';
 
 export type AnglePair = { first: AngleComponent; second: AngleComponent; separator: string };
 
 const SEPARATOR = compilePattern(/["']?\s?(?:[,;/|&]\s?)?(?:AND\s)?["']?/);
 /** After a hemisphere or before one, a hyphen is not a sign. */
 const DASH_SEPARATOR = compilePattern(/ ?- ?(?=[A-Z])|(?<=[A-Z])-|(?<=[A-Z]) - /);
-const PAIR_END = compilePattern(/(?![0-9A-Z]|[.:]\d|%)/);
+/** More of a number or another mark after the pair means that its second angle was not read whole. */
+const PAIR_END = compilePattern(TOKEN_END, /(?![%°]|['"][A-Z]|\.[A-Z]\d)/);
+const FURTHER_FIELD = compilePattern(/ ?\S{0,2}\d/);
 const SENTENCE_END = compilePattern(/ ?(?:$|[\n,;.)])/);
 
 /** These two only rule out most text early. A compact angle needs its hemisphere. */
@@ -34,8 +36,13 @@ function areFieldCountsCompatible({ first, second }: AnglePair, text: string): b
   if (first.angle.fields.length === second.angle.fields.length) return true;
   const [shorter, longer] = [first.angle, second.angle].sort((a, b) => a.fields.length - b.fields.length);
   if (longer.style === 'compact' || (longer.style !== 'marks' && shorter.decimalCount > 0)) return false;
-  const isSecondClosed = second.angle.isClosed || second.suffixStart !== undefined;
-  return isSecondClosed || longer === first.angle || matchAt(SENTENCE_END, text, second.end) !== null;
+  if (second.suffixStart !== undefined) return true;
+  if (longer === first.angle) return matchAt(FURTHER_FIELD, text, second.end) === null;
+  return second.angle.isClosed || matchAt(SENTENCE_END, text, second.end) !== null;
+}
+
+function isDistinctive({ style, decimalCount, fields }: Angle): boolean {
+  return style === 'marks' || decimalCount >= 2 || fields.length > 1;
 }
 
 function areHemispheresCompatible({ first, second }: AnglePair): boolean {
@@ -45,17 +52,24 @@ function areHemispheresCompatible({ first, second }: AnglePair): boolean {
   if (!second.hemisphere) return Boolean(firstDirection && isLatitudeDirection(firstDirection));
   if (!first.hemisphere) return Boolean(secondDirection && !isLatitudeDirection(secondDirection));
 
-  const isPrecise = first.angle.style === 'marks' || first.angle.decimalCount >= 2 || first.angle.fields.length > 1;
   if (firstDirection && secondDirection) return true;
-  return isPrecise && listDirectionPairs(first.hemisphere, second.hemisphere).length > 0;
+  // Single letters of other languages are also look-alikes of digits, so they need two angles of the same kind.
+  const isAlike = first.angle.fields.length === second.angle.fields.length && first.angle.style === second.angle.style;
+  const isShortWord =
+    Math.max(first.hemisphere.length, second.hemisphere.length) === 1 && /[A-Z]/.test(first.hemisphere);
+  if (isShortWord && !(isAlike && isDistinctive(first.angle))) return false;
+  return listDirectionPairs(first.hemisphere, second.hemisphere).length > 0;
 }
 
 /** Without a hemisphere or a label, only the likeness of the two angles tells where the first one ends. */
-function areAnglesAlike(pair: AnglePair): boolean {
+function areAnglesAlike(pair: AnglePair, text: string): boolean {
   const { first, second, separator } = pair;
   const { style, fields, decimalCount } = first.angle;
   if (style !== second.angle.style) return false;
-  if (style === 'marks') return fields.length === second.angle.fields.length || separator.includes(',');
+  if (style === 'marks' && fields.length !== second.angle.fields.length) {
+    return separator.includes(',') && areFieldCountsCompatible(pair, text);
+  }
+  if (style === 'marks') return true;
   if (fields.length !== second.angle.fields.length) return false;
   if (style === 'compact') return first.sign !== 'none' && second.sign !== 'none' && separator === '';
   const hasFractions = decimalCount > 0 && second.angle.decimalCount > 0;
@@ -69,16 +83,17 @@ function areAnglesAlike(pair: AnglePair): boolean {
 function isWellFormed(pair: AnglePair, text: string): boolean {
   const { first, second } = pair;
   if ((first.axis === undefined) !== (second.axis === undefined)) return false;
-  if (second.end === second.angle.end && !matchAt(PAIR_END, text, second.end)) return false;
+  if (!matchAt(PAIR_END, text, second.end)) return false;
   const isCompact = first.angle.style === 'compact';
   if (isCompact !== (second.angle.style === 'compact') || (isCompact && first.angle.fields[0].length > 2)) return false;
 
   const hemisphereCount = countHemispheres(pair);
   if (hemisphereCount > 0 && !areHemispheresCompatible(pair)) return false;
   const isMixed = hemisphereCount === 2 && (first.suffixStart === undefined) !== (second.suffixStart === undefined);
-  if (isMixed && first.angle.fields.length !== second.angle.fields.length) return false;
+  const isInUsualOrder = /^[NS][EW]$/.test(`${first.hemisphere}${second.hemisphere}`);
+  if (isMixed && !(isInUsualOrder && first.angle.fields.length === second.angle.fields.length)) return false;
   if (hemisphereCount === 2 || first.axis !== undefined) return areFieldCountsCompatible(pair, text);
-  return areAnglesAlike(pair);
+  return areAnglesAlike(pair, text);
 }
 
 /** Returns the pair at `start` that uses the most hemispheres and labels, and among those the longest. */

@@ -9,7 +9,7 @@ import { ANGLE_FORMATS, getLabelledFormats, isAnnounced } from './labels';
 import { readLatitudeLongitude } from './latitudeLongitudeReader';
 import { LINK_OPENING, readLink } from './linkReader';
 import { METRIC_AXIS_WORD } from './metricPair';
-import { readMgrs, readPolarMgrs } from './mgrsReader';
+import { readMgrs, readMgrsWithFiveAsBand, readPolarMgrs } from './mgrsReader';
 import { readBareGrid, readLetteredGrid } from './partialGridReader';
 import { compilePattern, getMatchEnd, LETTERS, matchAt, WORD_END } from './patterns';
 import { isNearAny } from './proximity';
@@ -26,6 +26,7 @@ type Notation = { read: Reader; formats: PositionFormat[]; openings: Opening[] }
 const NOTATIONS: Notation[] = [
   { read: readLink, formats: ANGLE_FORMATS, openings: ['keyword'] },
   { read: readMgrs, formats: ['mgrs', 'usng'], openings: ['number'] },
+  { read: readMgrsWithFiveAsBand, formats: ['mgrs', 'usng'], openings: ['number'] },
   { read: readUtm, formats: ['utm'], openings: ['number'] },
   { read: readUps, formats: ['utm'], openings: ['letters'] },
   { read: readMaidenhead, formats: ['maidenhead'], openings: ['letters'] },
@@ -54,10 +55,13 @@ const MAXIMUM_LETTER_COUNT = 4;
 /** A word (with any apostrophe), a number (with any decimals or time fields), a sign, or a CJK or Hangul character. */
 const TOKEN = new RegExp(`[${LETTERS}]+(?:'[A-Z]+)?|\\d+(?:[.:]\\d+)*|[-+\\u3400-\\uD7A3]`, 'g');
 const WORD_CHARACTER = /[0-9A-Z]/;
+/** The minutes or seconds of an angle that could not be read are not the start of another. */
+const AFTER_ANGLE_MARK = compilePattern(/(?<=\d[°'"])/);
 const SHORT_WORD = compilePattern(/[A-Z]{1,2} (?=[A-Z]{2})/);
 
 /** A token that touches the one before it starts a coordinate only after a label, as in "MGRS18SUJ2306". */
 function canStartAt(text: string, start: number): boolean {
+  if (matchAt(AFTER_ANGLE_MARK, text, start)) return false;
   if (start === 0 || text[start] === '-' || text[start] === '+' || !WORD_CHARACTER.test(text[start - 1])) return true;
   return text[start - 1] >= 'A' && getLabelledFormats(text, start).length > 0;
 }

@@ -11,6 +11,8 @@ const LOCATOR = compilePattern(/[A-Z]{2}\d\d(?:[A-Z]{2}(?:\d\d(?:[A-Z]{2})?)?)?/
 /** It must end its sentence: in "QTH IO91 at noon" the next word is not a subsquare. */
 const SPACED_LOCATOR = compilePattern(/[A-R]{2} ?\d\d(?: ?[A-X]{2}(?: ?\d\d)?)?/, TOKEN_END, /(?! [0-9A-Z])/);
 
+const DAMAGED_LOCATOR = compilePattern(/[A-Z]{1,4}\d[0-9A-Z]{1,9}/, TOKEN_END);
+
 const METRES_PER_MINUTE = 1852;
 
 /** The height of a locator's cell, by its number of pairs. */
@@ -38,15 +40,16 @@ export function readGeoref(context: ReaderContext, start: number): Candidate | u
 export function readMaidenhead(context: ReaderContext, start: number): Candidate | undefined {
   const spacedMatch = matchAt(SPACED_LOCATOR, context.text, start);
   const compactMatch = matchAt(LOCATOR, context.text, start);
-  const isAnnounced = (spacedMatch ?? compactMatch) !== null && isOnlyFormat(context, start, 'maidenhead');
-  const match = (isAnnounced ? spacedMatch : null) ?? compactMatch;
+  const damagedMatch = matchAt(DAMAGED_LOCATOR, context.text, start);
+  const isAnnounced = (spacedMatch ?? damagedMatch) !== null && isOnlyFormat(context, start, 'maidenhead');
+  const match = isAnnounced ? (spacedMatch ?? compactMatch ?? damagedMatch) : compactMatch;
   if (!match) return undefined;
 
   const written = match[0].replace(/ /g, '');
   const text = written.slice(0, 2) + written.slice(2).toLowerCase();
   const result = decodeMaidenhead(text);
   if (result.refusal && !isAnnounced) return undefined;
-  const precisionDigits = getPrecisionDigits(LOCATOR_HEIGHTS_M[text.length / 2]);
+  const precisionDigits = getPrecisionDigits(LOCATOR_HEIGHTS_M[text.length >> 1]);
   return createCandidate(getMatchEnd(match), text.length > 4 ? 'strong' : 'weak', [
     { result, format: 'maidenhead', text, precisionDigits },
   ]);

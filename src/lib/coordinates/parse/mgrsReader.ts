@@ -12,6 +12,7 @@ import type { CoordinateMatch } from './types';
 
 const SEPARATOR = /(\s?[-/,]?\s?)/;
 const ZONE_AND_SQUARE = compilePattern(/(\d\d?)[ -]?([A-Z])/, SEPARATOR, /([A-Z]{2})/);
+const ZONE_WITH_FIVE = compilePattern(/(\d\d)5 ?([A-Z]{2})/);
 const POLAR_SQUARE = compilePattern(/([ABYZ])[ -]?([A-Z]{2})/, WORD_END);
 const LETTERS_END = compilePattern(WORD_END);
 
@@ -64,6 +65,17 @@ export function readMgrs(context: ReaderContext, start: number): Candidate | und
   const fields = { zone, band, square, easting: digits.easting, northing: digits.northing };
   const attempt = attemptMgrs(fields, getMgrsFormat(context, start), context.datum);
   return createCandidate(digits.end, isDistinctive && !isKnownWord ? 'strong' : 'plausible', [attempt]);
+}
+
+/** Reads "115PA 723 118", copied from handwriting, as band S. A scanned page has its own repairs, which it marks. */
+export function readMgrsWithFiveAsBand(context: ReaderContext, start: number): Candidate | undefined {
+  const match = context.contentStart === undefined ? null : matchAt(ZONE_WITH_FIVE, context.text, start);
+  const digits = match && readDigitGroups(context.text, getMatchEnd(match));
+  if (!digits) return undefined;
+  const { easting, northing } = digits;
+  const fields = { zone: Number(match[1]), band: 'S', square: match[2], easting, northing };
+  const attempt = attemptMgrs(fields, getMgrsFormat(context, start), context.datum);
+  return createCandidate(digits.end, 'plausible', [{ ...attempt, interpretation: 'fiveAsBandS' }]);
 }
 
 /** Three letters and digits are also a product code, or a word and a partial grid, so the shape alone is weak. */

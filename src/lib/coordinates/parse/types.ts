@@ -5,12 +5,16 @@ import type { DecodeRefusal, PositionFormat, PrecisionDigits } from '../types';
 export type TextSpan = { start: number; end: number };
 
 /** The choice that a reading made where the text allows several. */
-export type Interpretation = 'latitudeBand' | 'hemisphere' | 'longitudeFirst' | 'northingFirst' | 'degreesAndMinutes';
+export type Interpretation =
+  'latitudeBand' | 'hemisphere' | 'longitudeFirst' | 'northingFirst' | 'fiveAsBandS' | 'degreesAndMinutes';
 
 export type CoordinateReading = {
   format: PositionFormat;
   position: Position;
-  /** The reading in standard spelling, on the input datum. It parses to `position` without a reference position. */
+  /**
+   * The reading in standard spelling. It parses to `position` without a reference position, on the input datum or,
+   * for a map link, on WGS 84.
+   */
   text: string;
   /** The step of the last written digit, as the nearest grid precision. */
   precisionDigits: PrecisionDigits;
