@@ -23,7 +23,7 @@ async function handlePrintRequest(request, response, next) {
   try {
     const { html, pageSize } = await json(request);
     // Loaded on first use, which keeps Playwright out of the server's start-up.
-    const { renderPdf } = tsx.require('./renderPdf.ts', __filename);
+    const { renderPdf } = tsx.require('./renderPdf.ts', module.filename);
     const pdf = await renderPdf(html, pageSize);
     response.setHeader('Content-Type', 'application/pdf').end(pdf);
   } catch (error) {

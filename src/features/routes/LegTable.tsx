@@ -27,6 +27,15 @@ export type LegTableFormat = {
 
 type LegRowProps = { leg: MeasuredLeg; legNumber: number; isLast: boolean; format: LegTableFormat };
 
+/** Beyond this text scale, the four columns no longer fit on one line. */
+const MAX_FIGURE_FONT_SCALE = 1.4;
+const FIGURE_TEXT_PROPS = {
+  align: 'end',
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: MAX_FIGURE_FONT_SCALE,
+} as const;
+
 /** The column headings and the start of the route. */
 export function LegTableHeader({ start, unit }: { start: Waypoint; unit: LengthUnit }): ReactElement {
   const { t } = useTranslation(['routes', 'units']);
@@ -42,10 +51,10 @@ export function LegTableHeader({ start, unit }: { start: Waypoint; unit: LengthU
   ];
   const figures = headings.map(([heading, unitName]) => (
     <>
-      <Text variant="label" align="end" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="label" {...FIGURE_TEXT_PROPS}>
         {heading}
       </Text>
-      <Text variant="tab" color="textSecondary" align="end">
+      <Text variant="tab" color="textSecondary" {...FIGURE_TEXT_PROPS}>
         {unitName}
       </Text>
     </>
@@ -103,7 +112,7 @@ export function LegRow({ leg, legNumber, isLast, format }: LegRowProps): ReactEl
     ),
     format.isReadingTerrain ? NO_FIGURE : String(toWholeMinutes(durationMs)),
   ].map((figure, index) => (
-    <Text key={index} variant="row" align="end" numberOfLines={1} adjustsFontSizeToFit>
+    <Text key={index} variant="row" {...FIGURE_TEXT_PROPS}>
       {figure}
     </Text>
   ));

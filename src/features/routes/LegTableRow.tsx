@@ -11,6 +11,7 @@ type LegTableRowProps = {
 };
 
 const FIGURE_WIDTHS = [58, 48, 52, 40];
+const STACKED_SHARES = [4, 3, 3, 2.5];
 /** On a narrower screen, or with larger text, the figures get a line of their own. */
 const MIN_WIDTH_FOR_ONE_LINE = 360;
 
@@ -24,13 +25,13 @@ export function LegTableRow({ children, figures = [] }: LegTableRowProps): React
   const { fontScale } = useWindowDimensions();
   const isStacked = useIsLegTableStacked();
   return (
-    <View style={[styles.row, !isStacked && styles.line]}>
+    <View style={[styles.row, isStacked ? styles.stack : styles.line]}>
       <View style={[styles.line, styles.name, !isStacked && styles.fill]}>{children}</View>
       <View style={styles.line}>
         {figures.map((figure, index) => (
           <View
             key={index}
-            style={isStacked ? { flex: FIGURE_WIDTHS[index] } : { width: FIGURE_WIDTHS[index] * fontScale }}
+            style={isStacked ? { flex: STACKED_SHARES[index] } : { width: FIGURE_WIDTHS[index] * fontScale }}
           >
             {figure}
           </View>
@@ -43,6 +44,7 @@ export function LegTableRow({ children, figures = [] }: LegTableRowProps): React
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, paddingHorizontal: 14, paddingVertical: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center' },
+  stack: { gap: spacing.xs },
   name: { gap: spacing.sm },
   fill: { flex: 1, paddingEnd: spacing.xs },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { createRoutePlan } from '../../lib/guidance/plans';
 import type { Route, RouteMeasurement } from '../../lib/routes';
@@ -11,13 +12,18 @@ import { useRouteCard } from './useRouteCard';
 /** `measurement` is null while the terrain is being read. */
 type RouteButtonsProps = { route: Route; measurement: RouteMeasurement | null };
 
+/** On a narrower screen, full-size buttons would wrap and cover the leg table. */
+const MIN_WIDTH_FOR_FULL_BUTTONS = 360;
+
 export function RouteButtons({ route, measurement }: RouteButtonsProps): ReactElement {
   const { t } = useTranslation('routes');
   const { isCreating, shareRouteCard } = useRouteCard();
   const startGuidance = useStartGuidance();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_BUTTONS;
   return (
     <ButtonRow>
       <Button
+        isCompact={isNarrow}
         variant="tonal"
         icon="file-pdf-box"
         label={t('card.title')}
@@ -26,6 +32,7 @@ export function RouteButtons({ route, measurement }: RouteButtonsProps): ReactEl
         onPress={() => measurement && shareRouteCard(route, measurement)}
       />
       <Button
+        isCompact={isNarrow}
         icon="navigation"
         label={t('startRoute')}
         isDisabled={!measurement}
