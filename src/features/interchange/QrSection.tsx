@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ListRow, RowGroup, SectionHeader } from '../../ui';
 import { useQrActions } from '../qr/useQrActions';
@@ -9,7 +8,7 @@ export function QrSection(): ReactElement {
   const { t } = useTranslation('qr');
   const { qrActions, qrPickerSheet } = useQrActions();
   return (
-    <View>
+    <>
       <SectionHeader title={t('title')} />
       <RowGroup>
         {qrActions.map(({ icon, label, description, onPress }) => (
@@ -17,6 +16,6 @@ export function QrSection(): ReactElement {
         ))}
       </RowGroup>
       {qrPickerSheet}
-    </View>
+    </>
   );
 }

@@ -6,5 +6,6 @@ export const DOCUMENT_ROUTES = {
   json: 'TeamDocument',
   zip: 'Import',
   xml: 'Import',
+  binary: 'Import',
   other: 'Import',
 } as const satisfies Record<DocumentKind, string>;

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { joinCaption } from '../../i18n/coordinateNames';
 import { findMember, type DeletionNotice, type Team } from '../../lib/team';
 import { useAppStore, useStores } from '../../store/StoresContext';
 import { Button, ButtonRow, ListRow, RowGroup, SectionHeader, useConfirm, useSnackbar } from '../../ui';
-import { joinCaption } from '../../i18n/coordinateNames';
 import { useFormatters } from '../units/useFormatters';
 import { useReportedWrite } from '../waypoints/useReportedWrite';
 
@@ -49,7 +48,7 @@ export function DeletionNotices({ team }: { team: Team }): ReactElement | null {
   }
 
   return (
-    <View>
+    <>
       <SectionHeader title={t('deletions.title')} detail={formatNumber(notices.length, 0)} />
       <RowGroup>
         {notices.slice(0, rowCount).map((notice) => (
@@ -88,6 +87,6 @@ export function DeletionNotices({ team }: { team: Team }): ReactElement | null {
           )}
         </ButtonRow>
       </RowGroup>
-    </View>
+    </>
   );
 }

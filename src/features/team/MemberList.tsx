@@ -84,8 +84,8 @@ export function MemberList({ team, header }: { team: Team; header: ReactNode }):
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View>
-          <View style={styles.header}>{header}</View>
+        <View style={styles.header}>
+          {header}
           <SectionHeader title={t('members')} detail={formatNumber(countActiveMembers(team), 0)} />
         </View>
       }
@@ -102,6 +102,6 @@ export function MemberList({ team, header }: { team: Team; header: ReactNode }):
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xs },
+  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
   lastRow: { paddingBottom: spacing.md },
 });

@@ -17,6 +17,7 @@ export function SyncStatus({ team, exchange }: SyncStatusProps): ReactElement {
   const report = useAppStore('teams', (state) => state.reportsByTeamId[team.id]);
   const syncTimeText = useSyncTimeText(team.lastSyncAt);
   const failure = report?.failure;
+  const healthyIcon = team.hasUnsentChanges ? 'cloud-upload-outline' : 'cloud-check-outline';
   const unsentPill = team.hasUnsentChanges && (
     <Row>
       <StatusPill tone="warning" label={t('sync.unsent')} />
@@ -29,7 +30,7 @@ export function SyncStatus({ team, exchange }: SyncStatusProps): ReactElement {
         <Card>
           <Row isWrapping>
             <CardHeading
-              icon={failure ? 'cloud-alert-outline' : 'cloud-check-outline'}
+              icon={failure ? 'cloud-alert-outline' : healthyIcon}
               title={syncTimeText}
               caption={t('sync.directory', { name: team.directory.name })}
             />

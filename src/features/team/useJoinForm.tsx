@@ -6,6 +6,7 @@ import { useStores } from '../../store/StoresContext';
 import { Banner, Button, Card, TextField, useSnackbar } from '../../ui';
 import { useReportedWrite } from '../waypoints/useReportedWrite';
 import { CardHeading } from './CardHeading';
+import { FileSummary } from './FileSummary';
 import { useAnnounceSync } from './useAnnounceSync';
 import { useMemberNameInput } from './useNameInput';
 import { useReplaceWithTeam } from './useReplaceWithTeam';
@@ -55,6 +56,7 @@ export function useJoinForm(invitation: Invitation, file?: TeamFile): JoinForm {
           caption={t(file ? 'file.from' : 'invitedBy', { name: inviterName })}
         />
       </Card>
+      {file && <FileSummary file={file} />}
       {isMember ? (
         <Banner tone="neutral" message={t(file ? 'file.mergeHint' : 'alreadyMember')} />
       ) : (

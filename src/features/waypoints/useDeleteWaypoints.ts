@@ -14,16 +14,20 @@ type WaypointDeletion = {
 };
 
 export function useDeleteWaypoints(): WaypointDeletion {
-  const { t } = useTranslation(['waypoints', 'routes']);
+  const { t } = useTranslation(['waypoints', 'routes', 'team']);
   const stores = useStores();
   const showSnackbar = useSnackbar();
   const reportWrite = useReportedWrite();
 
+  function describeDeletion(waypoints: readonly Waypoint[]): string {
+    const isShared = waypoints.some(({ teamId }) => teamId !== null);
+    return waypoints.length === 1
+      ? t(isShared ? 'team:deletions.ownNamed' : 'deletedNamed', { name: waypoints[0].name })
+      : t(isShared ? 'team:deletions.own' : 'deleted', { count: waypoints.length });
+  }
+
   const reportDeletion: WaypointDeletion['reportDeletion'] = (waypoints, onUndo) => {
-    const deletion =
-      waypoints.length === 1
-        ? t('deletedNamed', { name: waypoints[0].name })
-        : t('deleted', { count: waypoints.length });
+    const deletion = describeDeletion(waypoints);
     const brokenRoutes = findBrokenRoutes(
       stores.routes.getState().routes,
       new Set(waypoints.map((waypoint) => waypoint.id)),
