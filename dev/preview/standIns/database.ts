@@ -35,7 +35,7 @@ function createConnection(sqlite: Database, storage: FileStorage): SqlConnection
 
   async function runStatement<Result>(sql: string, execute: () => Result): Promise<Result> {
     sqlite.exec(`PRAGMA query_only = ${simulator.getState().isStorageFull}`);
-    if (/^\s*(COMMIT|ROLLBACK)\b/i.test(sql)) isInTransaction = false;
+    if (/^\s*(COMMIT|ROLLBACK)\b(?! TO)/i.test(sql)) isInTransaction = false;
     const result = execute();
     if (/^\s*BEGIN\b/i.test(sql)) isInTransaction = true;
     if (!isInTransaction && !/^\s*SELECT\b/i.test(sql)) await saveDatabase();

@@ -21,7 +21,7 @@ export function BackupSection(): ReactElement {
   }
 
   return (
-    <View>
+    <>
       <SectionHeader title={t('title')} />
       <RowGroup>
         {fraction === null ? (
@@ -49,11 +49,11 @@ export function BackupSection(): ReactElement {
       <Text variant="caption" color="textSecondary" style={styles.explanation}>
         {t('explanation')}
       </Text>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   progress: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  explanation: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  explanation: { paddingHorizontal: spacing.xs },
 });

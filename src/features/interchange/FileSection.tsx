@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useAppStore } from '../../store/StoresContext';
 import { ListRow, RowGroup, SectionHeader } from '../../ui';
@@ -17,7 +16,7 @@ export function FileSection(): ReactElement {
   const tracks = useAppStore('tracks', (state) => state.tracks);
   const { exportAction, exportSheet } = useExportAction({ waypoints, routes, tracks }, EXPORT_ALL_TITLE);
   return (
-    <View>
+    <>
       <SectionHeader title={t('hub.files')} />
       <RowGroup>
         <ListRow
@@ -37,6 +36,6 @@ export function FileSection(): ReactElement {
         />
       </RowGroup>
       {exportSheet}
-    </View>
+    </>
   );
 }

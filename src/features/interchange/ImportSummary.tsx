@@ -16,12 +16,7 @@ export function ImportSummary({ result, plan }: { result: ImportResult; plan: Im
           <Readout key={kind} label={t(`records.${kind}`)} value={plan[kind].length.toLocaleString(i18n.language)} />
         ))}
       </ReadoutRow>
-      {countPlannedRecords(plan) === 0 && (
-        <Banner
-          tone={hasDuplicates ? 'primary' : 'warning'}
-          message={t(hasDuplicates ? 'import.nothingNew' : 'import.nothingValid')}
-        />
-      )}
+      {countPlannedRecords(plan) === 0 && hasDuplicates && <Banner message={t('import.nothingNew')} />}
       <ImportMap content={result} />
     </>
   );

@@ -74,10 +74,12 @@ export function ImportView({ document }: { document: ExternalDocument }): ReactE
     );
   }
 
+  const skippedCount = result?.skippedRows.length ?? 0;
   const duplicateNames = plan?.duplicateNames ?? [];
   return (
     <Screen title={t('import.title')} footer={renderFooter()}>
       <DocumentCard icon="file-marker-outline" name={document.name || preview.title} />
+      {skippedCount > 0 && <Banner tone="warning" message={t('import.skippedNotice', { count: skippedCount })} />}
       {error ? <Banner tone="warning" message={getErrorMessage(error)} /> : null}
       {result && plan && <ImportSummary result={result} plan={plan} />}
       {csvLayout && (

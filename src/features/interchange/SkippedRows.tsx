@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { joinCaption } from '../../i18n/coordinateNames';
 import type { ImportFormat, SkippedRow } from '../../lib/interchange';
@@ -23,7 +22,7 @@ export function SkippedRows({
   if (rows.length === 0) return null;
 
   return (
-    <View>
+    <>
       <SectionHeader title={t('import.skipped')} detail={String(rows.length)} />
       <RowGroup>
         {rows.slice(0, visibleCount).map(({ rowNumber, name, reason, text, parseError }, index) => (
@@ -52,6 +51,6 @@ export function SkippedRows({
           />
         )}
       </RowGroup>
-    </View>
+    </>
   );
 }

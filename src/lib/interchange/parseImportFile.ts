@@ -11,8 +11,6 @@ import type { CsvOptions, ImportFormat, ImportResult } from './types';
 import { unzipKml } from './unzipKml';
 
 const KML_ROOT_ELEMENTS = ['kml', 'document', 'folder', 'placemark'];
-/** Control characters that no text file contains. */
-const BINARY_CHARACTER = /[\u0000-\u0008]/;
 
 type ReportProgress = (fraction: number) => void;
 
@@ -55,11 +53,11 @@ function* readFile(
     throw new ImportError(skippedRows.some(({ reason }) => reason === 'linkedContent') ? 'onlyLinks' : 'noCoordinates');
   }
 
+  if (kind !== 'other') throw new ImportError('unsupportedFormat');
   const text = decodeCsv(bytes, options.encoding);
   if (text.trim() === '') throw new ImportError('emptyFile');
   if (/\.(gpx|kml)$/i.test(fileName)) throw new ImportError('malformedXml');
   if (/\.kmz$/i.test(fileName)) throw new ImportError('malformedArchive');
-  if (kind !== 'other' || BINARY_CHARACTER.test(text)) throw new ImportError('unsupportedFormat');
   const csvLayout = yield* readCsv(text, options, collector, onProgress);
   return { ...content, skippedRows, format: 'csv', csvLayout };
 }

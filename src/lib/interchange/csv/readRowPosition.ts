@@ -63,6 +63,8 @@ const readLatitudeLongitude: RowReader = (getCell, options) => {
   if (latitude === '' || longitude === '') return { reason: 'missingCoordinates' };
   const position = readPosition(latitude, longitude);
   if (position) return { position: convertFromDatum(position, options.datum ?? WGS84_DATUM), precisionDigits: 5 };
+  // The grammar would take the sign of "33.8-" for the separator between the axes.
+  if (/[\p{Pd}\u2212]$/u.test(latitude)) return { reason: 'ambiguousCoordinates', text: `${latitude}, ${longitude}` };
   // The labels stop the grammar from swapping the axes.
   const result = parseCells(`Lat ${latitude} Lon ${longitude}`, options, 'dd');
   return 'reason' in result && result.reason !== 'otherDatum'
