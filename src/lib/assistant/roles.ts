@@ -1,0 +1,37 @@
+import { findNeighbour, selectPhrases, type Phrase, type PhraseKind } from './phrase';
+import type { Mention } from './types';
+
+export type Role = 'to' | 'at' | 'from' | 'of';
+export type MarkedMention = { mention: Mention; role: Role | null };
+
+const ROLES: Role[] = ['to', 'at', 'from', 'of'];
+/** Can stand between an adposition and its noun: "from the waypoint Cairn". */
+const DETERMINER_KINDS: PhraseKind[] = ['filler', 'waypoint', 'position'];
+const PLACE_KINDS: PhraseKind[] = ['mention', 'me', 'here'];
+
+function getRole(phrases: Phrase[], phrase: Phrase): Role | null {
+  const kind = findNeighbour(phrases, phrase, -1, DETERMINER_KINDS)?.kind;
+  return ROLES.find((role) => role === kind) ?? null;
+}
+
+export function listMarkedMentions(phrases: Phrase[]): MarkedMention[] {
+  return selectPhrases(phrases, 'mention').map((phrase) => ({
+    mention: phrase.mention,
+    role: getRole(phrases, phrase),
+  }));
+}
+
+/** Whether the command has "from me", "to here" or the like, with one of `roles`. */
+export function hasUserInRole(phrases: Phrase[], ...roles: Role[]): boolean {
+  return selectPhrases(phrases, 'me', 'here').some((phrase) => roles.some((role) => role === getRole(phrases, phrase)));
+}
+
+/** Whether an adposition has lost its noun, as in speech that was cut off after "100 m north of". */
+export function hasDanglingAdposition(phrases: Phrase[]): boolean {
+  return selectPhrases(phrases, ...ROLES).some((adposition) => {
+    const noun = findNeighbour(phrases, adposition, 1, [...DETERMINER_KINDS, ...ROLES]);
+    if (!noun) return true;
+    if (adposition.kind === 'from') return !PLACE_KINDS.includes(noun.kind);
+    return adposition.kind === 'of' && ![...PLACE_KINDS, 'length'].includes(noun.kind);
+  });
+}
