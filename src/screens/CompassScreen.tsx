@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,13 +15,17 @@ import { useOrientationStatus } from '../features/orientation/useHeading';
 import { EmptyState, Screen } from '../ui';
 
 export function CompassScreen(): ReactElement {
-  const { t } = useTranslation('compass');
+  const { t } = useTranslation(['compass', 'finder']);
+  const navigation = useNavigation();
   const frame = useCompassFrame();
   const lock = useBearingLock(frame);
   const hasSensor = useOrientationStatus() !== 'unavailable';
 
   return (
-    <Screen title={t('title')}>
+    <Screen
+      title={t('title')}
+      actions={[{ icon: 'camera-outline', label: t('finder:title'), onPress: () => navigation.navigate('Finder') }]}
+    >
       <CompassControls frame={frame} />
       <CompassNotices />
       {hasSensor ? (

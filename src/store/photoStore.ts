@@ -22,6 +22,8 @@ export type PhotoState = {
     changes: PhotoChanges,
     writeWaypoint?: (transaction: SqlExecutor) => Promise<void>,
   ) => Promise<Photo[]>;
+  /** Moves a photo to a waypoint, or to none if `waypointId` is null. */
+  attachPhoto: (photoId: string, waypointId: string | null) => Promise<void>;
 };
 
 export type PhotoStore = StoreApi<PhotoState>;
@@ -74,6 +76,14 @@ export function createPhotoStore({ database, clock, ids, files }: Dependencies):
       set({ photos: [...photos.filter((photo) => !removedIds.includes(photo.id)), ...addedPhotos] });
       await deleteFiles(photos.filter((photo) => removedIds.includes(photo.id)));
       return addedPhotos;
+    },
+
+    async attachPhoto(photoId, waypointId) {
+      const photo = get().photos.find(({ id }) => id === photoId);
+      if (!photo) throw new Error(`No photo has the id ${photoId}.`);
+      const attachedPhoto = { ...photo, waypointId };
+      await database.runTransaction((transaction) => writePhotos(transaction, [attachedPhoto]));
+      set({ photos: get().photos.map((other) => (other.id === photoId ? attachedPhoto : other)) });
     },
   }));
 }

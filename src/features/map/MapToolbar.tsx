@@ -10,6 +10,7 @@ const TOOLBAR_ITEMS = [
   { route: 'Waypoints', labelKey: 'toolbar.waypoints', icon: 'map-marker-multiple-outline' },
   { route: 'Routes', labelKey: 'toolbar.routes', icon: 'map-marker-path' },
   { route: 'Tracks', labelKey: 'toolbar.tracks', icon: 'record-circle-outline' },
+  { route: 'Tools', labelKey: 'toolbar.tools', icon: 'toolbox-outline' },
 ] as const;
 
 export function MapToolbar(): ReactElement {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { UNITS_PER_TURN } from '../../lib/bearing';
 import { useSetting } from '../../store/StoresContext';
 import { OptionRow, RowGroup } from '../../ui';
+import { PaceCountRow } from '../deadReckoning/PaceCountRow';
 import { useUpdateSettings } from './useUpdateSettings';
 
 const UNIT_SYSTEMS = ['metric', 'imperial', 'nautical'] as const;
@@ -44,6 +45,7 @@ export function MeasurementSettings(): ReactElement {
         value={useSetting('angleUnit')}
         onChange={(angleUnit) => updateSettings({ angleUnit })}
       />
+      <PaceCountRow />
     </RowGroup>
   );
 }

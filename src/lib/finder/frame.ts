@@ -1,0 +1,73 @@
+import type { Attitude } from '../orientation/attitude';
+import type { Point } from '../photoGeometry/types';
+import { type Lens, placeEdgeArrow, placeHorizon, projectDirection, type ScreenPose } from './projection';
+import type { Sighting } from './sightings';
+
+/** `anchor` is where the point is in the picture; `x` and `y` are the top left corner of its label. */
+export type LabelPlacement = Point & { id: string; anchor: Point };
+
+export type FinderFrame = {
+  labels: LabelPlacement[];
+  /** Points in view for whose labels there is no room. */
+  unlabelledCount: number;
+  /** Present while the target is outside the view. */
+  arrow: ScreenPose | null;
+  horizon: ScreenPose;
+};
+
+/** `sightings` is in order of priority and excludes `target`. */
+export type FinderScene = { sightings: readonly Sighting[]; target: Sighting | null; lens: Lens };
+
+export const LABEL_SIZE = { width: 132, height: 52 };
+export const ARROW_SIZE = 56;
+
+const MAX_LABEL_COUNT = 10;
+const GAP = 6;
+const MIN_STEM_LENGTH = 22;
+const ROW_HEIGHT = LABEL_SIZE.height + GAP;
+const FIRST_ROW_ABOVE = -MIN_STEM_LENGTH - LABEL_SIZE.height;
+
+/** The top of a label relative to its anchor, in order of preference: the sky first, as it hides the least. */
+const ROW_OFFSETS = [
+  ...[0, 1, 2].map((row) => FIRST_ROW_ABOVE - row * ROW_HEIGHT),
+  ...[0, 1].map((row) => MIN_STEM_LENGTH + row * ROW_HEIGHT),
+];
+
+function isOccupied(x: number, y: number, corners: readonly Point[]): boolean {
+  for (const corner of corners) {
+    // Half the gap, so that rounding cannot make two adjacent rows collide.
+    const isSameRow = Math.abs(corner.y - y) < LABEL_SIZE.height + GAP / 2;
+    if (isSameRow && Math.abs(corner.x - x) < LABEL_SIZE.width + GAP) return true;
+  }
+  return false;
+}
+
+function findLabelCorner(anchor: Point, corners: readonly Point[], lens: Lens): Point | null {
+  const x = Math.max(0, Math.min(anchor.x - LABEL_SIZE.width / 2, lens.width - LABEL_SIZE.width));
+  for (const offset of ROW_OFFSETS) {
+    const y = anchor.y + offset;
+    if (y >= 0 && y + LABEL_SIZE.height <= lens.height && !isOccupied(x, y, corners)) return { x, y };
+  }
+  return null;
+}
+
+/** `attitude` is relative to true north. The target is labelled first. */
+export function computeFrame({ sightings, target, lens }: FinderScene, attitude: Attitude): FinderFrame {
+  const labels: LabelPlacement[] = [];
+  let unlabelledCount = 0;
+
+  /** Returns whether the sighting is in view. */
+  function addSighting({ point, direction }: Sighting): boolean {
+    const anchor = projectDirection(direction, attitude, lens);
+    if (anchor === null) return false;
+    const corner = labels.length < MAX_LABEL_COUNT ? findLabelCorner(anchor, labels, lens) : null;
+    if (corner) labels.push({ id: point.id, anchor, x: corner.x, y: corner.y });
+    else unlabelledCount += 1;
+    return true;
+  }
+
+  const isTargetOutside = target !== null && !addSighting(target);
+  sightings.forEach(addSighting);
+  const arrow = isTargetOutside ? placeEdgeArrow(target.direction, attitude, lens, ARROW_SIZE / 2 + GAP) : null;
+  return { labels, unlabelledCount, arrow, horizon: placeHorizon(attitude, lens) };
+}
