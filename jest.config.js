@@ -20,7 +20,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
-const NODE_TEST_DIRECTORIES = ['lib', 'db', 'native', 'network'].map((name) => `<rootDir>/test/${name}/`);
+const NODE_TEST_DIRECTORIES = ['lib', 'db', 'i18n', 'native', 'network'].map((name) => `<rootDir>/test/${name}/`);
 
 module.exports = {
   globalSetup: '<rootDir>/test/support/globalSetup.js',

@@ -15,6 +15,7 @@ import { createPreviewDirectories } from './standIns/directories';
 import { createBrowserDocuments } from './standIns/documents';
 import { createPreviewFiles } from './standIns/files';
 import type { FileStorage } from './standIns/fileStorage';
+import { createGlanceStandIn, createShortcutsStandIn } from './standIns/glance';
 import { createPreviewLocale } from './standIns/locale';
 import { createNotificationStandIn } from './standIns/notifications';
 import { createPreviewPrint } from './standIns/print';
@@ -60,5 +61,7 @@ export function createPreviewServices(storage: FileStorage): Services {
     directories: createPreviewDirectories(files),
     datePicker: createBrowserDatePicker(),
     stamper: createCanvasStamper(),
+    glance: createGlanceStandIn(files),
+    shortcuts: createShortcutsStandIn(),
   };
 }

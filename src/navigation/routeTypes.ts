@@ -18,7 +18,7 @@ import type { WaypointParamList } from './routes/waypointRoutes';
 /** The first screen of each tab. */
 export type HomeParamList = {
   Map: { position?: Position; name?: string; precisionDigits?: PrecisionDigits } | undefined;
-  Position: undefined;
+  Position: { isMarkRequested?: boolean } | undefined;
   Compass: undefined;
   Convert: { text: string; datumId?: string } | undefined;
   More: undefined;

@@ -11,6 +11,7 @@ import { createDirectoriesService } from './directories';
 import { createDocumentsService } from './documents';
 import { createFilesService } from './files';
 import { createFlagsService } from './flags';
+import { createGlanceService } from './glance';
 import { createHapticsService } from './haptics';
 import { createImageService } from './images';
 import { createLinksService } from './links';
@@ -22,6 +23,7 @@ import { createOrientationService } from './orientation';
 import { createPrintService } from './print';
 import { createRecognizer } from './recognizer';
 import { createShareService } from './share';
+import { createShortcutsService } from './shortcuts';
 import { createSpeechService } from './speech';
 import { createStamperService } from './stamper';
 import { createSystemService } from './system';
@@ -58,5 +60,7 @@ export function createPlatformServices(): Services {
     directories: createDirectoriesService(),
     datePicker: createDatePickerService(),
     stamper: createStamperService(),
+    glance: createGlanceService(files),
+    shortcuts: createShortcutsService(),
   };
 }

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useGuidanceEffects } from '../features/guidance/useGuidanceEffects';
 import { useIncomingDocuments } from '../features/interchange/useIncomingDocuments';
 import { useTeamAutoSync } from '../features/team/useTeamAutoSync';
+import { useAppLinks } from '../features/links/useAppLinks';
 import { navigationRef } from '../navigation/navigationRef';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { useServices } from '../services/ServicesContext';
@@ -26,6 +27,7 @@ function useNavigationTheme(): Theme {
 /** Runs the behaviour that belongs to no screen but needs sheets, snackbars or navigation. */
 function AppEffects(): null {
   useLayoutDirectionSync();
+  useAppLinks();
   useTeamAutoSync();
   useIncomingDocuments();
   useGuidanceEffects();

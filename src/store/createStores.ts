@@ -4,6 +4,7 @@ import { createBackupStore, type BackupStore } from './backupStore';
 import { createConversionStore, type ConversionStore } from './conversionStore';
 import type { StoreDependencies } from './dependencies';
 import { createFolderStore, type FolderStore } from './folderStore';
+import { createGlanceStore, type GlanceStore } from './glanceStore';
 import { createGuidanceStore, type GuidanceStore } from './guidanceStore';
 import { createInterchangeStore, type InterchangeStore } from './interchangeStore';
 import { createLayerStore, type LayerStore } from './layerStore';
@@ -43,6 +44,7 @@ export type Stores = {
   interchange: InterchangeStore;
   backup: BackupStore;
   reckoning: ReckoningStore;
+  glance: GlanceStore;
 };
 
 export function createStores(dependencies: StoreDependencies): Stores {
@@ -75,6 +77,15 @@ export function createStores(dependencies: StoreDependencies): Stores {
   const interchange = createInterchangeStore({ ...dependencies, waypoints, routes, tracks });
   const backup = createBackupStore(dependencies);
   const reckoning = createReckoningStore(dependencies);
+  const glance = createGlanceStore({
+    ...dependencies,
+    locationStore: location,
+    guidance,
+    tracks,
+    waypoints,
+    settings,
+    referenceSystems,
+  });
   return {
     settings,
     photos,
@@ -97,6 +108,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
     interchange,
     backup,
     reckoning,
+    glance,
   };
 }
 
@@ -115,4 +127,5 @@ export async function loadStores(stores: Stores): Promise<void> {
   await stores.background.getState().load();
   await stores.teams.getState().load();
   await stores.reckoning.getState().load();
+  await stores.glance.getState().load();
 }

@@ -17,6 +17,8 @@ import {
 import { createFakeDirectories } from './directories';
 import { createFakeDocuments } from './documents';
 import { createFakeFiles } from './files';
+import { createFakeGlance } from './glance';
+import { createFakeShortcuts } from './shortcuts';
 import { createFakeImages } from './images';
 import { createFakeLocation } from './location';
 import { createFakeMapView } from './mapView';
@@ -61,5 +63,7 @@ export function createFakeServices() {
     directories: createFakeDirectories({ files }),
     datePicker: createFakeDatePicker(),
     stamper: createFakeStamper(),
+    glance: createFakeGlance(),
+    shortcuts: createFakeShortcuts(),
   };
 }

@@ -17,6 +17,13 @@ export const MORE_SECTIONS: MoreSection[] = [
     ],
   },
   {
+    key: 'field',
+    rows: [
+      { key: 'tools', icon: 'tools', route: 'Tools' },
+      { key: 'finder', icon: 'camera-marker-outline', route: 'Finder' },
+    ],
+  },
+  {
     key: 'data',
     rows: [
       { key: 'regions', icon: 'download-outline', route: 'Regions' },

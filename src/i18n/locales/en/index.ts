@@ -15,6 +15,7 @@ import gridCamera from './gridCamera.json';
 import guidance from './guidance.json';
 import interchange from './interchange.json';
 import map from './map.json';
+import permissions from './permissions.json';
 import position from './position.json';
 import qr from './qr.json';
 import regions from './regions.json';
@@ -47,6 +48,7 @@ export const en = {
   guidance,
   interchange,
   map,
+  permissions,
   position,
   qr,
   regions,
