@@ -69,7 +69,7 @@ export const scenes: Scene[] = [
       await app.evaluate(({ runtime, simulator }) =>
         simulator.setState({ position: runtime.stores.guidance.getState().plan!.points[0].position }),
       );
-      await app.waitForText('Arrived at CP 1');
+      await app.waitForText('Arrived');
     },
   },
   { name: 'guidance-searching', simulator: { gps: 'searching' }, setUp: navigateToCheckpoint },

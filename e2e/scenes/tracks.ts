@@ -57,6 +57,14 @@ export const scenes: Scene[] = [
   },
   { name: 'tracks-detail-recording', setUp: (app) => openTrack(app, { hasGap: true, isStopped: false }) },
   {
+    name: 'tracks-enlarged-map',
+    async setUp(app) {
+      await downloadSampleRegion(app);
+      await openTrack(app);
+      await app.tap('Enlarge map');
+    },
+  },
+  {
     name: 'tracks-menu',
     async setUp(app) {
       await openTrack(app);

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GapNotice } from '../features/tracks/GapNotice';
+import { MissingTrack } from '../features/tracks/MissingTrack';
 import { RecordingButtons } from '../features/tracks/RecordingButtons';
 import { RecordingNotices } from '../features/tracks/RecordingNotices';
 import { TrackMenu } from '../features/tracks/TrackMenu';
@@ -14,23 +15,12 @@ import type { Track } from '../lib/tracks/types';
 import { useRouteParams } from '../navigation/useRouteParams';
 import { useAppStore } from '../store/StoresContext';
 import { findTrack } from '../store/trackStore';
-import { Button, EmptyState, Screen } from '../ui';
+import { Button, Screen } from '../ui';
 
 export function TrackDetailScreen(): ReactElement {
-  const { t } = useTranslation(['tracks', 'common']);
-  const navigation = useNavigation();
   const { trackId } = useRouteParams<'TrackDetail'>();
   const track = useAppStore('tracks', (state) => findTrack(state, trackId));
-  if (track) return <TrackDetail key={track.id} track={track} />;
-  return (
-    <Screen title={t('title')}>
-      <EmptyState
-        icon="map-marker-remove-variant"
-        title={t('missing')}
-        action={{ label: t('common:close'), onPress: () => navigation.goBack() }}
-      />
-    </Screen>
-  );
+  return track ? <TrackDetail key={track.id} track={track} /> : <MissingTrack />;
 }
 
 function TrackDetail({ track }: { track: Track }): ReactElement {

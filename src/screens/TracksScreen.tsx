@@ -41,6 +41,7 @@ export function TracksScreen(): ReactElement {
         keyExtractor={(track) => track.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
+        ListHeaderComponentStyle={hasActiveTrack ? styles.header : undefined}
         ListHeaderComponent={
           <>
             <RecordingCard />
@@ -58,5 +59,6 @@ export function TracksScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
   list: { paddingHorizontal: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

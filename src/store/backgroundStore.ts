@@ -60,17 +60,22 @@ export function createBackgroundStore(dependencies: BackgroundDependencies): Bac
       );
     }
 
-    async function updateTask(): Promise<void> {
-      const isNeeded = isGuiding(guidance.getState()) || isRecording(tracks.getState());
-      if (isNeeded && locationStore.getState().access === null) await locationStore.getState().refreshAccess();
+    async function stopTask(): Promise<void> {
+      await backgroundLocation.stop();
+      setStatus('off');
+    }
 
-      if (isNeeded && isAccessGranted(locationStore.getState().access)) {
-        // A launch in the background cannot start the task, but then the earlier one is still running.
-        if (get().status !== 'running' && appState.isInForeground()) await startTask();
-      } else if (get().status !== 'off' && (!isNeeded || appState.isInForeground())) {
-        await backgroundLocation.stop();
-        setStatus('off');
+    /** A running task is kept while location is switched off, so that it continues when location returns. */
+    async function updateTask(): Promise<void> {
+      const { status } = get();
+      if (!isGuiding(guidance.getState()) && !isRecording(tracks.getState())) {
+        if (status !== 'off') await stopTask();
+        return;
       }
+      if (locationStore.getState().access === null) await locationStore.getState().refreshAccess();
+      // A launch in the background cannot start the task, but then the earlier one is still running.
+      const canStart = isAccessGranted(locationStore.getState().access) && appState.isInForeground();
+      if (status !== 'running' && canStart) await startTask();
     }
 
     /** A failure of either step is retried by the next change. */

@@ -7,9 +7,9 @@ import { recordWalk } from '../support/recordWalk';
 import { openMoreRow, pressButton, renderApp } from '../support/renderApp';
 import { simulateWalk } from '../support/simulatedWalk';
 
-async function openStoredTrack() {
+async function openTrackList() {
   const { points } = recordWalk(simulateWalk([{ bearingDeg: 0, distanceM: 1500, riseM: 100 }, { restS: 120 }]));
-  const app = await renderApp({
+  await renderApp({
     seed: async ({ database, stores }) => {
       const header = { id: 'track', name: 'Ridge', startedAt: 0, gapCount: 1, gapDurationMs: 240_000 };
       await database.runTransaction((transaction) => insertTrack(transaction, header, points));
@@ -17,8 +17,11 @@ async function openStoredTrack() {
     },
   });
   await openMoreRow('Tracks');
-  await pressButton(/^Ridge.*1\.50 km · 21 min · (99|100) m climb/);
-  return app;
+}
+
+async function openStoredTrack() {
+  await openTrackList();
+  await pressButton('Ridge');
 }
 
 it('acceptance check 7: records 200 m, stops, and Backtrack points to the track start', async () => {
@@ -26,7 +29,10 @@ it('acceptance check 7: records 200 m, stops, and Backtrack points to the track 
   await openMoreRow('Tracks');
   await pressButton('Start recording');
   await act(async () => {
-    const position = await walkInBackground(services, [{ bearingDeg: 60, distanceM: 200, speedMps: 2.5 }]);
+    const position = await walkInBackground(services, [
+      { bearingDeg: 60, distanceM: 200, speedMps: 2.5 },
+      { restS: 5 },
+    ]);
     services.location.emitFix({ position });
   });
   await pressButton('Stop');
@@ -54,6 +60,11 @@ it('explains why it cannot record without location', async () => {
   await pressButton('Start recording');
   expect(await screen.findByText('Recording needs your precise location.')).toBeVisible();
   expect(stores.tracks.getState().activeTrack).toBeNull();
+});
+
+it('lists a track with its distance, duration and climb', async () => {
+  await openTrackList();
+  expect(await screen.findByText('1.50 km · 21 min · 100 m climb')).toBeVisible();
 });
 
 it('shows the gaps of a track', async () => {

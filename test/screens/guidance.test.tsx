@@ -59,6 +59,13 @@ it('keeps the screen on until the arrival', async () => {
   const { services } = await renderGuidance({ isScreenKeptAwake: true });
   expect(services.system.isScreenKeptAwake()).toBe(true);
   await act(() => walkInBackground(services, [{ restS: 3 }], TARGET.position));
-  expect(await screen.findByText('Arrived at CP 1')).toBeVisible();
+  expect(await screen.findByText('Arrived')).toBeVisible();
   expect(services.system.isScreenKeptAwake()).toBe(false);
+});
+
+it('reports the arrival on a screen that does not show guidance', async () => {
+  const { services } = await renderGuidance();
+  await openTab('More');
+  await act(() => walkInBackground(services, [{ restS: 3 }], TARGET.position));
+  expect(await screen.findByText('Arrived at CP 1')).toBeVisible();
 });

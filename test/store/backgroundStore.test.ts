@@ -58,6 +58,14 @@ describe('the background task', () => {
     expect(services.backgroundLocation.isRunning()).toBe(true);
   });
 
+  it('keeps running while location is switched off', async () => {
+    const { services, stores, synchronize } = await startGuidance();
+    services.location.setAccess('servicesOff');
+    await stores.location.getState().refreshAccess();
+    await synchronize();
+    expect(services.backgroundLocation.isRunning()).toBe(true);
+  });
+
   it('is not started without location permission', async () => {
     const { services } = await startGuidance({ services: { location: createFakeLocation({ access: 'denied' }) } });
     expect(services.backgroundLocation.start).not.toHaveBeenCalled();

@@ -1,19 +1,25 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ComponentProps, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { buildTrackLines } from '../../lib/tracks/outline';
 import type { TrackVertex } from '../../lib/tracks/types';
-import { Card } from '../../ui';
 import { MarkerOverlay } from '../map/MarkerOverlay';
 import { TopoMap } from '../map/TopoMap';
 import { TrackOverlay } from './TrackOverlay';
 
-/** `vertices` must not be empty. */
-export function TrackMapCard({ vertices, hasEnded }: { vertices: TrackVertex[]; hasEnded: boolean }): ReactElement {
+type TrackMapProps = Pick<ComponentProps<typeof TopoMap>, 'style' | 'children'> & {
+  /** Must not be empty. */
+  vertices: TrackVertex[];
+  hasEnded: boolean;
+  isInteractive: boolean;
+};
+
+export function TrackMap({ vertices, hasEnded, isInteractive, style, children }: TrackMapProps): ReactElement {
   const { t } = useTranslation('tracks');
   const lines = useMemo(() => buildTrackLines(vertices), [vertices]);
   const positions = useMemo(() => lines.segments.flat(), [lines]);
+  // A growing track must not move a map that the user can pan.
+  const [initialPositions] = useState(positions);
   const markers = useMemo(
     () => [
       { position: positions[0], label: t('startMarker') },
@@ -22,13 +28,10 @@ export function TrackMapCard({ vertices, hasEnded }: { vertices: TrackVertex[]; 
     [positions, hasEnded, t],
   );
   return (
-    <Card isPadded={false}>
-      <TopoMap isInteractive={false} fitPositions={positions} style={styles.map}>
-        <TrackOverlay lines={lines} />
-        <MarkerOverlay id="track-ends" markers={markers} />
-      </TopoMap>
-    </Card>
+    <TopoMap isInteractive={isInteractive} fitPositions={isInteractive ? initialPositions : positions} style={style}>
+      <TrackOverlay lines={lines} />
+      <MarkerOverlay id="track-ends" markers={markers} />
+      {children}
+    </TopoMap>
   );
 }
-
-const styles = StyleSheet.create({ map: { height: 260 } });
