@@ -79,6 +79,8 @@ export function readAngleComponents(text: string, start: number): AngleComponent
   const signStart = prefix ? getMatchEnd(prefix) : prefixStart;
   const signMatch = startsWithDigit ? null : matchAt(SIGN, text, signStart);
 
+  if (!startsWithDigit && !label && !prefix && !signMatch) return [];
+
   const sign = classifySign(signMatch);
   const axis = label ? getAxis(label) : undefined;
   return readAngles(text, signMatch ? getMatchEnd(signMatch) : signStart).flatMap((angle) =>

@@ -1,9 +1,9 @@
 // Finds the two components that belong together, and judges how clearly they are a coordinate.
 import type { Angle } from './angle';
-import { readAngleComponents, type AngleComponent } from './angleComponent';
+import { AXIS_WORD, readAngleComponents, type AngleComponent } from './angleComponent';
 import type { Evidence } from './candidate';
-import { getEnglishDirection, isLatitudeDirection, listDirectionPairs } from './hemispheres';
-import { compilePattern, matchAt, TOKEN_END } from './patterns';
+import { getEnglishDirection, HEMISPHERE_WORDS, isLatitudeDirection, listDirectionPairs } from './hemispheres';
+import { compilePattern, matchAt, TOKEN_END, WORD_END } from './patterns';
 
 export type AnglePair = { first: AngleComponent; second: AngleComponent; separator: string };
 
@@ -15,8 +15,12 @@ const PAIR_END = compilePattern(TOKEN_END, /(?![%°]|['"][A-Z]|\.[A-Z]\d)/);
 const FURTHER_FIELD = compilePattern(/ ?\S{0,2}\d/);
 const SENTENCE_END = compilePattern(/ ?(?:$|[\n,;.)])/);
 
-/** These two only rule out most text early. A compact angle needs its hemisphere. */
-const TWO_NUMBERS = compilePattern(/\D{0,24}\d+(?:\.\d+)?(?![\d.]\d)\D{1,40}\d|\D{0,24}\d+\.\d+\.\d/);
+/** These two only rule out most text early: a word after the first number must be a unit, hemisphere or label. */
+const WORD_IN_PAIR = `(?:[DOM]|DEG|GRAD|AND|${AXIS_WORD}|(?:${HEMISPHERE_WORDS})${WORD_END})`;
+const TWO_NUMBERS = compilePattern(
+  /\D{0,24}\d+(?:\.\d+|(?!\.\d))(?!\d)[^0-9A-Z]{0,8}/,
+  `(?:\\d|(?=${WORD_IN_PAIR})\\D{1,40}\\d)`,
+);
 const UNDIRECTED_LONG_NUMBER = compilePattern(/\d{4,8}(?![\d.,]{0,9} ?[NS])/);
 
 /** Radio channels from 30 MHz upwards are multiples of 1.25 kHz. */
@@ -101,6 +105,7 @@ function findBestPair(text: string, start: number): AnglePair | undefined {
   let best: AnglePair | undefined;
   let bestRank = -1;
   for (const first of readAngleComponents(text, start)) {
+    if (bestRank >= 2 && first.hemisphere === undefined) break;
     const separator = (matchAt(DASH_SEPARATOR, text, first.end) ?? matchAt(SEPARATOR, text, first.end))![0];
     for (const second of readAngleComponents(text, first.end + separator.length)) {
       const pair = { first, second, separator };

@@ -41,7 +41,7 @@ export function attemptMgrs(fields: MgrsFields, format: MgrsFormat, datum: Datum
 }
 
 /** "19MAR2026" and "19 MAR 26 1430" have the shape of a reference in zone 19M. */
-function isDate(letters: string, { easting, northing, isSplit }: DigitGroups): boolean {
+function isDate(letters: string, { easting, isSplit }: DigitGroups): boolean {
   return MONTH.test(letters) && (isSplit ? YEAR.test(easting) : easting.length <= 2);
 }
 
