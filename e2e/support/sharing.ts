@@ -44,7 +44,7 @@ export async function showLargeCode(app: AppDriver, count: number): Promise<void
 export async function scanText(app: AppDriver, text: string): Promise<void> {
   await app.evaluate((romer, scannedText) => {
     let isReported = false;
-    romer.services.camera.View = ({ onQrCode }) => {
+    romer.services.camera.View = function ScriptedCamera({ onQrCode }) {
       if (!isReported) setTimeout(() => onQrCode?.(scannedText));
       isReported = true;
       return null;

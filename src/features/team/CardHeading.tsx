@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Row, Text, type IconName } from '../../ui';
 import { Avatar } from './Avatar';
 
-type CardHeadingProps = { icon: IconName; title: string; caption: string };
+type CardHeadingProps = { icon: IconName; title: string; caption: string; trailing?: ReactNode };
 
-export function CardHeading({ icon, title, caption }: CardHeadingProps): ReactElement {
+export function CardHeading({ icon, title, caption, trailing }: CardHeadingProps): ReactElement {
   return (
-    <Row gap={spacing.md} style={styles.heading}>
+    <Row gap={spacing.md}>
       <Avatar icon={icon} />
       <View accessible style={styles.text}>
         <Text variant="rowTitle">{title}</Text>
@@ -17,8 +17,9 @@ export function CardHeading({ icon, title, caption }: CardHeadingProps): ReactEl
           {caption}
         </Text>
       </View>
+      {trailing}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ heading: { flexGrow: 1, minWidth: 190 }, text: { flex: 1 } });
+const styles = StyleSheet.create({ text: { flex: 1 } });

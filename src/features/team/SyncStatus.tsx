@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Team } from '../../lib/team';
 import { useAppStore } from '../../store/StoresContext';
-import { Banner, Button, ButtonRow, Card, Divider, Row, StatusPill, Text } from '../../ui';
+import { Banner, Button, ButtonRow, Card, Divider, IconButton, Row, StatusPill, Text } from '../../ui';
 import { CardHeading } from './CardHeading';
 import type { TeamExchange } from './useTeamExchange';
 import { useSyncTimeText, useTeamMessages } from './useTeamText';
@@ -28,14 +28,12 @@ export function SyncStatus({ team, exchange }: SyncStatusProps): ReactElement {
     <>
       {team.directory ? (
         <Card>
-          <Row isWrapping>
-            <CardHeading
-              icon={failure ? 'cloud-alert-outline' : healthyIcon}
-              title={syncTimeText}
-              caption={t('sync.directory', { name: team.directory.name })}
-            />
-            <Button isCompact variant="tonal" {...exchange.syncAction} isLoading={exchange.isSyncing} />
-          </Row>
+          <CardHeading
+            icon={failure ? 'cloud-alert-outline' : healthyIcon}
+            title={syncTimeText}
+            caption={t('sync.directory', { name: team.directory.name })}
+            trailing={<IconButton variant="tonal" {...exchange.syncAction} isDisabled={exchange.isSyncing} />}
+          />
           {unsentPill}
         </Card>
       ) : (

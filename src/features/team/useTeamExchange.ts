@@ -11,7 +11,7 @@ import { useTeamMessages } from './useTeamText';
 
 export type TeamExchange = {
   isSyncing: boolean;
-  syncAction: Action;
+  syncAction: Required<Action>;
   chooseDirectoryAction: Action;
   sendFileAction: Action;
   openFileAction: Action;
