@@ -29,6 +29,7 @@ import { createMapViewStandIn } from './standIns/mapView';
 import { createLocationStandIn } from './standIns/location';
 import { createOrientationStandIn } from './standIns/orientation';
 import { createSampleTileSource } from './standIns/tileSource';
+import { createVoiceInputStandIn } from './standIns/voiceInput';
 
 export function createPreviewServices(storage: FileStorage): Services {
   const clock = { getNowMs: getSimulatedNowMs };
@@ -63,5 +64,6 @@ export function createPreviewServices(storage: FileStorage): Services {
     stamper: createCanvasStamper(),
     glance: createGlanceStandIn(files),
     shortcuts: createShortcutsStandIn(),
+    voiceInput: createVoiceInputStandIn(),
   };
 }

@@ -28,6 +28,7 @@ import { createSpeechService } from './speech';
 import { createStamperService } from './stamper';
 import { createSystemService } from './system';
 import { createTileSource } from './tileSource';
+import { createVoiceInputService } from './voiceInput';
 
 export function createPlatformServices(): Services {
   const files = createFilesService();
@@ -62,5 +63,6 @@ export function createPlatformServices(): Services {
     stamper: createStamperService(),
     glance: createGlanceService(files),
     shortcuts: createShortcutsService(),
+    voiceInput: createVoiceInputService(),
   };
 }

@@ -27,6 +27,7 @@ import type { SpeechService } from './speech';
 import type { StamperService } from './stamper';
 import type { SystemService } from './system';
 import type { TileSource } from './tileSource';
+import type { VoiceInputService } from './voiceInput';
 
 /** Everything that touches the device. */
 export type Services = {
@@ -59,4 +60,5 @@ export type Services = {
   stamper: StamperService;
   glance: GlanceService;
   shortcuts: ShortcutsService;
+  voiceInput: VoiceInputService;
 };

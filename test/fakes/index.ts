@@ -29,6 +29,7 @@ import { createFakeRecognizer } from './recognizer';
 import { createFakeSpeech } from './speech';
 import { createFakeStamper } from './stamper';
 import { createFakeTileSource } from './tileSource';
+import { createFakeVoiceInput } from './voiceInput';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -65,5 +66,6 @@ export function createFakeServices() {
     stamper: createFakeStamper(),
     glance: createFakeGlance(),
     shortcuts: createFakeShortcuts(),
+    voiceInput: createFakeVoiceInput(),
   };
 }

@@ -20,6 +20,7 @@ export const MORE_SECTIONS: MoreSection[] = [
     key: 'field',
     rows: [
       { key: 'tools', icon: 'tools', route: 'Tools' },
+      { key: 'assistant', icon: 'message-text-outline', route: 'Assistant' },
       { key: 'finder', icon: 'camera-marker-outline', route: 'Finder' },
     ],
   },
