@@ -22,6 +22,8 @@ export const LABEL_SIZE = { width: 132, height: 52 };
 export const ARROW_SIZE = 56;
 
 const MAX_LABEL_COUNT = 10;
+/** After this many points without room the view counts as full, which bounds the cost of a frame. */
+const MAX_FAILED_PLACEMENTS = 100;
 const GAP = 6;
 const MIN_STEM_LENGTH = 22;
 const ROW_HEIGHT = LABEL_SIZE.height + GAP;
@@ -60,7 +62,8 @@ export function computeFrame({ sightings, target, lens }: FinderScene, attitude:
   function addSighting({ point, direction }: Sighting): boolean {
     const anchor = projectDirection(direction, attitude, lens);
     if (anchor === null) return false;
-    const corner = labels.length < MAX_LABEL_COUNT ? findLabelCorner(anchor, labels, lens) : null;
+    const hasRoom = labels.length < MAX_LABEL_COUNT && unlabelledCount < MAX_FAILED_PLACEMENTS;
+    const corner = hasRoom ? findLabelCorner(anchor, labels, lens) : null;
     if (corner) labels.push({ id: point.id, anchor, x: corner.x, y: corner.y });
     else unlabelledCount += 1;
     return true;
