@@ -76,7 +76,7 @@ export const scenes: Scene[] = [
     async setUp(app) {
       await downloadSampleRegion(app);
       await recordSampleTrack(app, 'Ridge walk', { hasGap: true, isStopped: false });
-      await app.waitForIdle();
+      await app.openTab('Map');
     },
   },
 ];

@@ -28,8 +28,8 @@ type RecordingOptions = { daysAgo?: number; hasGap?: boolean; isStopped?: boolea
  * Records a walk from the start position through the app's own stores, turning the simulated clock as it goes.
  * It ends `daysAgo` days ago, and leaves the simulated user at its end. Returns the track's id.
  */
-export function recordSampleTrack(
-  { evaluate }: Pick<AppDriver, 'evaluate'>,
+export async function recordSampleTrack(
+  { evaluate, openTab }: Pick<AppDriver, 'evaluate' | 'openTab'>,
   name: keyof typeof WALKS,
   { daysAgo = 0, hasGap = false, isStopped = true }: RecordingOptions = {},
 ): Promise<string> {
@@ -38,6 +38,8 @@ export function recordSampleTrack(
     noise: NOISE_MODELS['correlated over 30 s, 3 m'],
     startTimeMs: 0,
   }).filter((_, second) => second % FIX_INTERVAL_S === 0 && !isInGap(second));
+  // A visible map would redraw for each point.
+  await openTab('More');
   return evaluate(
     async ({ runtime, services, simulator }, walk) => {
       const { tracks, location } = runtime.stores;

@@ -15,6 +15,7 @@ import { FigureRow } from './FigureRow';
 import { GuidanceArrow } from './GuidanceArrow';
 import { GuidanceOptionsSheet } from './GuidanceOptionsSheet';
 import { useGuidanceFigures } from './useGuidanceFigures';
+import { useIsCompact } from './useIsCompact';
 import { useStopGuidance } from './useStopGuidance';
 
 type PlanProps = { plan: GuidancePlan; pointIndex: number };
@@ -65,29 +66,28 @@ function GuidanceReadout(): ReactElement {
   );
 }
 
-function TargetTitle({ plan, pointIndex }: PlanProps): ReactElement {
-  const { t, i18n } = useTranslation('guidance');
-  const { position, precisionDigits = 5 } = plan.points[pointIndex];
-  const options = limitPrecision(useFormatOptions(), { precisionDigits });
+function PlanCaption({ plan, pointIndex }: PlanProps): ReactElement | null {
+  const { t } = useTranslation('guidance');
+  if (plan.kind === 'point') return null;
   return (
-    <View style={styles.title}>
-      {plan.kind !== 'point' && (
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {plan.kind === 'route'
-            ? t('routePoint', { name: plan.name, number: pointIndex + 1, total: plan.points.length })
-            : t('backtrackOf', { name: plan.name })}
-        </Text>
-      )}
-      <Text variant="section" numberOfLines={2}>
-        {getPointName(i18n, plan, pointIndex)}
-      </Text>
-      <GridText position={position} options={options} size="small" color="textSecondary" />
-    </View>
+    <Text variant="caption" color="textSecondary" numberOfLines={2}>
+      {plan.kind === 'route'
+        ? t('routePoint', { name: plan.name, number: pointIndex + 1, total: plan.points.length })
+        : t('backtrackOf', { name: plan.name })}
+    </Text>
   );
 }
 
+function TargetGrid({ plan, pointIndex }: PlanProps): ReactElement {
+  const { position, precisionDigits = 5 } = plan.points[pointIndex];
+  const options = limitPrecision(useFormatOptions(), { precisionDigits });
+  return <GridText position={position} options={options} size="small" color="textSecondary" />;
+}
+
 function ActiveGuidance({ plan, pointIndex }: PlanProps): ReactElement {
-  const { t } = useTranslation(['guidance', 'common']);
+  const { t, i18n } = useTranslation(['guidance', 'common']);
+  // Where the title has little room, its details move below the figures.
+  const isCompact = useIsCompact();
   const stopGuidance = useStopGuidance();
   const hasArrived = useAppStore('guidance', (state) => state.progress.hasArrived);
   const isOffRoute = useAppStore('guidance', (state) => state.progress.isOffRoute);
@@ -98,7 +98,13 @@ function ActiveGuidance({ plan, pointIndex }: PlanProps): ReactElement {
       <Card tone={hasArrived ? 'success' : runningTone} isPadded={false} style={styles.card}>
         <Row isWrapping gap={spacing.sm} style={styles.header}>
           <GuidanceArrow />
-          <TargetTitle plan={plan} pointIndex={pointIndex} />
+          <View style={styles.title}>
+            {!isCompact && <PlanCaption plan={plan} pointIndex={pointIndex} />}
+            <Text variant="section" numberOfLines={2}>
+              {getPointName(i18n, plan, pointIndex)}
+            </Text>
+            {!isCompact && <TargetGrid plan={plan} pointIndex={pointIndex} />}
+          </View>
           <Row gap={0}>
             <IconButton icon="tune-variant" label={t('options')} onPress={() => setIsSheetVisible(true)} />
             <IconButton
@@ -109,6 +115,8 @@ function ActiveGuidance({ plan, pointIndex }: PlanProps): ReactElement {
           </Row>
         </Row>
         <GuidanceReadout />
+        {isCompact && <TargetGrid plan={plan} pointIndex={pointIndex} />}
+        {isCompact && <PlanCaption plan={plan} pointIndex={pointIndex} />}
       </Card>
       <BackgroundNotice />
       <GuidanceOptionsSheet
