@@ -18,8 +18,10 @@ import { readFolders } from './folderRepository';
 import { readLayers } from './layerRepository';
 import { readLocalGrids } from './localGridRepository';
 import { readPhotos } from './photoRepository';
+import { readReckoning } from './reckoningRepository';
 import { readRoutes } from './routeRepository';
 import { readSettings } from './settingsRepository';
+import { readTeams } from './teamRepository';
 import { readTracks } from './trackRepository';
 import { readWaypoints } from './waypointRepository';
 
@@ -42,6 +44,8 @@ async function readValidRecords(transaction: SqlExecutor): Promise<RecordCounts>
   if (!layers.some(({ id }) => id === DEFAULT_LAYER_ID)) throw new Error('The default layer is missing.');
   assertValidSettings(await readSettings(transaction));
   await readLocalGrids(transaction, await readCustomDatums(transaction));
+  await readTeams(transaction);
+  await readReckoning(transaction);
 
   return {
     waypoints: z.array(waypointSchema).parse(await readWaypoints(transaction)).length,
