@@ -73,7 +73,9 @@ it('explains that automatic sync is unavailable without cloud storage, and still
 it('asks for the directory again when access to it has ended', async () => {
   const [alex] = await startTeam(['Alex']);
   jest.spyOn(alex.services.directories, 'listFiles').mockRejectedValue(new Error('Access is denied.'));
-  await openTeamScreen(alex);
+  await renderApp({ services: alex.services });
+  expect(await screen.findByText('Ridge party is not syncing')).toBeVisible();
+  await pressButton('Review');
   expect(await screen.findByText(/The cloud folder cannot be opened/)).toBeVisible();
 });
 

@@ -16,12 +16,14 @@ export function TeamRow({ team }: { team: Team }): ReactElement {
   const isInTeam = ({ teamId }: { teamId: string | null }): boolean => teamId === team.id;
   const waypointCount = useAppStore('waypoints', (state) => state.waypoints.filter(isInTeam).length);
   const deletionCount = useAppStore('teams', (state) => state.deletionNotices.filter(isInTeam).length);
+  const failure = useAppStore('teams', (state) => state.reportsByTeamId[team.id]?.failure);
   const syncTimeText = useSyncTimeText(team.lastSyncAt);
   const counts = joinCaption(
     t('memberCount', { count: countActiveMembers(team) }),
     t('waypoints:count', { count: waypointCount }),
   );
   const warnings = [
+    ...(failure ? [t('sync.stopped', { name: team.name })] : []),
     ...(deletionCount > 0 ? [t('deletions.report', { count: deletionCount })] : []),
     ...(team.hasUnsentChanges ? [t('sync.unsent')] : []),
   ];
