@@ -14,6 +14,16 @@ const config: ExpoConfig = {
   backgroundColor: '#000000',
   ios: {
     bundleIdentifier: 'app.romer.navigator',
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      // The app's own defaults, and those that it shares with its widgets. CocoaPods adds each library's entries.
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
     infoPlist: {
       ...IOS_DOCUMENT_INFO_PLIST,
       // Voice guidance continues with the screen off.
@@ -74,6 +84,7 @@ const config: ExpoConfig = {
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
     './plugins/withAndroidBackupDisabled',
+    './plugins/glance',
     './plugins/withICloudBackupExcluded',
     './plugins/withMlKitMetricsBlocked',
   ],
