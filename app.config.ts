@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { ANDROID_DOCUMENT_INTENT_FILTERS, IOS_DOCUMENT_INFO_PLIST } from './plugins/documentTypes';
+import { PERMISSION_PROMPT_LOCALES, PERMISSION_PROMPTS } from './plugins/permissionPrompts';
 
 const config: ExpoConfig = {
   name: 'Romer',
@@ -12,6 +13,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/icon.png',
   backgroundColor: '#000000',
+  locales: PERMISSION_PROMPT_LOCALES,
   ios: {
     bundleIdentifier: 'app.romer.navigator',
     privacyManifests: {
@@ -46,6 +48,7 @@ const config: ExpoConfig = {
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
     blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -58,27 +61,36 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission:
-          'Romer uses the camera to read coordinates and QR codes and to take photos. Pictures stay on this device.',
-        microphonePermission: false,
+        cameraPermission: PERMISSION_PROMPTS.camera,
+        microphonePermission: PERMISSION_PROMPTS.microphone,
         recordAudioAndroid: false,
       },
     ],
     [
       'expo-image-picker',
-      { photosPermission: 'Romer opens only the photos that you choose.', microphonePermission: false },
+      { photosPermission: PERMISSION_PROMPTS.photos, microphonePermission: PERMISSION_PROMPTS.microphone },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Romer shows your grid, guides you and records tracks. Your location stays on this phone.',
+        locationWhenInUsePermission: PERMISSION_PROMPTS.location,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: './assets/icons/notification.png',
       },
     ],
-    ['expo-sensors', { motionPermission: 'Romer uses the motion sensors for the compass.' }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: PERMISSION_PROMPTS.microphone,
+        speechRecognitionPermission: PERMISSION_PROMPTS.speechRecognition,
+        androidSpeechServicePackages: ['com.google.android.as'],
+      },
+    ],
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_PROMPT_LOCALES) }],
+    ['expo-sensors', { motionPermission: PERMISSION_PROMPTS.motion }],
     [
       'expo-build-properties',
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
