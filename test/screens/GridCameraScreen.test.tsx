@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeCamera } from '../fakes/camera';
 import { createFakeLocation, FAKE_POSITION } from '../fakes/location';
 import { createFakeOrientation } from '../fakes/orientation';
-import { describeWithExifTool, readExifTags } from '../support/exifTool';
+import { isExifToolSkipped, readExifTags } from '../support/exifTool';
 import { openMoreRow, pressButton, renderApp } from '../support/renderApp';
 
 async function openGridCamera(options: Parameters<typeof renderApp>[0] = {}) {
@@ -79,6 +79,8 @@ it('links to the settings when the camera is denied', async () => {
   await openGridCamera({ services: { camera: createFakeCamera({ permission: 'denied' }) } });
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeVisible();
 });
+
+const describeWithExifTool = isExifToolSkipped ? describe.skip : describe;
 
 describeWithExifTool('the shared file', () => {
   it('holds a position in the southern and western hemispheres', async () => {

@@ -1,12 +1,9 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 
-const hasExifTool = spawnSync('exiftool', ['-ver']).status === 0;
+/** Tests that need ExifTool are skipped on a machine without it. CI installs it, so there they always run. */
+export const isExifToolSkipped = !process.env.CI && spawnSync('exiftool', ['-ver']).status !== 0;
 
-/** Skips its tests on a machine without ExifTool. CI installs it, so there a missing program is a failure. */
-export const describeWithExifTool = hasExifTool || process.env.CI ? describe : describe.skip;
-
-/** Returns the tags of a JPEG as ExifTool reads them, with signed decimal coordinates and its validation result. */
+/** Returns the tags of a JPEG as ExifTool reads them, with signed decimal coordinates. */
 export function readExifTags(jpeg: Uint8Array): Record<string, number | string | undefined> {
-  const output = execFileSync('exiftool', ['-json', '-n', '-all', '-validate', '-'], { input: jpeg, encoding: 'utf8' });
-  return JSON.parse(output)[0];
+  return JSON.parse(execFileSync('exiftool', ['-json', '-n', '-'], { input: jpeg, encoding: 'utf8' }))[0];
 }

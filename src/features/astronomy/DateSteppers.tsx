@@ -9,7 +9,7 @@ import { formatDay } from './formatDay';
 const STEPPERS = [
   {
     unit: 'Day',
-    fields: { weekday: 'long', day: 'numeric' },
+    fields: { day: 'numeric' },
     addSteps: (day: DayNumber, count: number) => day + count,
   },
   { unit: 'Month', fields: { month: 'long' }, addSteps: addMonths },

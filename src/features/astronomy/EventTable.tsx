@@ -21,6 +21,7 @@ const EVENT_ICONS: Record<Threshold, Record<Direction, IconName>> = {
 
 /** The time columns have a fixed width, so their text grows less than the names beside them. */
 const MAX_TIME_SCALE = 1.15;
+const COLUMN_GAP = 6;
 
 function EventRow({ event, almanac }: { event: SkyEvent; almanac: Almanac }): ReactElement {
   const { t } = useTranslation('astronomy');
@@ -28,7 +29,7 @@ function EventRow({ event, almanac }: { event: SkyEvent; almanac: Almanac }): Re
   const timeMs = roundToMinute(event.timeMs, almanac.span);
   const isTwilight = threshold === 'civil' || threshold === 'nautical';
   return (
-    <Row accessible style={styles.row}>
+    <Row accessible gap={COLUMN_GAP} style={styles.row}>
       <Icon
         name={EVENT_ICONS[threshold][direction]}
         size={iconSizes.medium}
@@ -58,7 +59,7 @@ export function EventTable({ almanac, events, notes }: EventTableProps): ReactEl
     <View>
       {events.length > 0 && (
         <TextScaleLimit max={MAX_TIME_SCALE}>
-          <Row style={styles.header}>
+          <Row gap={COLUMN_GAP} style={styles.header}>
             <Text variant="label">{[...offsetNames].join(' → ')}</Text>
             <View style={styles.zuluColumn}>
               <Text variant="label">{t('zulu')}</Text>
@@ -75,7 +76,7 @@ export function EventTable({ almanac, events, notes }: EventTableProps): ReactEl
       {notes.map((note, index) => (
         <Fragment key={note}>
           {events.length + index > 0 && <Divider />}
-          <Row style={styles.row}>
+          <Row gap={COLUMN_GAP} style={styles.row}>
             <Icon name="information-outline" size={iconSizes.medium} color="primary" />
             <Text variant="bodyStrong" style={styles.name}>
               {t(`note.${note}`)}
@@ -91,6 +92,6 @@ const styles = StyleSheet.create({
   header: { justifyContent: 'flex-end', paddingVertical: spacing.sm },
   row: { minHeight: 44, paddingVertical: spacing.xs },
   name: { flex: 1 },
-  localColumn: { width: 56, alignItems: 'flex-end' },
-  zuluColumn: { width: 64, alignItems: 'flex-end' },
+  localColumn: { width: 54, alignItems: 'flex-end' },
+  zuluColumn: { width: 62, alignItems: 'flex-end' },
 });

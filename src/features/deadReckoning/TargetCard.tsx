@@ -34,12 +34,9 @@ export function TargetCard({ origin, target, paceCountPer100m, onWalk }: TargetC
         <View accessible style={styles.figures}>
           <Text variant="label">{target.name ? t('target.to', { name: target.name }) : t('target.title')}</Text>
           <Text variant="readoutSmall">
-            {joinCaption(
-              paces > 0 && formatDisplayBearing(bearing).text,
-              formatDistance(distanceM).text,
-              t('paceTotal', { count: paces }),
-            )}
+            {joinCaption(paces > 0 && formatDisplayBearing(bearing).text, formatDistance(distanceM).text)}
           </Text>
+          <Text variant="rowTitle">{t('paceTotal', { count: paces })}</Text>
           <PlaceGrid place={target} />
         </View>
         <IconButton icon="close" label={t('target.remove')} onPress={() => void setTarget(null)} />

@@ -1,17 +1,16 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createLens } from '../../lib/finder/projection';
 import type { Fix } from '../../lib/location/fix';
 import { useServices } from '../../services/ServicesContext';
 import { DarkThemeScope, spacing } from '../../theme';
-import { Banner, TextScaleLimit } from '../../ui';
+import { TextScaleLimit } from '../../ui';
 import { CameraPreview } from '../camera/CameraPreview';
 import type { CameraAccess } from '../camera/useCameraAccess';
+import { CompassNotices } from '../compass/CompassNotices';
 import { LocationNotice } from '../location/LocationNotice';
 import { useFix } from '../location/useLocation';
-import { useOrientationStatus } from '../orientation/useHeading';
 import { useViewSize } from '../scan/useViewSize';
 import { FinderOverlay } from './FinderOverlay';
 import { FinderPanel } from './FinderPanel';
@@ -25,9 +24,7 @@ export function FinderView(props: FinderViewProps): ReactElement | null {
 }
 
 function FinderViewAtFix({ access, points, fix }: FinderViewProps & { fix: Fix }): ReactElement {
-  const { t } = useTranslation('finder');
   const { camera } = useServices();
-  const needsCalibration = useOrientationStatus() === 'calibrate';
   const [rangeLimitM, setRangeLimitM] = useState(Infinity);
   const [measuredSize, onLayout] = useViewSize();
   const windowSize = useWindowDimensions();
@@ -48,7 +45,7 @@ function FinderViewAtFix({ access, points, fix }: FinderViewProps & { fix: Fix }
         <View style={styles.notices}>
           <TextScaleLimit max={1.3}>
             <LocationNotice />
-            {needsCalibration && <Banner tone="warning" icon="compass-off-outline" message={t('calibrate')} />}
+            <CompassNotices />
           </TextScaleLimit>
         </View>
       </View>

@@ -15,13 +15,14 @@ import { usePhotoActions } from './usePhotoActions';
 
 type PhotoDetailProps = { photo: Photo; onShowNewer?: () => void; onShowOlder?: () => void };
 
-function PhotoCaption({ photo: { position, headingDeg } }: { photo: Photo }): ReactElement {
+function PhotoCaption({ photo: { position, headingDeg, takenAt } }: { photo: Photo }): ReactElement {
   const { t } = useTranslation('gridCamera');
   const options = useFormatOptions();
   const { describeDatum } = useCoordinateNames();
   const { formatBearing } = useFormatters();
   return (
     <View style={styles.caption}>
+      <Text variant="coordinateSmall">{formatDateTimeGroup(takenAt)}</Text>
       {position && <GridText size="row" position={position} options={options} />}
       <Text variant="caption" color="textSecondary" align="center">
         {position
@@ -63,7 +64,7 @@ export function PhotoDetail({ photo, onShowNewer, onShowOlder }: PhotoDetailProp
   );
   return (
     <Screen
-      title={time}
+      title={t('photos')}
       isScrollable={false}
       isPadded={false}
       actions={[

@@ -4,7 +4,8 @@ import { type Lens, placeEdgeArrow, placeHorizon, projectDirection, type ScreenP
 import type { Sighting } from './sightings';
 
 /** `anchor` is where the point is in the picture; `x` and `y` are the top left corner of its label. */
-export type LabelPlacement = Point & { id: string; anchor: Point };
+type Placement = Point & { anchor: Point };
+export type LabelPlacement = Placement & { id: string };
 
 export type FinderFrame = {
   labels: LabelPlacement[];
@@ -23,7 +24,7 @@ export const ARROW_SIZE = 56;
 
 const MAX_LABEL_COUNT = 10;
 /** After this many points without room the view counts as full, which bounds the cost of a frame. */
-const MAX_FAILED_PLACEMENTS = 100;
+const MAX_FAILED_PLACEMENTS = 50;
 const GAP = 6;
 const MIN_STEM_LENGTH = 22;
 const ROW_HEIGHT = LABEL_SIZE.height + GAP;
@@ -44,13 +45,22 @@ function isOccupied(x: number, y: number, corners: readonly Point[]): boolean {
   return false;
 }
 
-function findLabelCorner(anchor: Point, corners: readonly Point[], lens: Lens): Point | null {
-  const x = Math.max(0, Math.min(anchor.x - LABEL_SIZE.width / 2, lens.width - LABEL_SIZE.width));
-  for (const offset of ROW_OFFSETS) {
-    const y = anchor.y + offset;
-    if (y >= 0 && y + LABEL_SIZE.height <= lens.height && !isOccupied(x, y, corners)) return { x, y };
-  }
-  return null;
+/** Whether the stem of `stemOwner` passes behind `label`, where it would look like that label's own. */
+function isStemCovered(stemOwner: Placement, label: Placement): boolean {
+  const { anchor } = stemOwner;
+  if (anchor.x < label.x || anchor.x > label.x + LABEL_SIZE.width) return false;
+  return Math.min(anchor.y, stemOwner.y) < label.y + LABEL_SIZE.height && Math.max(anchor.y, stemOwner.y) > label.y;
+}
+
+/** Takes the first free row in which no stem is covered, or else the first free row. */
+function placeLabel(anchor: Point, labels: readonly Placement[], lens: Lens): Placement | null {
+  const x = Math.max(GAP, Math.min(anchor.x - LABEL_SIZE.width / 2, lens.width - LABEL_SIZE.width - GAP));
+  const candidates = ROW_OFFSETS.map((offset) => ({ anchor, x, y: anchor.y + offset })).filter(
+    ({ y }) => y >= 0 && y + LABEL_SIZE.height <= lens.height && !isOccupied(x, y, labels),
+  );
+  const hasClearStems = (candidate: Placement): boolean =>
+    labels.every((label) => !isStemCovered(candidate, label) && !isStemCovered(label, candidate));
+  return candidates.find(hasClearStems) ?? candidates.at(0) ?? null;
 }
 
 /** `attitude` is relative to true north. The target is labelled first. */
@@ -63,8 +73,8 @@ export function computeFrame({ sightings, target, lens }: FinderScene, attitude:
     const anchor = projectDirection(direction, attitude, lens);
     if (anchor === null) return false;
     const hasRoom = labels.length < MAX_LABEL_COUNT && unlabelledCount < MAX_FAILED_PLACEMENTS;
-    const corner = hasRoom ? findLabelCorner(anchor, labels, lens) : null;
-    if (corner) labels.push({ id: point.id, anchor, x: corner.x, y: corner.y });
+    const placement = hasRoom ? placeLabel(anchor, labels, lens) : null;
+    if (placement) labels.push({ ...placement, id: point.id });
     else unlabelledCount += 1;
     return true;
   }

@@ -138,6 +138,12 @@ describe('computeFrame', () => {
     expect(frame.labels.length + frame.unlabelledCount).toBe(50);
   });
 
+  it('hangs a label below its point when its stem would pass behind another label', () => {
+    const sightings = computeSightings(VIEWPOINT, [createPoint('near', 0, 500), createPoint('far', 10, 900)]);
+    const { labels } = computeFrame({ sightings, target: null, lens: LENS }, holdUpright(0));
+    expect(labels.map(({ y, anchor }) => y > anchor.y)).toEqual([false, true]);
+  });
+
   it('never overlaps two labels', () => {
     const pointArbitrary = fc.tuple(
       fc.integer({ min: -50, max: 50 }),

@@ -4,7 +4,7 @@ import { computeDistanceM } from '../../../src/lib/geodesy';
 import { type Capture, getPhotoMetadata, type PhotoMetadata } from '../../../src/lib/gridCamera/capture';
 import { insertExif } from '../../../src/lib/gridCamera/exif';
 import { createFix } from '../../fakes/location';
-import { describeWithExifTool, readExifTags } from '../../support/exifTool';
+import { isExifToolSkipped, readExifTags } from '../../support/exifTool';
 
 const JPEG = new Uint8Array(readFileSync('test/fixtures/gridCamera/gray.jpg'));
 const TAKEN_AT = Date.parse('2027-06-14T15:30:07Z');
@@ -12,6 +12,8 @@ const TAKEN_AT = Date.parse('2027-06-14T15:30:07Z');
 function readBack(metadata: Partial<PhotoMetadata>) {
   return readExifTags(insertExif(JPEG, { takenAt: TAKEN_AT, fix: null, trueHeadingDeg: null, ...metadata }));
 }
+
+const describeWithExifTool = isExifToolSkipped ? describe.skip : describe;
 
 describeWithExifTool('as ExifTool reads it', () => {
   it.each([
