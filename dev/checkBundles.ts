@@ -1,12 +1,16 @@
-/** Exports the Android and iOS bundles and fails if they hold development code. Usage: npm run check:bundles */
+/**
+ * Exports the Android and iOS bundles and fails if one holds development code or the other's modules.
+ * Usage: npm run check:bundles
+ */
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { findDevelopmentSources } from './findDevelopmentSources';
+import { findOtherPlatformSources, type Platform } from './findOtherPlatformSources';
 
 const PROJECT_DIRECTORY = path.dirname(__dirname);
-const PLATFORMS = ['android', 'ios'];
+const PLATFORMS: Platform[] = ['android', 'ios'];
 
 type ExportMetadata = { fileMetadata: Record<string, { bundle: string }> };
 
@@ -29,14 +33,20 @@ function exportBundles(outputDirectory: string): void {
   );
 }
 
-function checkBundle(platform: string, bundlePath: string): void {
+function checkBundle(platform: Platform, bundlePath: string): void {
   const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
   const developmentSources = findDevelopmentSources(sources, PROJECT_DIRECTORY);
   if (developmentSources.length > 0) {
     throw new Error(`The ${platform} bundle holds development code:\n${developmentSources.join('\n')}`);
   }
+  const otherPlatformSources = findOtherPlatformSources(sources, platform);
+  if (otherPlatformSources.length > 0) {
+    throw new Error(`The ${platform} bundle holds the other platform's modules:\n${otherPlatformSources.join('\n')}`);
+  }
   const sizeMb = (statSync(bundlePath).size / 1e6).toFixed(1);
-  console.log(`${platform}: ${sizeMb} MB, ${sources.length} modules, no development code`);
+  console.log(
+    `${platform}: ${sizeMb} MB, ${sources.length} modules, no development code or module of the other platform`,
+  );
 }
 
 const outputDirectory = path.join(PROJECT_DIRECTORY, 'dist');

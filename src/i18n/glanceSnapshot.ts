@@ -23,7 +23,7 @@ import { MAX_USABLE_ACCURACY_M } from '../lib/location/fix';
 import { limitFixPrecision, OLD_FIX_AGE_MS, STALE_FIX_AGE_MS } from '../lib/location/locationStatus';
 import type { Settings } from '../lib/settings';
 import { type Activity, getPointName } from './activityText';
-import { createCoordinateNames, joinCaption } from './coordinateNames';
+import { joinCaption } from './coordinateNames';
 import type { Formatters } from './formatters';
 import { createSpokenText } from './spokenText';
 
@@ -77,7 +77,7 @@ function describeGrid(input: SnapshotInput): Pick<GlanceSnapshot, 'grid' | 'spok
   const precisionDigits = limitFixPrecision(formatOptions.precisionDigits, isApproximate ? 'approximate' : 'fresh');
   const options = resolveFormatOptions(position, { ...formatOptions, precisionDigits });
   const parts = formatPositionParts(position, options);
-  const formatName = createCoordinateNames(i18n).getFormatName(options);
+  const localGridName = options.format === 'local' && options.localGrid?.name;
   const datum = getFormatDatum(options);
   const datumName = datum !== WGS84_DATUM && datum.name;
   const accuracy = formatters.formatAccuracy(accuracyM).text;
@@ -88,10 +88,11 @@ function describeGrid(input: SnapshotInput): Pick<GlanceSnapshot, 'grid' | 'spok
 
   const spokenParts = [
     createSpokenText(i18n, settings.unitSystem).speakGrid(joinPositionParts(parts)),
-    options.format === 'local' ? formatName : datumName,
+    localGridName || datumName,
   ];
+  const title = localGridName || joinCaption(parts.prefix, datumName) || i18n.t('glance:myGrid');
   return {
-    grid: { title: joinCaption(parts.prefix || formatName, datumName), url, reading, message: '' },
+    grid: { title, url, reading, message: '' },
     spokenGrid: i18n.t('glance:spokenGrid', { age: AGE_PLACEHOLDER, grid: spokenParts.filter(Boolean).join(', ') }),
   };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormatChips } from '../features/coordinates';
+import { useMarkRequest } from '../features/links/useMarkRequest';
 import { useLocationStatus, useReferencePosition } from '../features/location/useLocation';
 import { ButtonPair } from '../features/position/ButtonPair';
 import { DateTimeCard } from '../features/position/DateTimeCard';
@@ -21,6 +22,7 @@ export function PositionScreen(): ReactElement {
   const referencePosition = useReferencePosition();
   const { shareFix } = useSharePosition();
   const { saveOwnPosition, newWaypointSheet } = useSaveOwnPosition();
+  useMarkRequest(saveOwnPosition);
 
   function shareCurrentFix(): void {
     const { fix } = location.getState();

@@ -6,6 +6,7 @@ import { restartPreview } from '../restartPreview';
 import { simulator, type SimulatedPermission } from '../simulator/simulator';
 import { EventLog } from './EventLog';
 import { CheckboxField, PositionField, Select, SelectField, SliderField } from './fields';
+import { GlanceControls } from './GlanceControls';
 import { TeammateControls } from './TeammateControls';
 import { WalkControls } from './WalkControls';
 
@@ -57,6 +58,8 @@ export function Panel({ frame, onEraseData }: { frame: HTMLElement; onEraseData:
       <SelectField label="Camera" name="cameraPermission" options={PERMISSIONS} />
       <SelectField label="Microphone" name="microphonePermission" options={PERMISSIONS} />
       <SelectField label="Notifications" name="notificationPermission" options={PERMISSIONS} />
+      <h2>Widgets and watch</h2>
+      <GlanceControls />
       <h2>Teammate</h2>
       <TeammateControls />
       <h2>Phone</h2>

@@ -1,0 +1,38 @@
+import { Children, type CSSProperties, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { type FlexWidgetProps, TextWidget, type TextWidgetProps } from 'react-native-android-widget';
+
+import { AndroidWidget, type AndroidWidgetProps } from '../../../src/platform/widgets/AndroidWidget';
+
+function renderElement(node: ReactNode): ReactNode {
+  if (!isValidElement(node)) return null;
+  if (node.type === TextWidget) {
+    const { text, style, maxLines } = node.props as TextWidgetProps;
+    const fontFamily = style?.fontFamily ? 'monospace' : 'system-ui';
+    const whiteSpace = maxLines === 1 ? 'pre' : 'pre-wrap';
+    return <div style={{ ...(style as CSSProperties), fontFamily, whiteSpace, lineHeight: 1.32 }}>{text}</div>;
+  }
+  const { style, children } = node.props as FlexWidgetProps;
+  const size = style?.width === 'match_parent' ? { width: '100%', height: '100%', overflow: 'hidden' } : {};
+  return (
+    <div
+      style={{
+        display: 'flex',
+        flexDirection: 'column',
+        boxSizing: 'border-box',
+        ...(style as CSSProperties),
+        ...size,
+      }}
+    >
+      {Children.map(children, renderElement)}
+    </div>
+  );
+}
+
+/** Draws the element tree of the Android widget as HTML. */
+export function AndroidWidgetView({ onClick, ...props }: AndroidWidgetProps & { onClick: () => void }): ReactElement {
+  return (
+    <div role="link" style={{ ...props.size, cursor: 'pointer' }} onClick={onClick}>
+      {renderElement(AndroidWidget(props))}
+    </div>
+  );
+}
