@@ -19,9 +19,9 @@ export const MORE_SECTIONS: MoreSection[] = [
   {
     key: 'field',
     rows: [
-      { key: 'tools', icon: 'tools', route: 'Tools' },
+      { key: 'tools', icon: 'toolbox-outline', route: 'Tools' },
       { key: 'assistant', icon: 'message-text-outline', route: 'Assistant' },
-      { key: 'finder', icon: 'camera-marker-outline', route: 'Finder' },
+      { key: 'finder', icon: 'binoculars', route: 'Finder' },
     ],
   },
   {
