@@ -1,5 +1,5 @@
 import { mdiAlert, mdiClockOutline, mdiCrosshairs, mdiFlag, mdiWalk } from '@mdi/js';
-import { Children, type CSSProperties, type ReactNode } from 'react';
+import { type CSSProperties, Fragment, type ReactNode } from 'react';
 
 import type { Modifier, ViewNode } from './appleLayouts';
 
@@ -74,11 +74,13 @@ export function renderViewNode(node: ViewNode | null, nowMs: number): ReactNode 
       </div>
     );
   }
-  const children = ([props.children].flat() as (ViewNode | null)[]).map((child) => renderViewNode(child, nowMs));
+  const children = ([props.children].flat() as (ViewNode | null)[]).map((child, index) => (
+    <Fragment key={index}>{renderViewNode(child, nowMs)}</Fragment>
+  ));
   const axis: CSSProperties = type === 'HStack' ? { alignItems: 'center' } : { flexDirection: 'column' };
   return (
     <div className={className} style={{ display: 'flex', gap: props.spacing as number, ...axis, ...style }}>
-      {Children.toArray(children)}
+      {children}
     </div>
   );
 }

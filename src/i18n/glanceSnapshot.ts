@@ -50,6 +50,9 @@ const FIX_TIME_FORMAT: Intl.DateTimeFormatOptions = {
 
 const MINUTE_MS = 60_000;
 
+/** Without it, a right-to-left system draws the northing to the left of the easting. */
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
 function createReading(input: SnapshotInput, figures: string[], caption: string, fixTimeMs: number): CardReading {
   const { i18n, formatters, nowMs } = input;
   const ageMinutes = Math.floor((nowMs - fixTimeMs) / MINUTE_MS);
@@ -82,7 +85,7 @@ function describeGrid(input: SnapshotInput): Pick<GlanceSnapshot, 'grid' | 'spok
   const datumName = datum !== WGS84_DATUM && datum.name;
   const accuracy = formatters.formatAccuracy(accuracyM).text;
   const reading = {
-    ...createReading(input, [parts.easting, parts.northing].filter(Boolean), accuracy, timeMs),
+    ...createReading(input, [LEFT_TO_RIGHT_MARK + parts.easting, parts.northing].filter(Boolean), accuracy, timeMs),
     accessibilityLabel: joinCaption(spellPosition(position, options), datumName, accuracy),
   };
 

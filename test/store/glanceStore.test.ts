@@ -8,6 +8,7 @@ import { type RuntimeOptions, startRuntime } from '../support/startRuntime';
 
 const PLAN = createCoordinatePlan({ name: 'CP 1', position: computeDestination(WALK_START, 90, 250) });
 const INTERVAL_MS = 10_000;
+const LEFT_TO_RIGHT_MARK = '\u200e';
 
 async function startGlance({ services, settings }: RuntimeOptions = {}) {
   const surface = createFakeSurface(INTERVAL_MS);
@@ -52,7 +53,12 @@ describe('the grid', () => {
 
     expect((await receiveFix()).grid).toMatchObject({
       title: '30U VC',
-      reading: { figures: ['69933', '48228'], caption: '±4 m', fixTimeMs, staleAtMs: fixTimeMs + 30_000 },
+      reading: {
+        figures: [`${LEFT_TO_RIGHT_MARK}69933`, '48228'],
+        caption: '±4 m',
+        fixTimeMs,
+        staleAtMs: fixTimeMs + 30_000,
+      },
     });
   });
 
@@ -66,7 +72,7 @@ describe('the grid', () => {
 
   it('shows an approximate fix to 1 km', async () => {
     const { receiveFix } = await startGlance({ services: { location: createFakeLocation({ access: 'approximate' }) } });
-    expect((await receiveFix()).grid.reading?.figures).toEqual(['69', '48']);
+    expect((await receiveFix()).grid.reading?.figures).toEqual([`${LEFT_TO_RIGHT_MARK}69`, '48']);
   });
 
   it('is spoken digit by digit, with a placeholder for its age', async () => {
@@ -83,7 +89,7 @@ describe('the grid', () => {
     await startRuntime({ services });
 
     expect((await services.glance.requestSnapshot()).grid.reading).toMatchObject({
-      figures: ['69933', '48228'],
+      figures: [`${LEFT_TO_RIGHT_MARK}69933`, '48228'],
       fixTimeMs,
       minimumAgeText: 'Over 5 min old',
     });

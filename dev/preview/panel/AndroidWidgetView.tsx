@@ -7,9 +7,9 @@ function renderElement(node: ReactNode): ReactNode {
   if (!isValidElement(node)) return null;
   if (node.type === TextWidget) {
     const { text, style, maxLines } = node.props as TextWidgetProps;
-    const fontFamily = style?.fontFamily ? 'monospace' : 'system-ui';
+    const font = style?.fontFamily ? { fontFamily: 'monospace', fontWeight: 'bold' } : { fontFamily: 'system-ui' };
     const whiteSpace = maxLines === 1 ? 'pre' : 'pre-wrap';
-    return <div style={{ ...(style as CSSProperties), fontFamily, whiteSpace, lineHeight: 1.32 }}>{text}</div>;
+    return <div style={{ ...(style as CSSProperties), ...font, whiteSpace, lineHeight: 1.32 }}>{text}</div>;
   }
   const { style, children } = node.props as FlexWidgetProps;
   const size = style?.width === 'match_parent' ? { width: '100%', height: '100%', overflow: 'hidden' } : {};
