@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -19,9 +20,19 @@ const CORNERS: FrameCorner[] = [
   { horizontal: 'left', vertical: 'bottom' },
 ];
 const HANDLE_SIZE = 22;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** In screen points, along each axis. */
+const ADJUST_STEP = 24;
+
+/** A screen reader's increment moves the corner outwards, and its decrement inwards. */
+function getAdjustDelta({ horizontal, vertical }: FrameCorner, actionName: string): Point {
+  const step = actionName === 'increment' ? ADJUST_STEP : -ADJUST_STEP;
+  return { x: horizontal === 'right' ? step : -step, y: vertical === 'bottom' ? step : -step };
+}
 
 /** Dims the map outside the frame. Only the handles take touches, so the map still pans and zooms under it. */
 export function SelectionFrameView({ frame, size, onMoveCorner }: SelectionFrameViewProps): ReactElement {
+  const { t } = useTranslation('regions');
   const styles = useStyles();
   const edges = {
     left: Math.round(frame.left * size.width),
@@ -40,7 +51,8 @@ export function SelectionFrameView({ frame, size, onMoveCorner }: SelectionFrame
       <View style={[styles.scrim, { left: right, right: 0, top, height }]} />
       <View style={[styles.outline, { left, top, width: right - left, height }]} />
       {CORNERS.map((corner) => {
-        const testId = `frame-${corner.vertical}-${corner.horizontal}`;
+        const cornerName = `${corner.vertical}-${corner.horizontal}` as const;
+        const testId = `frame-${cornerName}`;
         const pan = Gesture.Pan()
           .runOnJS(true)
           .minDistance(0)
@@ -52,7 +64,18 @@ export function SelectionFrameView({ frame, size, onMoveCorner }: SelectionFrame
         };
         return (
           <GestureDetector key={testId} gesture={pan}>
-            <View collapsable={false} testID={testId} style={[styles.touchArea, position]}>
+            <View
+              accessible
+              accessibilityRole="adjustable"
+              accessibilityLabel={t(`picker.corner.${cornerName}`)}
+              accessibilityActions={ADJUST_ACTIONS}
+              onAccessibilityAction={({ nativeEvent }) =>
+                onMoveCorner(corner, getAdjustDelta(corner, nativeEvent.actionName))
+              }
+              collapsable={false}
+              testID={testId}
+              style={[styles.touchArea, position]}
+            >
               <View style={styles.handle} />
             </View>
           </GestureDetector>
