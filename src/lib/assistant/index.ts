@@ -4,3 +4,4 @@ export { createNameIndex, type NameIndex } from './nameIndex';
 export * from './parseCommand';
 export * from './proposal';
 export type * from './types';
+export type { ExampleKey } from './vocabulary/types';

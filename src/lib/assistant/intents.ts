@@ -17,7 +17,7 @@ const ALLOWED_KINDS = {
   stopTrack: ['stop', 'stopTrack', 'track'],
   create: ['create', ...PLACE_KINDS],
   navigate: ['navigate', 'start', ...PLACE_KINDS],
-  locate: ['question', 'where', ...PLACE_KINDS],
+  locate: ['question', 'where', 'precision', ...PLACE_KINDS],
   measure: [
     'question',
     'where',
@@ -50,7 +50,7 @@ function readTarget(phrases: Phrase[], offset: Offset | null): Place | Refusal {
   const [first, second] = listMarkedMentions(phrases);
   if (!first) return { mention: null, offset };
   const hasOtherOrigin = offset && (hasUserInRole(phrases, 'from', 'of') || hasPhrase(phrases, 'here'));
-  const hasWrongRole = first.role === (offset ? 'to' : 'from');
+  const hasWrongRole = offset ? !first.canBeOrigin : first.role === 'from';
   return second || hasOtherOrigin || hasWrongRole ? UNCLEAR : { mention: first.mention, offset };
 }
 
@@ -119,7 +119,8 @@ function readPlaceCommand(phrases: Phrase[], offset: Offset | null, name: string
   // "My position is 100 m north of Cairn" is a statement.
   const isStatement = !isUser && hasPhrase(phrases, 'me') && !hasUserInRole(phrases, 'from', 'of') && offset;
   if (!asksForGrid || isCoordinate || isAboutUnnamedWaypoint || isStatement) return UNCLEAR;
-  return fitsIntent(phrases, 'locate') ? { command: { intent: 'locate', target } } : UNCLEAR;
+  const precisionDigits = selectPhrases(phrases, 'precision')[0]?.precisionDigits;
+  return fitsIntent(phrases, 'locate') ? { command: { intent: 'locate', target, precisionDigits } } : UNCLEAR;
 }
 
 function findUnknownWords(sentence: Sentence, phrases: Phrase[]): Refusal | undefined {

@@ -1,4 +1,4 @@
-import type { ParseError, ParseOptions } from '../coordinates';
+import type { ParseError, ParseOptions, PrecisionDigits } from '../coordinates';
 import type { AngleUnit, NorthReference } from '../settings';
 import type { Lexicon } from './lexicon';
 import type { NameIndex } from './nameIndex';
@@ -11,6 +11,7 @@ export type PhraseContent =
   | { kind: 'number'; figure: Figure }
   | { kind: 'length'; distance: Distance }
   | { kind: 'angle'; value: number; unit: AngleUnit }
+  | { kind: 'precision'; precisionDigits: PrecisionDigits }
   | { kind: 'compassPoint'; bearingDeg: number }
   | { kind: 'north'; north: NorthReference }
   | { kind: 'distanceUnit'; unit: DistanceUnit }

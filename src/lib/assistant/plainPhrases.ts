@@ -1,6 +1,7 @@
 import type { Phrase, PhraseContent, Sentence } from './phrase';
 import { hasConcept, type Token } from './tokens';
 
+const PRECISIONS = [1, 2, 3, 4, 5] as const;
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
 /** Reads "1 200" as one number in the languages that write it so, unless the first part can end a new name. */
@@ -21,6 +22,8 @@ function readQuantity(sentence: Sentence, startIndex: number): Phrase | undefine
   if (value === null || !unit || unit.isAfterPause) return undefined;
   const span = { startIndex, endIndex: unitIndex + 1 };
   if (unit.angleUnit) return { kind: 'angle', value, unit: unit.angleUnit, ...span };
+  const precisionDigits = hasConcept(unit, 'figures') && PRECISIONS.find((digits) => digits * 2 === value);
+  if (precisionDigits) return { kind: 'precision', precisionDigits, ...span };
   if (!unit.distanceUnit) return undefined;
 
   // "A mile and a half".

@@ -1,8 +1,8 @@
-import { findNeighbour, selectPhrases, type Phrase, type PhraseKind } from './phrase';
+import { findNeighbour, hasPhrase, selectPhrases, type Phrase, type PhraseKind } from './phrase';
 import type { Mention } from './types';
 
 export type Role = 'to' | 'at' | 'from' | 'of';
-export type MarkedMention = { mention: Mention; role: Role | null };
+export type MarkedMention = { mention: Mention; role: Role | null; canBeOrigin: boolean };
 
 const ROLES: Role[] = ['to', 'at', 'from', 'of'];
 /** Can stand between an adposition and its noun: "from the waypoint Cairn". */
@@ -14,11 +14,13 @@ function getRole(phrases: Phrase[], phrase: Phrase): Role | null {
   return ROLES.find((role) => role === kind) ?? null;
 }
 
+/** Without an adposition, an origin has to follow its offset: "move Cairn 50 m north" names no origin. */
 export function listMarkedMentions(phrases: Phrase[]): MarkedMention[] {
-  return selectPhrases(phrases, 'mention').map((phrase) => ({
-    mention: phrase.mention,
-    role: getRole(phrases, phrase),
-  }));
+  return selectPhrases(phrases, 'mention').map((phrase) => {
+    const role = getRole(phrases, phrase);
+    const isAfterOffset = findNeighbour(phrases, phrase, -1, ['waypoint', 'position'])?.kind === 'length';
+    return { mention: phrase.mention, role, canBeOrigin: role === null ? isAfterOffset : role !== 'to' };
+  });
 }
 
 /** Whether the command has "from me", "to here" or the like, with one of `roles`. */
@@ -30,7 +32,8 @@ export function hasUserInRole(phrases: Phrase[], ...roles: Role[]): boolean {
 export function hasDanglingAdposition(phrases: Phrase[]): boolean {
   return selectPhrases(phrases, ...ROLES).some((adposition) => {
     const noun = findNeighbour(phrases, adposition, 1, [...DETERMINER_KINDS, ...ROLES]);
-    if (!noun) return true;
+    // A question may end in one: "what grid am I at".
+    if (!noun) return adposition.kind !== 'at' || !hasPhrase(phrases, 'question', 'where');
     if (adposition.kind === 'from') return !PLACE_KINDS.includes(noun.kind);
     return adposition.kind === 'of' && ![...PLACE_KINDS, 'length'].includes(noun.kind);
   });

@@ -30,7 +30,8 @@ export type AnswerUnits = { north?: NorthReference; angleUnit?: AngleUnit; dista
 
 export type PlaceCommand =
   | { intent: 'create'; target: Place; name: string | null }
-  | { intent: 'navigate' | 'locate'; target: Place }
+  | { intent: 'navigate'; target: Place }
+  | { intent: 'locate'; target: Place; precisionDigits?: PrecisionDigits }
   | { intent: 'measure'; target: Place; origin: Place; units: AnswerUnits };
 
 export type Command = PlaceCommand | { intent: 'startTrack' } | { intent: 'stopTrack' };

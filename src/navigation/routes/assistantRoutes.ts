@@ -1,5 +1,8 @@
+import { AssistantScreen } from '../../screens/AssistantScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
-export type AssistantParamList = Record<never, undefined>;
+export type AssistantParamList = { Assistant: undefined };
 
-export const assistantRoutes: RouteDefinitions<AssistantParamList> = {};
+export const assistantRoutes: RouteDefinitions<AssistantParamList> = {
+  Assistant: { getComponent: () => AssistantScreen, isFullScreen: true },
+};

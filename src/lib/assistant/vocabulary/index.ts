@@ -3,9 +3,20 @@ import type { Language } from '../../settings';
 import type { Vocabulary } from './types';
 
 const LOADERS: Record<Language, () => { vocabulary: Vocabulary }> = {
+  ar: () => require('./ar'),
+  de: () => require('./de'),
   en: () => require('./en'),
-} as Record<Language, () => { vocabulary: Vocabulary }>;
+  es: () => require('./es'),
+  fr: () => require('./fr'),
+  ja: () => require('./ja'),
+  ko: () => require('./ko'),
+  pl: () => require('./pl'),
+  pt: () => require('./pt'),
+  ru: () => require('./ru'),
+  tr: () => require('./tr'),
+  uk: () => require('./uk'),
+};
 
 export function loadVocabulary(language: Language): Vocabulary {
-  return (LOADERS[language] ?? LOADERS.en)().vocabulary;
+  return LOADERS[language]().vocabulary;
 }

@@ -36,6 +36,8 @@ export type Concept =
   | 'and'
   | 'decimalPoint'
   | 'article'
+  // As in "six figure grid".
+  | 'figures'
   | 'negation'
   | 'filler';
 
