@@ -20,6 +20,10 @@ export type Angle = {
   end: number;
 };
 
+/** Degrees without the leading zero, as in "51.5, -.12". In "38 .8895" the point belongs to the number before it. */
+export const BARE_FRACTION = /\.(?<=(?:^|[-+,;:=(\n]|[,;:=(A-Z] |\.\d{1,12} )\.)\d+(?![\d.]|[A-Z] ?[A-Z])/.source;
+
+const DEGREES_FRACTION = compilePattern(BARE_FRACTION, /°?/);
 const NUMBER = compilePattern(/(\d+)(?:[.,](\d+))?(?!\.?\d)/);
 const FRACTION_AFTER_MARK = compilePattern(/\.(\d+)(?!\.?\d)/);
 const POINT_SEPARATED = compilePattern(/(\d{1,3})\.(\d\d)\.(\d{2,4})(?:[.,](\d+))?(?!\.?\d)/);
@@ -61,6 +65,14 @@ function readPointSeparatedAngles(text: string, index: number): Angle[] {
   return [{ fields, decimalCount, style: 'punctuation', isClosed: true, end: getMatchEnd(match) }];
 }
 
+function readBareFractions(text: string, index: number): Angle[] {
+  const match = matchAt(DEGREES_FRACTION, text, index);
+  if (!match) return [];
+  const fraction = match[0].replace(/\D/g, '');
+  const style = match[0].endsWith('°') ? 'marks' : 'spaces';
+  return [{ fields: [`0.${fraction}`], decimalCount: fraction.length, style, isClosed: true, end: getMatchEnd(match) }];
+}
+
 /** Adds the number to `previous` as its next field; undefined when the number has the mark of another field. */
 function appendField(previous: Angle | undefined, number: RegExpExecArray, separator: string): Angle | undefined {
   const text = number.input;
@@ -91,6 +103,7 @@ function appendField(previous: Angle | undefined, number: RegExpExecArray, separ
 
 /** Returns every angle that starts at `index`, longest first: "52 40" is one angle or the first of two. */
 export function readAngles(text: string, index: number): Angle[] {
+  if (text[index] === '.') return readBareFractions(text, index);
   const degrees = matchAt(NUMBER, text, index);
   if (!degrees) return readPointSeparatedAngles(text, index);
   if (degrees[1].length > MAXIMUM_DEGREE_DIGITS) {

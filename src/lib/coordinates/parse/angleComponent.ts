@@ -21,11 +21,13 @@ export type AngleComponent = {
   end: number;
 };
 
-const LATITUDE_WORDS = 'Latitude Latitud Latitudine Lat Breite Breitengrad Широта 緯度 纬度 위도 Y';
-const LONGITUDE_WORDS = 'Longitude Longitud Longitudine Long Lon Lng Länge Längengrad Долгота 経度 经度 경도 X';
+const LATITUDE_WORDS =
+  'Latitude|Latitud|Latitudine|Lat|GPS Latitude|Breite|Breitengrad|Breedtegraad|Szerokość|Enlem|Lintang|Широта|خط العرض|अक्षांश|緯度|纬度|위도|φ|Y';
+const LONGITUDE_WORDS =
+  'Longitude|Longitud|Longitudine|Long|Lon|Lng|GPS Longitude|Länge|Längengrad|Lengtegraad|Długość|Boylam|Bujur|Долгота|Довгота|خط الطول|देशांतर|経度|经度|경도|λ|X';
 
 const [LATITUDE_WORD, LONGITUDE_WORD] = [LATITUDE_WORDS, LONGITUDE_WORDS].map((words) =>
-  joinWords(normalizeText(words).text.split(' ')),
+  joinWords(normalizeText(words).text.split('|')),
 );
 export const AXIS_WORD = `(?:(${LATITUDE_WORD})|${LONGITUDE_WORD})${WORD_END}`;
 
@@ -34,10 +36,11 @@ const LETTER_AHEAD = /(?![\0-@]|$)/;
 
 const AXIS_LABEL = compilePattern(AXIS_WORD, /(?: ?\((?:°?[NE]|°|DEG|DD)\))?[."']?\s?[:=]?\s?["']?/);
 const TRAILING_AXIS_LABEL = compilePattern(/ (?![XY])/, AXIS_WORD);
-const HEMISPHERE_PREFIX = compilePattern(LETTER_AHEAD, `(${HEMISPHERE_WORDS})${WORD_END}`, /[.:]? ?/);
+const HEMISPHERE_PREFIX = compilePattern(/\(?/, LETTER_AHEAD, `(${HEMISPHERE_WORDS})${WORD_END}`, /\)?[.:]? ?/);
 const HEMISPHERE_SUFFIX = compilePattern(' ?', LETTER_AHEAD, `(${HEMISPHERE_WORDS})${WORD_END}`);
+const PARENTHESIZED_SUFFIX = compilePattern(/ ?\(([NSEW])(?=\))/);
 const NMEA_SUFFIX = compilePattern(/,([NSEW])/, WORD_END);
-const SIGN = compilePattern(/[-+] ?/);
+const SIGN = compilePattern(/[-+] ?|MINUS /);
 const SIGN_CONTEXT = /[,;:=(] ?$/;
 
 function getAxis(labelMatch: RegExpExecArray): Axis {
@@ -47,6 +50,7 @@ function getAxis(labelMatch: RegExpExecArray): Axis {
 function classifySign(match: RegExpExecArray | null): Sign {
   if (!match) return 'none';
   if (match[0][0] === '+') return 'plus';
+  if (match[0][0] === 'M') return 'minus';
   const before = match.input.slice(Math.max(0, match.index - 2), match.index);
   if (match[0].length > 1) return SIGN_CONTEXT.test(before) ? 'minus' : 'dash';
   return /[A-Z]$/.test(before) ? 'dash' : 'minus';
@@ -58,6 +62,7 @@ function listEndings(component: AngleComponent, text: string): AngleComponent[] 
   if (component.hemisphere === undefined) {
     const suffix =
       matchAt(HEMISPHERE_SUFFIX, text, component.end) ??
+      matchAt(PARENTHESIZED_SUFFIX, text, component.end) ??
       (component.angle.style === 'compact' ? matchAt(NMEA_SUFFIX, text, component.end) : null);
     if (suffix) {
       const end = getMatchEnd(suffix);
@@ -72,7 +77,7 @@ function listEndings(component: AngleComponent, text: string): AngleComponent[] 
 
 /** Returns every component that starts at `start`, longest first. */
 export function readAngleComponents(text: string, start: number): AngleComponent[] {
-  const startsWithDigit = text[start] >= '0' && text[start] <= '9';
+  const startsWithDigit = (text[start] >= '0' && text[start] <= '9') || text[start] === '.';
   const label = startsWithDigit ? null : matchAt(AXIS_LABEL, text, start);
   const prefixStart = label ? getMatchEnd(label) : start;
   const prefix = startsWithDigit ? null : matchAt(HEMISPHERE_PREFIX, text, prefixStart);

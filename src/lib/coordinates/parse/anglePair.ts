@@ -2,12 +2,13 @@
 import type { Angle } from './angle';
 import { AXIS_WORD, readAngleComponents, type AngleComponent } from './angleComponent';
 import type { Evidence } from './candidate';
-import { getEnglishDirection, HEMISPHERE_WORDS, isLatitudeDirection, listDirectionPairs } from './hemispheres';
+import { getCertainDirection, HEMISPHERE_WORDS, isLatitudeDirection, listDirectionPairs } from './hemispheres';
 import { compilePattern, matchAt, TOKEN_END, WORD_END } from './patterns';
 
 export type AnglePair = { first: AngleComponent; second: AngleComponent; separator: string };
 
-const SEPARATOR = compilePattern(/["']?\s?(?:[,;/|&]\s?)?(?:AND\s)?["']?/);
+const CONJUNCTION = /(?:AND|BY|ET|UND|(?<=[A-Z] )Y)/.source;
+const SEPARATOR = compilePattern(/(?:["']|(?<=\([NSEW])\))?\s?(?:[,;/|&]\s?)?/, `(?:${CONJUNCTION}\\s)?`, /["']?/);
 /** After a hemisphere or before one, a hyphen is not a sign. */
 const DASH_SEPARATOR = compilePattern(/ ?- ?(?=[A-Z])|(?<=[A-Z])-|(?<=[A-Z]) - /);
 /** More of a number or another mark after the pair means that its second angle was not read whole. */
@@ -16,7 +17,7 @@ const FURTHER_FIELD = compilePattern(/ ?\S{0,2}\d/);
 const SENTENCE_END = compilePattern(/ ?(?:$|[\n,;.)])/);
 
 /** These two only rule out most text early: a word after the first number must be a unit, hemisphere or label. */
-const WORD_IN_PAIR = `(?:[DOM]|DEG|GRAD|AND|${AXIS_WORD}|(?:${HEMISPHERE_WORDS})${WORD_END})`;
+const WORD_IN_PAIR = `(?:[DOM]|DEG|GRAD|${CONJUNCTION}|${AXIS_WORD}|(?:${HEMISPHERE_WORDS})${WORD_END})`;
 const TWO_NUMBERS = compilePattern(
   /\D{0,24}\d+(?:\.\d+|(?!\.\d))(?!\d)[^0-9A-Z]{0,8}/,
   `(?:\\d|(?=${WORD_IN_PAIR})\\D{1,40}\\d)`,
@@ -50,8 +51,8 @@ function isDistinctive({ style, decimalCount, fields }: Angle): boolean {
 }
 
 function areHemispheresCompatible({ first, second }: AnglePair): boolean {
-  const firstDirection = first.hemisphere && getEnglishDirection(first.hemisphere);
-  const secondDirection = second.hemisphere && getEnglishDirection(second.hemisphere);
+  const firstDirection = first.hemisphere && getCertainDirection(first.hemisphere);
+  const secondDirection = second.hemisphere && getCertainDirection(second.hemisphere);
   // One hemisphere counts only on its usual axis; otherwise it is the next or the previous word.
   if (!second.hemisphere) return Boolean(firstDirection && isLatitudeDirection(firstDirection));
   if (!first.hemisphere) return Boolean(secondDirection && !isLatitudeDirection(secondDirection));

@@ -5,11 +5,15 @@ import { compilePattern, getMatchEnd, matchAt, TOKEN_END } from './patterns';
 /** `isSplit` tells whether easting and northing were written apart. */
 export type DigitGroups = SquareDigits & { end: number; isSplit: boolean };
 
-const SEPARATOR = /\s?[-/,]?\s?/;
-const FIRST_GROUP = compilePattern(SEPARATOR, /(?:E:?\s?)?(\d+)/);
-const SECOND_GROUP = compilePattern(/(?:\s?M?E)?/, SEPARATOR, /(?:N:?\s?)?(\d+)(?:\s?M?N)?/, TOKEN_END);
+const SEPARATOR = /\s?[-/,_]?\s?/;
+const FIRST_GROUP = compilePattern(SEPARATOR, /(?:E(?:ASTING)?:?\s?)?(\d+)/);
+const SECOND_GROUP = compilePattern(/(?:\s?M?E)?/, SEPARATOR, /(?:N(?:ORTHING)?:?\s?)?(\d+)(?:\s?M?N)?/, TOKEN_END);
 const SECOND_GROUP_AFTER_POINT = compilePattern(/\.(\d{4,5})/, TOKEN_END);
-const FOUR_GROUPS = compilePattern(/\s?(\d{2,3}) (\d\d) (\d{2,3}) (\d\d)/, TOKEN_END, /(?! ?[0-9A-Z])/);
+const FOUR_GROUPS = compilePattern(
+  /\s?(\d{2,3} \d\d|\d\d \d{3}) (\d{2,3} \d\d|\d\d \d{3})/,
+  TOKEN_END,
+  /(?! ?[0-9A-Z])/,
+);
 const GROUP_END = compilePattern(TOKEN_END);
 const FOLLOWING_WORD = compilePattern(/ ?[A-Z]/);
 
@@ -21,17 +25,25 @@ function splitGroup(digits: string, end: number): DigitGroups {
   return { easting: digits.slice(0, eastingLength), northing: digits.slice(eastingLength), end, isSplit: false };
 }
 
-/** Reads "23 48 06 48" and "234 87 064 83". */
+/** Reads "23 48 06 48", "23 487 06 483" and "234 87 064 83". */
 function readFourGroups(text: string, index: number): DigitGroups | undefined {
   const match = matchAt(FOUR_GROUPS, text, index);
-  if (!match || match[1].length !== match[3].length) return undefined;
-  return { easting: match[1] + match[2], northing: match[3] + match[4], end: getMatchEnd(match), isSplit: true };
+  if (!match || match[1].length !== match[2].length || match[1].indexOf(' ') !== match[2].indexOf(' '))
+    return undefined;
+  return {
+    easting: match[1].replace(' ', ''),
+    northing: match[2].replace(' ', ''),
+    end: getMatchEnd(match),
+    isSplit: true,
+  };
 }
 
 /** Whether the number after an even group is a count or the next line's text, as in "2306 2 pax". */
 function isUnrelatedNumber(first: string, second: RegExpExecArray): boolean {
   const lengthDifference = Math.abs(first.length - second[1].length);
   if (first.length > COMPLETE_GROUP_LENGTH) return true;
+  // A full UTM easting and northing after the square must not be read as a six-figure reference.
+  if (first.length === COMPLETE_GROUP_LENGTH && second[1].length > COMPLETE_GROUP_LENGTH) return false;
   if (first.length % 2 === 1 || lengthDifference === 0) return false;
   if (first.length === COMPLETE_GROUP_LENGTH || /^[,\n]/.test(second[0])) return true;
   return lengthDifference >= 2 && matchAt(FOLLOWING_WORD, second.input, getMatchEnd(second)) !== null;

@@ -1,6 +1,7 @@
 // Walks the text once and asks each reader, in order of precedence, at every place where a coordinate can start.
 import type { Position } from '../../geodesy/types';
 import type { PositionFormat } from '../types';
+import { BARE_FRACTION } from './angle';
 import { AXIS_WORD } from './angleComponent';
 import type { Candidate, Reader, ReaderContext } from './candidate';
 import { readGeoref, readMaidenhead } from './graticuleReaders';
@@ -13,6 +14,7 @@ import { readMgrs, readMgrsWithFiveAsBand, readPolarMgrs } from './mgrsReader';
 import { readBareGrid, readLetteredGrid } from './partialGridReader';
 import { compilePattern, getMatchEnd, LETTERS, matchAt, WORD_END } from './patterns';
 import { isNearAny } from './proximity';
+import { readSpelledMgrs } from './spelledMgrsReader';
 import type { ParseOptions } from './types';
 import { readMetricGrid, readUps, readUtm } from './utmReader';
 
@@ -27,6 +29,7 @@ const NOTATIONS: Notation[] = [
   { read: readLink, formats: ANGLE_FORMATS, openings: ['keyword'] },
   { read: readMgrs, formats: ['mgrs', 'usng'], openings: ['number'] },
   { read: readMgrsWithFiveAsBand, formats: ['mgrs', 'usng'], openings: ['number'] },
+  { read: readSpelledMgrs, formats: ['mgrs', 'usng'], openings: ['number'] },
   { read: readUtm, formats: ['utm'], openings: ['number'] },
   { read: readUps, formats: ['utm'], openings: ['letters'] },
   { read: readMaidenhead, formats: ['maidenhead'], openings: ['letters'] },
@@ -48,12 +51,12 @@ const KEYWORD_NOTATIONS = listNotations('keyword');
 const WORD_NOTATIONS = listNotations('letters', 'keyword');
 
 const KEYWORD = compilePattern(
-  `[-+]|${LINK_OPENING}|${METRIC_AXIS_WORD}|${AXIS_WORD}|(?:${HEMISPHERE_WORDS})${WORD_END}`,
+  `[-+.]|MINUS |${LINK_OPENING}|${METRIC_AXIS_WORD}|${AXIS_WORD}|(?:${HEMISPHERE_WORDS})${WORD_END}`,
 );
 const MAXIMUM_LETTER_COUNT = 4;
 
 /** A word (with any apostrophe), a number (with any decimals or time fields), a sign, or a CJK or Hangul character. */
-const TOKEN = new RegExp(`[${LETTERS}]+(?:'[A-Z]+)?|\\d+(?:[.:]\\d+)*|[-+\\u3400-\\uD7A3]`, 'g');
+const TOKEN = new RegExp(`[${LETTERS}]+(?:'[A-Z]+)?|\\d+(?:[.:]\\d+)*|${BARE_FRACTION}|[-+\\u3400-\\uD7A3]`, 'g');
 const WORD_CHARACTER = /[0-9A-Z]/;
 /** The minutes or seconds of an angle that could not be read are not the start of another. */
 const AFTER_ANGLE_MARK = compilePattern(/(?<=\d[°'"])/);

@@ -7,8 +7,21 @@ const DIRECTIONS: Direction[] = ['N', 'S', 'E', 'W'];
 
 /** Normalized spellings of north, south, east and west, separated by "|". The first language that fits is the default. */
 const LANGUAGES: Record<string, [north: string, south: string, east: string, west: string]> = {
-  english: ['N|NORTH', 'S|SOUTH', 'E|EAST', 'W|WEST'],
+  english: ['N|NORTH|NORTH LATITUDE', 'S|SOUTH|SOUTH LATITUDE', 'E|EAST|EAST LONGITUDE', 'W|WEST|WEST LONGITUDE'],
   german: ['N|NORD|NÖRDLICH', 'S|SÜD|SUED|SÜDLICH', 'O|OST|ÖSTLICH', 'W|WEST|WESTLICH'],
+  germanPhrases: [
+    'N. BR.|NÖRDLICHER BREITE',
+    'S. BR.|SÜDLICHER BREITE',
+    'Ö. L.|ÖSTLICHER LÄNGE',
+    'W. L.|WESTLICHER LÄNGE',
+  ],
+  frenchPhrases: ['DE LATITUDE NORD', 'DE LATITUDE SUD', 'DE LONGITUDE EST', 'DE LONGITUDE OUEST'],
+  spanishPhrases: [
+    'LATITUD NORTE|DE LATITUD NORTE',
+    'LATITUD SUR|DE LATITUD SUR',
+    'LONGITUD ESTE|DE LONGITUD ESTE',
+    'LONGITUD OESTE|DE LONGITUD OESTE',
+  ],
   dutch: ['N|NB|NOORD', 'Z|ZB|ZUID', 'O|OL|OOST', 'W|WL|WEST'],
   frenchItalian: ['N|NORD', 'S|SUD', 'E|EST', 'O|W|OUEST|OVEST'],
   spanishPortuguese: ['N|NORTE', 'S|SUR|SUL', 'E|L|ESTE|LESTE', 'O|W|OESTE'],
@@ -24,6 +37,8 @@ const LANGUAGES: Record<string, [north: string, south: string, east: string, wes
   chineseJapanese: ['北|北緯|北纬', '南|南緯|南纬', '東|东|東経|東經|东经', '西|西経|西經|西经'],
   korean: ['북위', '남위', '동경', '서경'],
 };
+
+const MINIMUM_WORD_LENGTH = 3;
 
 function getWordKey(word: string): string {
   return word.replace(/[ .]/g, '');
@@ -42,8 +57,15 @@ export function isLatitudeDirection(direction: Direction): boolean {
   return direction === 'N' || direction === 'S';
 }
 
-export function getEnglishDirection(word: string): Direction | undefined {
-  return DICTIONARIES[0].get(word);
+/** Returns the meaning of an English word or letter, or of another language's whole word for south or west. */
+export function getCertainDirection(word: string): Direction | undefined {
+  const key = getWordKey(word);
+  const englishDirection = DICTIONARIES[0].get(key);
+  if (englishDirection || key.length < MINIMUM_WORD_LENGTH) return englishDirection;
+  // North and east are the default, and "EST" is also a time zone.
+  return DICTIONARIES.map((dictionary) => dictionary.get(key)).find(
+    (direction) => direction === 'S' || direction === 'W',
+  );
 }
 
 /** Returns each distinct meaning of the two words in a language that has both, and in which they name both axes. */

@@ -1,2 +1,3 @@
+export { isLinkReading } from './linkReader';
 export { MAX_TEXT_LENGTH, parseCoordinates } from './parseCoordinates';
 export type * from './types';

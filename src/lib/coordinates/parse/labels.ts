@@ -13,7 +13,10 @@ const LABEL_GROUPS: { formats: PositionFormat[]; words: string[] }[] = [
   { formats: ['georef'], words: ['GEOREF', 'GEO REF'] },
   { formats: ['maidenhead'], words: ['MAIDENHEAD', 'LOCATOR', 'QTH', 'QRA'] },
   { formats: ['bng'], words: ['BNG', 'NGR', 'OSGR', 'OS', 'OS GRID', 'OS GRID REF', 'OS REF', 'BRITISH GRID'] },
-  { formats: GRID_FORMATS, words: ['GR', 'GRID', 'GRID REF', 'GRID REFERENCE', 'GRID SQUARE'] },
+  {
+    formats: GRID_FORMATS,
+    words: ['GR', 'G.R', 'GRID', 'GRID NO', 'GRID NUMBER', 'GRID REF', 'GRID REFERENCE', 'GRID SQUARE'],
+  },
   {
     formats: ANGLE_FORMATS,
     words: [

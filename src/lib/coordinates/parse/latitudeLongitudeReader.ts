@@ -6,7 +6,8 @@ import type { AngleComponent } from './angleComponent';
 import { judgePair, readAnglePair, type AnglePair } from './anglePair';
 import { addInterpretation, createCandidate, createRefusal, getPrecisionDigits } from './candidate';
 import type { Attempt, Candidate, ReaderContext } from './candidate';
-import { getEnglishDirection, isLatitudeDirection, listDirectionPairs, type Direction } from './hemispheres';
+import { getCertainDirection, isLatitudeDirection, listDirectionPairs, type Direction } from './hemispheres';
+import { compilePattern, matchAt } from './patterns';
 import { isNearAny } from './proximity';
 
 type DirectedAngle = { angle: Angle; direction: Direction };
@@ -18,8 +19,13 @@ const FORMATS: AngleFormat[] = ['dd', 'ddm', 'dms'];
 const MARKS = ['°', '′', '″'];
 const METRES_PER_DEGREE = 111_120;
 
-/** Well-known text, and a heading such as "Lon/Lat:". */
-const LONGITUDE_FIRST_CONTEXT = /(?:POINT ?[ZM]{0,2} ?\(|(?:LON|LONG|LNG|LONGITUDE) ?[/,] ?LAT(?:ITUDE)?\)?[:=]?)\s?$/;
+const LONGITUDE_FIRST_HEADING = /(?:LON|LONG|LNG|LONGITUDE) ?[/,]? ?LAT(?:ITUDE)?/.source;
+/** Well-known text, KML, and a heading such as "Lon/Lat:". */
+const LONGITUDE_FIRST_CONTEXT = new RegExp(
+  `(?:POINT ?[ZM]{0,2} ?\\(|<COORDINATES>|${LONGITUDE_FIRST_HEADING}\\)? ?[:=]? ?\\(?)\\s?$`,
+);
+/** A heading that another number follows belongs to that number. */
+const LONGITUDE_FIRST_NOTE = compilePattern(/\)? ?\(?/, LONGITUDE_FIRST_HEADING, /(?![A-Z]|\W{0,5}\d)/);
 /** GeoJSON arrays have the longitude first, and those of map libraries often the latitude. */
 const ARRAY_CONTEXT = /\[\s?$/;
 const GEOJSON_CONTEXT = /COORDINATES": ?\[\s?$/;
@@ -100,7 +106,8 @@ function listHemisphereAttempts(pair: AnglePair, context: ReaderContext): Attemp
 /** An unlabelled pair has its latitude first; the other order is offered where its context or position suggests it. */
 function listSignedAttempts(pair: AnglePair, context: ReaderContext, start: number): Attempt[] {
   const before = context.text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
-  if (LONGITUDE_FIRST_CONTEXT.test(before) || GEOJSON_CONTEXT.test(before))
+  const hasNote = matchAt(LONGITUDE_FIRST_NOTE, context.text, pair.second.end) !== null;
+  if (hasNote || LONGITUDE_FIRST_CONTEXT.test(before) || GEOJSON_CONTEXT.test(before))
     return listAttempts(pair, ['E', 'N'], context);
 
   const isNear = ({ result }: Attempt): boolean => !!result.position && isNearAny(result.position, context.origins);
@@ -112,7 +119,7 @@ function listSignedAttempts(pair: AnglePair, context: ReaderContext, start: numb
 }
 
 function getWrittenDirection({ hemisphere, axis }: AngleComponent, fallback: Direction): Direction {
-  return (hemisphere && getEnglishDirection(hemisphere)) || (axis ? (axis === 'latitude' ? 'N' : 'E') : fallback);
+  return (hemisphere && getCertainDirection(hemisphere)) || (axis ? (axis === 'latitude' ? 'N' : 'E') : fallback);
 }
 
 export function readLatitudeLongitude(context: ReaderContext, start: number): Candidate | undefined {

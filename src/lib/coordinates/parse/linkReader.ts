@@ -4,11 +4,17 @@ import { readLatitudeLongitude } from './latitudeLongitudeReader';
 import { readMgrs } from './mgrsReader';
 import { normalizeText } from './normalizeText';
 import { compilePattern, getMatchEnd, matchAt } from './patterns';
+import type { CoordinateReading } from './types';
 
-export const LINK_OPENING = /(?:[A-Z]{2,20}:\/\/|WWW\.|GEO:|MAPS\.)/.source;
+export const LINK_OPENING =
+  /(?:[A-Z]{2,20}:\/\/|WWW\.|GEO:|MAPS\.|(?:GOOGLE|BING|YANDEX|OPENSTREETMAP|OSM)\.[A-Z.]{2,6}\/)/.source;
 const LINK = compilePattern(LINK_OPENING, /[^\s<>]+/);
 
 const NUMBER = /([-+]?\d{1,3}(?:\.\d+)?)(?!\d)/.source;
+
+const GEO_URI_SCHEME = 'geo:';
+/** About a centimetre. */
+const GEO_URI_DECIMALS = 7;
 
 type NumberPattern = { pattern: RegExp; isLongitudeFirst?: boolean };
 
@@ -16,6 +22,11 @@ type NumberPattern = { pattern: RegExp; isLongitudeFirst?: boolean };
 const MARKER_PATTERNS: NumberPattern[] = [
   { pattern: new RegExp(`!3D${NUMBER}!4D${NUMBER}`) },
   { pattern: new RegExp(`[?&#]MLAT=${NUMBER}&MLON=${NUMBER}`) },
+  { pattern: new RegExp(`[?&#]MLON=${NUMBER}&MLAT=${NUMBER}`), isLongitudeFirst: true },
+  { pattern: new RegExp(`[?&]SP=POINT\\.${NUMBER}_${NUMBER}`) },
+  // The last stop of a route is its destination.
+  { pattern: new RegExp(`/MAPS/DIR/(?:[^/@]{0,80}/){1,10}${NUMBER},[+ ]?${NUMBER}/?(?:@|\\?|DATA=|$)`) },
+  { pattern: new RegExp(`^[^?]{0,30}2GIS\\..{0,200}?[/=]${NUMBER},${NUMBER}`), isLongitudeFirst: true },
   { pattern: new RegExp(`^[^?]{0,30}YANDEX\\..*?(?:[?&]PT|\\[POINT\\])=${NUMBER},${NUMBER}`), isLongitudeFirst: true },
   { pattern: new RegExp(`^[^?]{0,30}YANDEX\\..*?[?&]LL=${NUMBER},${NUMBER}`), isLongitudeFirst: true },
 ];
@@ -69,13 +80,23 @@ function findPlaceText(link: string): Candidate | undefined {
   return undefined;
 }
 
+function toLinkReading(reading: CoordinateReading): CoordinateReading {
+  const { latitude, longitude } = reading.position;
+  const numbers = [latitude, longitude].map((degrees) => degrees.toFixed(GEO_URI_DECIMALS).replace(/\.?0+$/, ''));
+  return { ...reading, format: 'dd', text: GEO_URI_SCHEME + numbers.join(',') };
+}
+
+export function isLinkReading({ text }: Pick<CoordinateReading, 'text'>): boolean {
+  return text.startsWith(GEO_URI_SCHEME);
+}
+
 export function readLink({ text }: ReaderContext, start: number): Candidate | undefined {
   const match = matchAt(LINK, text, start);
   if (!match) return undefined;
   const link = decodeLink(match[0]);
   const end = getMatchEnd(match);
   const candidate = findNumbers(link, MARKER_PATTERNS) ?? findPlaceText(link) ?? findNumbers(link, VIEW_PATTERNS);
-  if (candidate) return { ...candidate, end, evidence: 'strong' };
+  if (candidate) return { ...candidate, readings: candidate.readings.map(toLinkReading), end, evidence: 'strong' };
   // "geo:51.5, -0.12" with a space is a label and a pair.
   if (/^GEO:[-+\d.]+,$/.test(link)) return undefined;
   return createRefusal(end, 'strong', { code: 'linkWithoutCoordinates', values: {} });

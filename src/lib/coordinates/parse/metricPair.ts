@@ -14,7 +14,7 @@ export type MetricPair = GridPoint & {
 type Axis = 'E' | 'N';
 type MetricValue = { text: string; end: number; axis?: Axis };
 
-export const METRIC_AXIS_WORD = /(?:EASTING|NORTHING|EAST|NORTH|RECHTSWERT|HOCHWERT|[ENXY])(?![A-Z])/.source;
+export const METRIC_AXIS_WORD = /(?:EASTING|NORTHING|EAST|NORTH|OST|NORD|RECHTSWERT|HOCHWERT|[ENOXY])(?![A-Z])/.source;
 const AXIS_PREFIX = `${METRIC_AXIS_WORD}\\s?[:=]?\\s?`;
 const AXIS_SUFFIX = /(?: ?(EAST(?:ING)?|NORTH(?:ING)?|[EN]))?(?![A-Z])/;
 const MILLIONS = /\d{1,2}[,. ']\d{3}[,. ']\d{3}/.source;
@@ -27,10 +27,11 @@ const UNIT = /(?: ?M(?![A-DF-MO-Z]))?/;
 const PREFIXED_VALUE = compilePattern(AXIS_PREFIX, `((?:(?<= )-)?${WHOLE_METRES})`, FRACTION, UNIT);
 const SUFFIXED_VALUE = compilePattern(`(${WHOLE_METRES})`, FRACTION, UNIT, AXIS_SUFFIX);
 const UNSEPARATED_PAIR = compilePattern(/(\d{6,7})(\d{7})(?![0-9A-Z])/);
-const SEPARATOR = compilePattern(/\s?[-,;/]?\s?/);
+/** Garmin receivers show "UTM" at the start of the northing's line. */
+const SEPARATOR = compilePattern(/\s?(?:[-,;/]|UTM)?\s?/);
 
 /** By initial. X and Y are absent: X is the easting in most countries, and the northing on Gauss-Krüger maps. */
-const AXES: Record<string, Axis | undefined> = { E: 'E', R: 'E', N: 'N', H: 'N' };
+const AXES: Record<string, Axis | undefined> = { E: 'E', O: 'E', R: 'E', N: 'N', H: 'N' };
 
 function readValue(text: string, index: number): MetricValue | undefined {
   const match = matchAt(PREFIXED_VALUE, text, index) ?? matchAt(SUFFIXED_VALUE, text, index);

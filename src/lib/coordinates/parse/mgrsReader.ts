@@ -10,7 +10,7 @@ import { isOnlyFormat } from './labels';
 import { compilePattern, getMatchEnd, matchAt, WORD_END } from './patterns';
 import type { CoordinateMatch } from './types';
 
-const SEPARATOR = /(\s?[-/,]?\s?)/;
+const SEPARATOR = /(\s?[-/,_]?\s?(?:SQUARE:? )?|\.)/;
 const ZONE_AND_SQUARE = compilePattern(/(\d\d?)[ -]?([A-Z])/, SEPARATOR, /([A-Z]{2})/);
 const ZONE_WITH_FIVE = compilePattern(/(\d\d)5 ?([A-Z]{2})/);
 const POLAR_SQUARE = compilePattern(/([ABYZ])[ -]?([A-Z]{2})/, WORD_END);
@@ -51,7 +51,8 @@ export function readMgrs(context: ReaderContext, start: number): Candidate | und
   const [written, zoneText, band, separator, square] = match;
   const zone = Number(zoneText);
   const lettersEnd = getMatchEnd(match);
-  const digits = readDigitGroups(context.text, lettersEnd);
+  const isPointSeparated = separator === '.' && context.text[lettersEnd] === '.';
+  const digits = readDigitGroups(context.text, isPointSeparated ? lettersEnd + 1 : lettersEnd);
   if (!digits) {
     if (!matchAt(LETTERS_END, context.text, lettersEnd)) return undefined;
     return createRefusal(lettersEnd, 'weak', { code: 'missingDigits', values: { square } });

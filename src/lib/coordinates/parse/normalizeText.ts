@@ -28,7 +28,10 @@ const INVISIBLE = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/;
 
 /** Anything that upper-casing alone does not normalize. */
 const IRREGULAR_CHARACTER = /[^ -_a-~°\n]/g;
-const MERGEABLE_PAIR = /\s\s|''/;
+const MERGEABLE_PAIR = /\s\s|''|["\\]"|Â°/;
+
+/** Two apostrophes, a quotation mark escaped for CSV or JSON, and a degree sign in UTF-8 read as Latin-1. */
+const MERGED_MARKS: Record<string, string | undefined> = { "''": '"', '""': '"', '\\"': '"', 'Â°': '°' };
 
 /** Returns the standard form of one UTF-16 unit, or an empty string for an invisible one. */
 export function normalizeCharacter(character: string): string {
@@ -46,8 +49,9 @@ export function normalizeCharacter(character: string): string {
 }
 
 /** Returns the one character that stands for two adjacent ones, if there is one. */
-function mergeCharacters(first: string | undefined, second: string): string | undefined {
-  if (first === "'" && second === "'") return '"';
+function mergeCharacters(first: string, second: string): string | undefined {
+  const mark = MERGED_MARKS[first + second];
+  if (mark) return mark;
   if ((first !== ' ' && first !== '\n') || (second !== ' ' && second !== '\n')) return undefined;
   return first === '\n' ? first : second;
 }
@@ -61,7 +65,7 @@ export function normalizeText(source: string): NormalizedText {
   const sourceIndices: number[] = [];
   for (let index = 0; index < source.length; index++) {
     const character = normalizeCharacter(source[index]);
-    const merged = mergeCharacters(characters[characters.length - 1], character);
+    const merged = mergeCharacters(characters[characters.length - 1] ?? '', character);
     if (merged !== undefined) {
       characters[characters.length - 1] = merged;
     } else if (character !== '') {

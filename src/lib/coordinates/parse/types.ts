@@ -12,8 +12,8 @@ export type CoordinateReading = {
   format: PositionFormat;
   position: Position;
   /**
-   * The reading in standard spelling. It parses to `position` without a reference position, on the input datum or,
-   * for a map link, on WGS 84.
+   * The reading in standard spelling. It parses to `position` on the input datum, without a reference position. For a
+   * map link it is a `geo:` URI, which names the same position on every input datum.
    */
   text: string;
   /** The step of the last written digit, as the nearest grid precision. */

@@ -22,10 +22,14 @@ import { isNearAny, sortByDistance } from './proximity';
 /** `letter` is a band, N or S, or a hemisphere's name. `zone` is null for UPS. */
 type WrittenZone = { zone: number | null; letter?: string };
 
-const HEMISPHERE_NAME = /(?:NORTH|SOUTH)(?:ERN)?(?: HEMISPHERE)?/.source;
+const HEMISPHERE_NAME = /(?:NORTH|SOUTH)(?:ERN)?(?: HEMISPHERE)?|NORD|NORTE|S[UÜ]D|SU[RL]/.source;
 /** Tildes stand for the name of a datum. */
 const SEPARATOR = /\)?(?:,? \(?~+\)?)?\s?[-,;:/]?\s?/;
-const ZONE_WITH_LETTER = compilePattern(/(\d\d?),? ?\(?/, `(?:BAND:? )?(${HEMISPHERE_NAME}|[A-Z])`, SEPARATOR);
+const ZONE_WITH_LETTER = compilePattern(
+  /(\d\d?),? ?\(?/,
+  `(?:(?:BAND|HEMISPHERE):? )?(${HEMISPHERE_NAME}|[A-Z])`,
+  SEPARATOR,
+);
 const ZONE_ALONE = compilePattern(/(\d\d?)(?!\d)/, SEPARATOR);
 const POLAR_ZONE = compilePattern(`(?:UPS:? ?(${HEMISPHERE_NAME}|[NS])|([ABYZ]))`, WORD_END, SEPARATOR);
 const TRAILING_ZONE = compilePattern(
@@ -86,7 +90,15 @@ function listAttempts({ zone, letter }: WrittenZone, pair: MetricPair, datum?: D
   ];
 }
 
-function createUtmCandidate(zone: WrittenZone, pair: MetricPair, end: number, context: ReaderContext): Candidate {
+/** German surveys repeat the zone before the easting: "32U 32512345 5256789". */
+function removeZonePrefix(pair: MetricPair, { zone }: WrittenZone): MetricPair {
+  if (countWholeDigits(pair.eastingText) !== 8 || Math.floor(pair.eastingM / EASTING_LIMIT_M) !== zone) return pair;
+  const eastingText = pair.eastingText.slice(2);
+  return { ...pair, eastingText, eastingM: Number(eastingText) };
+}
+
+function createUtmCandidate(zone: WrittenZone, written: MetricPair, end: number, context: ReaderContext): Candidate {
+  const pair = removeZonePrefix(written, zone);
   const attempts = listAttempts(zone, pair, context.datum);
   const canBeSwapped = !pair.isLabelled && zone.letter !== undefined && zone.zone !== null;
   if (canBeSwapped && pair.eastingM >= EASTING_LIMIT_M && pair.northingM < EASTING_LIMIT_M) {
