@@ -22,6 +22,17 @@ export const scenes: Scene[] = [
   createScene('refused', '18S AJ 234 064'),
   createScene('ambiguous', '18S 300000 4300000'),
   createScene('partial-grid', 'GR 712479'),
+  {
+    name: 'convert-old-position',
+    async setUp({ openTab, fill, simulate, waitForText }) {
+      await openTab('Convert');
+      await fill('Coordinate', 'GR 712479');
+      await waitForText('30U VC 712 479');
+      await simulate({ gps: 'searching' });
+      await simulate({ clockOffsetMs: 40 * 60_000 });
+      await waitForText(/your last position/);
+    },
+  },
   createScene('several', 'RV 30U VC 7125 4790\nLZ 30U VC 7210 4655\nCP 30U AC 721 465'),
   createScene('named-datum', '30U VC 7125 4790 ED50'),
   createScene('format-sheet', LONDON, /^Input format/),

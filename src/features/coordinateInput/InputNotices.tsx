@@ -2,31 +2,50 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getReadingDatum } from '../../lib/conversion';
-import { usesOldLettering } from '../../lib/coordinates';
-import { isOutsideDatumArea } from '../../lib/geodesy';
+import { usesOldLettering, type CoordinateReading } from '../../lib/coordinates';
+import { isOutsideDatumArea, type Datum } from '../../lib/geodesy';
 import { Banner, OptionSheet } from '../../ui';
 import { useCoordinateNames, useDatumList } from '../coordinates';
+import { useFixAgeMs } from '../location/useFixAge';
+import { useFormatters } from '../units/useFormatters';
 import type { CoordinateInputState } from './useCoordinateInput';
 import { useParseErrorMessage } from './useParseErrorMessage';
 
 const MAX_SHOWN_REJECTIONS = 3;
+/** In this time a vehicle or an aircraft can move far enough for a partial grid to name another square. */
+const OLD_REFERENCE_AGE_MS = 10 * 60_000;
+
+function CompletionNotice({ reading }: { reading: CoordinateReading }): ReactElement {
+  const { t } = useTranslation('coordinateInput');
+  const { formatDuration } = useFormatters();
+  const ageMs = useFixAgeMs(OLD_REFERENCE_AGE_MS);
+  const title = `\u2066${reading.text}\u2069`;
+  const prefix = reading.completedPrefix;
+  if (ageMs === null) return <Banner icon="crosshairs-gps" title={title} message={t('completed', { prefix })} />;
+  const age = formatDuration(ageMs).text;
+  return <Banner tone="warning" title={title} message={t('completedFromOldFix', { prefix, age })} />;
+}
 
 function DatumConflictNotice({ input, datumName }: { input: CoordinateInputState; datumName: string }): ReactElement {
   const { t } = useTranslation(['coordinateInput', 'coordinates']);
   const [isChoosing, setIsChoosing] = useState(false);
+  const { getDatumName } = useCoordinateNames();
   const { options } = useDatumList(input.readings[0].position);
+  const { namedDatum } = input;
+  const isOffered = (datum: Datum): boolean =>
+    namedDatum ? datum === namedDatum : datum.name === datumName || !datum.isBuiltIn;
   return (
     <>
       <Banner
         tone="warning"
-        message={t('otherDatum', { datum: datumName })}
+        message={t('otherDatum', { datum: namedDatum ? getDatumName(namedDatum) : datumName })}
         action={{ label: t('chooseDatum'), onPress: () => setIsChoosing(true) }}
       />
       <OptionSheet
         isVisible={isChoosing}
         onClose={() => setIsChoosing(false)}
         title={t('inputDatum')}
-        options={options.filter(({ value }) => value.name === datumName || !value.isBuiltIn)}
+        options={options.filter(({ value }) => isOffered(value))}
         value={input.datum}
         onChange={input.setDatum}
       />
@@ -46,13 +65,7 @@ export function InputNotices({ input }: { input: CoordinateInputState }): ReactE
   return (
     <>
       {conflictingDatumName && <DatumConflictNotice input={input} datumName={conflictingDatumName} />}
-      {reading?.completedPrefix ? (
-        <Banner
-          icon="crosshairs-gps"
-          title={`\u2066${reading.text}\u2069`}
-          message={t('completed', { prefix: reading.completedPrefix })}
-        />
-      ) : null}
+      {reading?.completedPrefix ? <CompletionNotice reading={reading} /> : null}
       {reading && isOutsideDatumArea(reading.position, datum) && (
         <Banner tone="warning" message={t('coordinates:outsideAreaNotice', { datum: names.getDatumName(datum) })} />
       )}

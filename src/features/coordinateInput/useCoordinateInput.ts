@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import { selectReading, type ReadingSelection } from '../../lib/conversion';
+import { findNamedDatum, selectReading, splitNamedGridReference, type ReadingSelection } from '../../lib/conversion';
 import { parseCoordinates, type CoordinateReading, type ParseResult } from '../../lib/coordinates';
-import { WGS84_DATUM, type Datum, type Position } from '../../lib/geodesy';
+import { BUILT_IN_DATUMS, LOCAL_GRID_PRESETS, WGS84_DATUM, type Datum, type Position } from '../../lib/geodesy';
 import { findDatum } from '../../lib/referenceSystems';
 import { useAppStore } from '../../store/StoresContext';
-import { useFormatOptions, type FormatChoice } from '../coordinates';
+import { useCoordinateNames, useFormatOptions, type FormatChoice } from '../coordinates';
 import { useReferencePosition } from '../location/useLocation';
 
 type CoordinateInputOptions = {
@@ -25,6 +25,8 @@ type InputState = KnownCoordinate & { chosenText?: string };
 export type CoordinateInputState = ReadingSelection & {
   text: string;
   datum: Datum;
+  /** The datum whose full name, as the app writes it, is in the text. */
+  namedDatum: Datum | undefined;
   /** Undefined while the format is detected from the text. */
   formatChoice: FormatChoice | undefined;
   parseResult: ParseResult;
@@ -48,20 +50,26 @@ export function useCoordinateInput(options: CoordinateInputOptions = {}): Coordi
   const [state, setState] = useState(initialState);
   const { text, formatChoice, chosenText } = state;
 
-  const customDatums = useAppStore('referenceSystems', (systems) => systems.customDatums);
+  const { getDatumName } = useCoordinateNames();
+  const { customDatums, localGrids } = useAppStore('referenceSystems', (systems) => systems);
   const referencePosition = useReferencePosition({ isWatching: text !== '' });
   const datumId = text === '' ? defaultDatumId : (state.datumId ?? defaultDatumId);
   const datum = findDatum(datumId, customDatums) ?? WGS84_DATUM;
   const format = formatChoice?.format;
-  const localGrid = formatChoice?.localGrid ?? userOptions.localGrid;
+  // The stored grid has the current parameters when it was edited after it was chosen.
+  const chosenGrid = localGrids.find(({ id }) => id === formatChoice?.localGrid?.id) ?? formatChoice?.localGrid;
+  const localGrid = chosenGrid ?? userOptions.localGrid;
+  const namedDatum = findNamedDatum(text, [datum, ...customDatums, ...BUILT_IN_DATUMS], getDatumName);
 
-  const parseResult = useMemo(
-    () => parseCoordinates(text, { format, datum, localGrid, referencePosition: referencePosition ?? undefined }),
-    [text, format, datum, localGrid, referencePosition],
-  );
+  const parseResult = useMemo(() => {
+    const named = splitNamedGridReference(text, [...localGrids, ...LOCAL_GRID_PRESETS]);
+    if (named && (format ?? 'local') === 'local')
+      return parseCoordinates(named.reference, { format: 'local', localGrid: named.localGrid });
+    return parseCoordinates(text, { format, datum, localGrid, referencePosition: referencePosition ?? undefined });
+  }, [text, format, datum, localGrid, localGrids, referencePosition]);
   const selection = useMemo(
-    () => selectReading(parseResult, { datum, chosenText, selectsFirstCoordinate }),
-    [parseResult, datum, chosenText, selectsFirstCoordinate],
+    () => selectReading(parseResult, { datum, namedDatum, chosenText, selectsFirstCoordinate }),
+    [parseResult, datum, namedDatum, chosenText, selectsFirstCoordinate],
   );
 
   const setCoordinate = useCallback(
@@ -74,6 +82,7 @@ export function useCoordinateInput(options: CoordinateInputOptions = {}): Coordi
     ...selection,
     text,
     datum,
+    namedDatum,
     formatChoice,
     parseResult,
     referencePosition,

@@ -1,3 +1,4 @@
+export * from './namedSystem';
 export * from './readings';
 export * from './recentConversion';
 export * from './rows';

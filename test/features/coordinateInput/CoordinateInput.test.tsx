@@ -1,5 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { BUILT_IN_DATUMS } from '../../../src/lib/geodesy';
+import { createFakeClock } from '../../fakes/device';
+import { createFakeLocation } from '../../fakes/location';
 import { chooseOption, enterCoordinate, openConvert } from '../../support/convert';
 import { pressButton } from '../../support/renderApp';
 
@@ -42,6 +45,27 @@ describe('CoordinateInput', () => {
     await openConvert();
     enterCoordinate('GR 712479');
     expect(await screen.findByText('30U VC was added from a nearby position.')).toBeVisible();
+  });
+
+  it('warns when a partial grid is completed from an old fix', async () => {
+    const timeMs = createFakeClock().getNowMs() - 40 * 60_000;
+    await openConvert({ services: { location: createFakeLocation({ fix: { timeMs } }) } });
+    enterCoordinate('GR 712479');
+    expect(await screen.findByText(/your last position is 40\smin old/)).toBeVisible();
+  });
+
+  it('reads a copied local grid reference on the grid that it names', async () => {
+    await openConvert();
+    enterCoordinate('E 530591 N 179571 (OSGB36 / British National Grid)');
+    expect(await screen.findByText('TQ 30591 79571')).toBeVisible();
+  });
+
+  it('gives no result for text that names another region of the input datum', async () => {
+    const alaska = BUILT_IN_DATUMS.find(({ name, region }) => name === 'NAD27' && region === 'alaska');
+    await openConvert({ settings: { datumId: alaska?.id } });
+    enterCoordinate('60.7212°N 135.0568°W (NAD27 · Canada)');
+    expect(await screen.findByText('The text names the datum NAD27 · Canada.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Copy MGRS' })).toBeNull();
   });
 
   it('reports an invalid coordinate beside a valid one', async () => {

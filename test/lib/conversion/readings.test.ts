@@ -1,8 +1,9 @@
 import { getReadingDatum, getStoredPrecision, selectReading } from '../../../src/lib/conversion';
 import { getBuiltInDatum, parseCoordinates } from '../../../src/lib/coordinates';
-import { computeDistanceM, WGS84_DATUM } from '../../../src/lib/geodesy';
+import { WGS84_DATUM } from '../../../src/lib/geodesy';
 
 const AMBIGUOUS_TEXT = '18S 300000 4300000';
+const CUSTOM_DATUM = { ...getBuiltInDatum('EPSG:1314'), id: 'site', name: 'Site', isBuiltIn: false };
 const TWO_COORDINATES = 'RV 30U VC 7125 4790, LZ 30U VC 7210 4655';
 
 function selectFromText(text: string, options: { chosenText?: string; selectsFirstCoordinate?: boolean } = {}) {
@@ -31,6 +32,20 @@ describe('selectReading', () => {
     expect(selectFromText('30U VC 7125 4790 ED50')).toMatchObject({ reading: undefined, conflictingDatumName: 'ED50' });
   });
 
+  it('withholds the reading when the text names WGS 84 and the input datum is a custom one', () => {
+    const selection = selectReading(parseCoordinates('51.5, -0.12 WGS84'), { datum: CUSTOM_DATUM });
+    expect(selection).toMatchObject({ reading: undefined, conflictingDatumName: 'WGS 84' });
+  });
+
+  it('accepts a custom datum as a transformation of the named one', () => {
+    expect(selectReading(parseCoordinates('51.5, -0.12 ED50'), { datum: CUSTOM_DATUM }).reading).toBeDefined();
+  });
+
+  it('withholds the reading when the text names a custom datum', () => {
+    const options = { datum: WGS84_DATUM, namedDatum: CUSTOM_DATUM };
+    expect(selectReading(parseCoordinates('51.5, -0.12 (Site)'), options).reading).toBeUndefined();
+  });
+
   it('accepts a datum name beside a format that defines its own datum', () => {
     expect(selectFromText('TQ 30591 79571 OSGB36').reading?.format).toBe('bng');
   });
@@ -46,11 +61,17 @@ describe('getStoredPrecision', () => {
   });
 });
 
-it('can restore a map link from the text and datum that a recent conversion stores', () => {
+it('reports WGS 84 as the datum of a map link', () => {
   const datum = getBuiltInDatum('EPSG:1314');
   const [reading] = parseCoordinates('geo:51.50001,-0.12001', { datum }).matches;
-  const [restored] = parseCoordinates(reading.text, { datum: getReadingDatum(reading, datum) }).matches;
-  expect(computeDistanceM(reading.position, restored.position)).toBeLessThan(1);
+  expect(getReadingDatum(reading, datum)).toBe(WGS84_DATUM);
+});
+
+it('gives a map link a text that names the same position on the input datum', () => {
+  const datum = getBuiltInDatum('EPSG:1314');
+  const [reading] = parseCoordinates('https://maps.apple.com/?ll=51.50001,-0.12001', { datum }).matches;
+  const [restored] = parseCoordinates(reading.text, { datum }).matches;
+  expect(restored.position).toEqual(reading.position);
 });
 
 it.each(['51.5, -0.12', '51°30′N 0°07′W', '30U XC 998 093', '30U 699889 5709362', 'GR 998093'])(
