@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { joinCaption } from '../../i18n/coordinateNames';
 import { getStoredPrecision } from '../../lib/conversion';
@@ -9,6 +9,8 @@ import { iconSizes, spacing } from '../../theme';
 import { Button, ButtonRow, Card, FieldMessage, IconButton, Text } from '../../ui';
 import { GridText, useCoordinateNames } from '../coordinates';
 import type { ResultActions } from './ConversionRowView';
+
+const MIN_WIDTH_FOR_ICONS = 360;
 
 type MainResultCardProps = ResultActions & {
   reading: CoordinateReading;
@@ -27,6 +29,8 @@ export function MainResultCard({
 }: MainResultCardProps): ReactElement {
   const { t } = useTranslation(['convert', 'common']);
   const names = useCoordinateNames();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const name = names.getFormatName(options);
   const inputPrecision = getStoredPrecision(reading);
   const isFinerThanInput = options.precisionDigits > inputPrecision;
@@ -51,13 +55,25 @@ export function MainResultCard({
         <Button
           isCompact
           variant="tonal"
-          icon="content-copy"
+          icon={hasIcons ? 'content-copy' : undefined}
           label={t('common:copy')}
           accessibilityLabel={t('copyRow', { name })}
           onPress={() => onCopy(options)}
         />
-        <Button isCompact variant="tonal" icon="map-outline" label={t('map')} onPress={onShowOnMap} />
-        <Button isCompact variant="tonal" icon="map-marker-plus" label={t('common:save')} onPress={onSave} />
+        <Button
+          isCompact
+          variant="tonal"
+          icon={hasIcons ? 'map-outline' : undefined}
+          label={t('map')}
+          onPress={onShowOnMap}
+        />
+        <Button
+          isCompact
+          variant="tonal"
+          icon={hasIcons ? 'map-marker-plus' : undefined}
+          label={t('common:save')}
+          onPress={onSave}
+        />
       </ButtonRow>
     </Card>
   );

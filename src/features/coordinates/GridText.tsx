@@ -19,6 +19,9 @@ const VARIANTS = {
   small: { prefix: 'coordinateSmall', digits: 'coordinateSmall' },
 } as const;
 
+/** The digits of a ten-figure reference and the space between them fit on one line at every text size. */
+const MAX_UNBROKEN_LENGTH = 11;
+
 type GridTextProps = {
   position: Position;
   options: FormatOptions;
@@ -33,6 +36,7 @@ export function GridText({ position, options, size = 'row', color, style }: Grid
   const resolvedOptions = resolveFormatOptions(position, options);
   const parts = formatPositionParts(position, resolvedOptions);
   const fallbackName = resolvedOptions === options ? '' : ` ${names.getFormatName(resolvedOptions)}`;
+  const digits = joinPositionParts({ ...parts, prefix: '' });
   const variants = VARIANTS[size];
   return (
     <Text
@@ -42,7 +46,7 @@ export function GridText({ position, options, size = 'row', color, style }: Grid
       accessibilityLabel={spellPosition(position, resolvedOptions) + fallbackName}
     >
       {parts.prefix !== '' && <Text variant={variants.prefix} color="textSecondary">{`${parts.prefix} `}</Text>}
-      {joinPositionParts({ ...parts, prefix: '' })}
+      {digits.length <= MAX_UNBROKEN_LENGTH ? digits.replace(' ', '\u00a0') : digits}
       {fallbackName !== '' && (
         <Text variant="coordinateSmall" color="textSecondary">
           {fallbackName}
