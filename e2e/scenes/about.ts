@@ -14,8 +14,8 @@ export const scenes: Scene[] = [
     name: 'about-license-text',
     async setUp({ navigate, fill, tap }) {
       await navigate('Licenses');
-      await fill('Search', 'proj4');
-      await tap(/^proj4/);
+      await fill('Search', 'zustand');
+      await tap(/^zustand/);
     },
   },
 ];

@@ -9,8 +9,6 @@ export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
 
 type IconProps = { name: IconName; size?: number; color?: ColorName; style?: StyleProp<TextStyle> };
 
-export const iconFont = MaterialCommunityIcons.font;
-
 /** Icons that mean back or forward. Turn arrows point at the ground and are never mirrored. */
 const MIRRORED_ICONS = new Set<IconName>([
   'arrow-left',

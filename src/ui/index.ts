@@ -12,7 +12,7 @@ export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { FieldMessage } from './FieldMessage';
 export { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
-export { Icon, iconFont, type IconName } from './Icon';
+export { Icon, type IconName } from './Icon';
 export { IconButton, type IconButtonProps } from './IconButton';
 export { KeypadDock } from './KeypadDock';
 export { ListRow } from './ListRow';

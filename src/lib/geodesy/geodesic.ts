@@ -16,11 +16,6 @@ export function computeDistanceM(start: Position, end: Position): number {
   return Geodesic.WGS84.Inverse(start.latitude, start.longitude, end.latitude, end.longitude, Geodesic.DISTANCE).s12!;
 }
 
-/** Returns the true bearing at `start`, in [0, 360). */
-export function computeBearingDeg(start: Position, end: Position): number {
-  return computeLine(start, end).bearingDeg;
-}
-
 /** Solves the direct geodesic problem on WGS 84. `bearingDeg` is a true bearing. */
 export function computeDestination(start: Position, bearingDeg: number, distanceM: number): Position {
   const { lat2, lon2 } = Geodesic.WGS84.Direct(start.latitude, start.longitude, bearingDeg, distanceM);

@@ -1,7 +1,7 @@
 import type { FormatOptions } from '../coordinates/types';
 import { findBuiltInDatum, WGS84_DATUM, type Datum, type LocalGrid } from '../geodesy';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
-import type { DatumDraft, LocalGridDraft } from './schemas';
+import type { DatumDraft } from './schemas';
 
 /** The datums and grids that the user has added. */
 export type ReferenceSystems = { customDatums: readonly Datum[]; localGrids: readonly LocalGrid[] };
@@ -10,10 +10,6 @@ export type FormatSettings = Pick<Settings, 'format' | 'precisionDigits' | 'datu
 
 export function buildCustomDatum(draft: DatumDraft, id: string): Datum {
   return { ...draft, id, area: null, region: null, isBuiltIn: false, isDefault: true };
-}
-
-export function toLocalGridDraft({ id, datum, ...fields }: LocalGrid): LocalGridDraft {
-  return { ...fields, datumId: datum.id };
 }
 
 export function findDatum(id: string, customDatums: readonly Datum[]): Datum | undefined {

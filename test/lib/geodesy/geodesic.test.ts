@@ -1,9 +1,4 @@
-import {
-  computeAngleDifferenceDeg,
-  computeBearingDeg,
-  computeDestination,
-  computeDistanceM,
-} from '../../../src/lib/geodesy';
+import { computeAngleDifferenceDeg, computeLine, computeDestination, computeDistanceM } from '../../../src/lib/geodesy';
 import { computeMaximumError, getRowPosition, readVectorRows } from '../../support/referenceVectors';
 
 const inverseRows = readVectorRows('geodesy/geodesics-inverse.csv');
@@ -17,14 +12,14 @@ it('computes every reference distance within 1 mm', () => {
 
 it('computes every reference bearing within 1e-6°', () => {
   const errorDeg = computeMaximumError(inverseRows, (row) => {
-    const bearingDeg = computeBearingDeg(getRowPosition(row, 'start_'), getRowPosition(row, 'end_'));
+    const bearingDeg = computeLine(getRowPosition(row, 'start_'), getRowPosition(row, 'end_')).bearingDeg;
     return Math.abs(computeAngleDifferenceDeg(Number(row.start_azimuth), bearingDeg));
   });
   expect(errorDeg).toBeLessThan(1e-6);
 });
 
 it('gives a westward bearing as 270° and not −90°', () => {
-  expect(computeBearingDeg({ latitude: 0, longitude: 1 }, { latitude: 0, longitude: 0 })).toBe(270);
+  expect(computeLine({ latitude: 0, longitude: 1 }, { latitude: 0, longitude: 0 }).bearingDeg).toBe(270);
 });
 
 it('computes every reference destination within 1 mm', () => {

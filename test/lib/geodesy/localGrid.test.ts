@@ -1,6 +1,6 @@
 import {
   BRITISH_NATIONAL_GRID,
-  computeBearingDeg,
+  computeLine,
   computeConvergenceDeg,
   computeDistanceM,
   isInLocalGrid,
@@ -51,5 +51,5 @@ it("gives the convergence as the true bearing of the grid's northward line", () 
   const start = unprojectFromLocalGrid({ eastingM: 200_000, northingM: 800_000 }, BRITISH_NATIONAL_GRID);
   const end = unprojectFromLocalGrid({ eastingM: 200_000, northingM: 800_100 }, BRITISH_NATIONAL_GRID);
   const convergenceDeg = computeConvergenceDeg(start, { localGrid: BRITISH_NATIONAL_GRID });
-  expect(convergenceDeg).toBeCloseTo(computeBearingDeg(start, end) - 360, 2);
+  expect(convergenceDeg).toBeCloseTo(computeLine(start, end).bearingDeg - 360, 2);
 });
