@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { PrecisionDigits } from '../lib/coordinates/types';
 import type { Position } from '../lib/geodesy/types';
+import type { MapBounds } from '../lib/map/types';
 import type { AboutParamList } from './routes/aboutRoutes';
 import type { AssistantParamList } from './routes/assistantRoutes';
 import type { InterchangeParamList } from './routes/interchangeRoutes';
@@ -17,7 +18,7 @@ import type { WaypointParamList } from './routes/waypointRoutes';
 
 /** The first screen of each tab. */
 export type HomeParamList = {
-  Map: { position?: Position; name?: string; precisionDigits?: PrecisionDigits } | undefined;
+  Map: { position?: Position; name?: string; precisionDigits?: PrecisionDigits; bounds?: MapBounds } | undefined;
   Position: { isMarkRequested?: boolean } | undefined;
   Compass: undefined;
   Convert: { text: string; datumId?: string } | undefined;

@@ -121,6 +121,7 @@ export async function loadStores(stores: Stores): Promise<void> {
   await stores.referenceSystems.getState().load();
   await stores.conversions.getState().load();
   await stores.routes.getState().load();
+  await stores.map.getState().load();
   await stores.regions.getState().load();
   await stores.guidance.getState().load();
   await stores.tracks.getState().load();
