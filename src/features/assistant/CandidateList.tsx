@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { joinCaption } from '../../i18n/coordinateNames';
 import type { Candidate, Mention } from '../../lib/assistant';
 import { computeDistanceM, type Position } from '../../lib/geodesy';
-import { Button, ListRow, RowGroup, SectionHeader } from '../../ui';
+import { Button, ListRow, RowGroup, Text } from '../../ui';
 import { useCoordinateNames } from '../coordinates';
 import { useFormatters } from '../units/useFormatters';
 import { WaypointListItem } from '../waypoints/WaypointListItem';
@@ -42,7 +42,9 @@ export function CandidateList({ mention, userPosition, onChoose }: CandidateList
 
   return (
     <>
-      <SectionHeader title={t('choose', { text: mention.text })} />
+      <Text variant="section" role="heading">
+        {t('choose', { text: mention.text })}
+      </Text>
       <RowGroup>{candidates.slice(0, rowCount).map(renderCandidate)}</RowGroup>
       {candidates.length > rowCount && (
         <Button

@@ -11,7 +11,7 @@ export function CommandBubble({ text }: { text: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.bubble}>
-      <Text variant="bodyStrong" color="onPrimary" numberOfLines={MAX_LINE_COUNT}>
+      <Text variant="bodyStrong" color="primary" numberOfLines={MAX_LINE_COUNT}>
         {text}
       </Text>
     </View>
@@ -26,6 +26,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
     borderBottomEndRadius: spacing.xs,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.primaryContainer,
   },
 }));

@@ -21,6 +21,11 @@ const ICONS: Record<ExampleKey, IconName> = {
 
 const FALLBACK_GRID = '18S UJ 234 064';
 
+/** Keeps a grid on one line, and left-to-right inside an Arabic sentence. */
+function protectGrid(grid: string): string {
+  return `\u2066${grid.replaceAll(' ', '\u00a0')}\u2069`;
+}
+
 /** Commands to try, with the user's own grid square and latest waypoint in them. */
 export function ExampleList({ onSelect }: { onSelect: (text: string) => void }): ReactElement {
   const { t } = useTranslation('assistant');
@@ -34,7 +39,7 @@ export function ExampleList({ onSelect }: { onSelect: (text: string) => void }):
     <>
       <SectionHeader title={t('examples')} />
       <RowGroup>
-        {listExamples(language, { name, grid }).map(({ key, text }) => (
+        {listExamples(language, { name, grid: protectGrid(grid) }).map(({ key, text }) => (
           <ListRow key={key} icon={ICONS[key]} title={text} onPress={() => onSelect(text)} />
         ))}
       </RowGroup>

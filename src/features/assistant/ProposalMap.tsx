@@ -8,14 +8,13 @@ import { MarkerOverlay } from '../map/MarkerOverlay';
 import { OwnPositionOverlay } from '../map/OwnPositionOverlay';
 import { TopoMap } from '../map/TopoMap';
 
-const MAP_STYLE = { height: 200 };
 /** The map shows at least this much ground around the target. */
 const MIN_RADIUS_M = 120;
 
 /** `origin` is where the dashed line to `target` starts. The user has their own symbol, so they get no marker. */
-type ProposalMapProps = { target: Candidate; origin: Candidate | null; isTargetUser: boolean };
+type ProposalMapProps = { target: Candidate; origin: Candidate | null; isTargetUser: boolean; height: number };
 
-export function ProposalMap({ target, origin, isTargetUser }: ProposalMapProps): ReactElement {
+export function ProposalMap({ target, origin, isTargetUser, height }: ProposalMapProps): ReactElement {
   const { fitPositions, lines, markers } = useMemo(() => {
     const line = origin ? [origin.position, target.position] : [];
     const surroundings = [0, 180].map((bearingDeg) => computeDestination(target.position, bearingDeg, MIN_RADIUS_M));
@@ -29,7 +28,7 @@ export function ProposalMap({ target, origin, isTargetUser }: ProposalMapProps):
 
   return (
     <Card isPadded={false}>
-      <TopoMap isInteractive={false} fitPositions={fitPositions} style={MAP_STYLE}>
+      <TopoMap isInteractive={false} fitPositions={fitPositions} style={{ height }}>
         <LineOverlay id="assistant-line" lines={lines} variant="dashed" />
         <OwnPositionOverlay />
         <MarkerOverlay id="assistant-places" markers={markers} />

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinCaption } from '../../i18n/coordinateNames';
 import type { Proposal } from '../../lib/assistant';
-import { resolveFormatOptions } from '../../lib/coordinates';
+import { formatPosition, resolveFormatOptions } from '../../lib/coordinates';
 import { Card, Readout, ReadoutRow, Text } from '../../ui';
+import { IsInSheetContext } from '../../ui/sheetContext';
 import { FormatNotice, GridText, useCoordinateNames } from '../coordinates';
 import { useFormatters } from '../units/useFormatters';
 import type { FixSnapshot } from './exchange';
@@ -14,14 +15,21 @@ import { useReplyText } from './useReplyText';
 
 export type ProposalViewProps = { proposal: Proposal; snapshot: FixSnapshot | null; onRefresh: () => void };
 
+const SHEET_MAP_HEIGHT = 200;
+const SCREEN_MAP_HEIGHT = 300;
+
 /** What a command refers to: its grid, how that was reached, range and bearing, and a map. */
 export function ProposalView({ proposal, snapshot, onRefresh }: ProposalViewProps): ReactElement {
   const { t } = useTranslation('assistant');
+  const isInSheet = useContext(IsInSheetContext);
   const names = useCoordinateNames();
   const { formatDisplayBearing, formatAccuracy } = useFormatters();
   const replyText = useReplyText();
   const { command, target, offset, origin, dependsOnFix } = proposal;
   const options = replyText.getTargetOptions(proposal);
+  const resolvedOptions = resolveFormatOptions(target.position, options);
+  const title = offset ? replyText.describeOffset(offset) : replyText.getPlaceName(target);
+  const isTitleRedundant = title === formatPosition(target.position, resolvedOptions);
   const measurement = offset ? null : replyText.measureProposal(proposal);
   const bearing = measurement && formatDisplayBearing(measurement.bearing);
   const isTargetUser = !command.target.mention && !offset;
@@ -36,11 +44,11 @@ export function ProposalView({ proposal, snapshot, onRefresh }: ProposalViewProp
     <>
       {dependsOnFix && snapshot && <FixWarning snapshot={snapshot} onRefresh={onRefresh} />}
       <Card>
-        <Text variant="rowTitle">{offset ? replyText.describeOffset(offset) : replyText.getPlaceName(target)}</Text>
+        {!isTitleRedundant && <Text variant="rowTitle">{title}</Text>}
         <GridText position={target.position} options={options} size="medium" />
         <Text variant="caption" color="textSecondary">
           {joinCaption(
-            names.describeDatum(resolveFormatOptions(target.position, options)),
+            names.describeDatum(resolvedOptions),
             typeof accuracyM === 'number' && formatAccuracy(accuracyM).text,
           )}
         </Text>
@@ -66,6 +74,7 @@ export function ProposalView({ proposal, snapshot, onRefresh }: ProposalViewProp
         target={target}
         origin={offset?.origin ?? (measurement ? origin : null)}
         isTargetUser={isTargetUser}
+        height={isInSheet ? SHEET_MAP_HEIGHT : SCREEN_MAP_HEIGHT}
       />
     </>
   );

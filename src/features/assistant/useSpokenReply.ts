@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { createSpokenText } from '../../i18n/spokenText';
 import type { Proposal } from '../../lib/assistant';
 import { formatPosition, resolveFormatOptions } from '../../lib/coordinates';
+import { hasPosition } from '../../lib/location/locationStatus';
 import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../store/StoresContext';
+import { useLocationStatus } from '../location/useLocation';
 import type { Exchange } from './exchange';
 import { useReplyText } from './useReplyText';
 
@@ -15,6 +17,7 @@ export function useSpokenReply(exchange: Exchange | null): void {
   const { speech } = useServices();
   const isVoiceEnabled = useSetting('isVoiceEnabled');
   const unitSystem = useSetting('unitSystem');
+  const locationStatus = useLocationStatus();
   const replyText = useReplyText();
 
   function listProposalSentences(proposal: Proposal): string[] {
@@ -34,7 +37,7 @@ export function useSpokenReply(exchange: Exchange | null): void {
     const proposal = 'proposal' in reply ? reply.proposal : null;
     const status = proposal?.dependsOnFix ? snapshot?.status : undefined;
     const sentences = [
-      reply.kind === 'needsFix' ? t('position:location.title.searching') : null,
+      reply.kind === 'needsFix' && !hasPosition(locationStatus) ? t(`position:location.title.${locationStatus}`) : null,
       status === 'stale' || status === 'approximate' ? t(`position:location.message.${status}`) : null,
       ...(proposal ? listProposalSentences(proposal) : []),
       replyText.getMessage(reply),

@@ -4,8 +4,11 @@ import { getSourceText, type Phrase, type PhraseContent, type Sentence } from '.
 import { hasConcept, type Token } from './tokens';
 
 const MAX_COORDINATE_TOKEN_COUNT = 24;
-/** Fewer digits are a coordinate only after a word such as "grid" or with a degree sign. */
+/** Fewer digits are a coordinate only after a word such as "grid" or in the shape of angles. */
 const MIN_UNLABELLED_DIGIT_COUNT = 6;
+const ANGLE_SHAPE = /°|\d[.,]\d.+\d[.,]\d/;
+/** Degrees, minutes and seconds, twice. */
+const MAX_FIGURE_COUNT = 6;
 const SQUARE_LETTERS = /^[a-z]{1,3}$/;
 
 function canBeInCoordinate(token: Token): boolean {
@@ -44,7 +47,7 @@ function readCoordinate(sentence: Sentence, startIndex: number, endIndex: number
   const spelledText = spellCoordinate(sentence, startIndex, endIndex);
   const isLabelled = hasConcept(sentence.tokens[startIndex - 1], 'position');
   const digitCount = spelledText.replace(/\D/g, '').length;
-  if (digitCount < (isLabelled || spelledText.includes('°') ? 2 : MIN_UNLABELLED_DIGIT_COUNT)) return undefined;
+  if (digitCount < (isLabelled || ANGLE_SHAPE.test(spelledText) ? 2 : MIN_UNLABELLED_DIGIT_COUNT)) return undefined;
 
   const label = isLabelled && /^\d+( \d+)?$/.test(spelledText) ? 'grid ' : '';
   const coordinateText = label + spelledText;
@@ -69,6 +72,7 @@ export function listCoordinatePhrases(sentence: Sentence, startIndex: number): P
   const lastEndIndex = Math.min(sentence.tokens.length, startIndex + MAX_COORDINATE_TOKEN_COUNT);
   for (let endIndex = startIndex + 1; endIndex <= lastEndIndex; endIndex++) {
     if (!canBeInCoordinate(sentence.tokens[endIndex - 1])) break;
+    if (sentence.tokens.slice(startIndex, endIndex).filter(({ figure }) => figure).length > MAX_FIGURE_COUNT) break;
     const content = readCoordinate(sentence, startIndex, endIndex);
     if (content) phrases.push({ ...content, startIndex, endIndex });
   }

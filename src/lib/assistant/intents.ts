@@ -1,7 +1,15 @@
 import { MAX_NAME_LENGTH } from '../waypoints';
 import { splitNewName } from './newName';
 import { splitOffset } from './offset';
-import { getPhraseText, hasPhrase, selectPhrases, type Phrase, type PhraseKind, type Sentence } from './phrase';
+import {
+  getPhraseText,
+  hasPhrase,
+  isFollowedBy,
+  selectPhrases,
+  type Phrase,
+  type PhraseKind,
+  type Sentence,
+} from './phrase';
 import { hasDanglingAdposition, hasUserInRole, listMarkedMentions } from './roles';
 import type { Interpretation, Offset, Place, Refusal } from './types';
 
@@ -61,7 +69,8 @@ function readCreateCommand(phrases: Phrase[], target: Place, name: string | null
   const isComplete = hasVerb ? hasNoun || hasPlace || name !== null : hasNoun && hasPlace;
   // "Mark the cairn" does not ask for a copy of the waypoint "Cairn".
   const isExistingWaypoint = !target.offset && target.mention?.candidates.some(({ waypoint }) => waypoint);
-  const hasTwoPlaces = target.mention && hasPhrase(phrases, 'here');
+  const hasOwnPosition = selectPhrases(phrases, 'me').some((phrase) => isFollowedBy(phrases, phrase, 'position'));
+  const hasTwoPlaces = target.mention && (hasOwnPosition || hasPhrase(phrases, 'here'));
   if (!isComplete || isExistingWaypoint || hasTwoPlaces || !fitsIntent(phrases, 'create')) return UNCLEAR;
   if (name !== null && name.length > MAX_NAME_LENGTH) return { problem: { code: 'tooLong' } };
   return { command: { intent: 'create', target, name } };
@@ -106,7 +115,9 @@ function readPlaceCommand(phrases: Phrase[], offset: Offset | null, name: string
   const isUser = !target.mention && !offset;
   if (name !== null || hasPhrase(phrases, 'create')) return readCreateCommand(phrases, target, name);
   if (hasPhrase(phrases, 'navigate')) {
-    if (!fitsIntent(phrases, 'navigate')) return UNCLEAR;
+    // "Move the waypoint 50 m east" is about the waypoint, not the user.
+    const hasDirectObject = offset && hasPhrase(phrases, 'waypoint') && !hasPhrase(phrases, 'to');
+    if (hasDirectObject || !fitsIntent(phrases, 'navigate')) return UNCLEAR;
     return isUser ? MISSING_PLACE : { command: { intent: 'navigate', target } };
   }
 

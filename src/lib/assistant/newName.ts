@@ -19,7 +19,8 @@ function takeNamePhrases(sentence: Sentence, phrases: Phrase[]): Phrase[] {
     const isAfterPause = previous && sentence.tokens[Math.max(previous.startIndex, phrase.startIndex)].isAfterPause;
     if (phrase.kind === 'number') digitCount += phrase.figure.digits.length;
     const isAllowed = previous ? NAME_KINDS.includes(phrase.kind) : !NEVER_NAME_KINDS.includes(phrase.kind);
-    if (!isAllowed || isAfterPause || digitCount > MAX_NAME_DIGIT_COUNT) break;
+    const isOffsetWithoutUnit = previous?.kind === 'number' && phrase.kind === 'compassPoint';
+    if (!isAllowed || isOffsetWithoutUnit || isAfterPause || digitCount > MAX_NAME_DIGIT_COUNT) break;
     if (getPhraseText(sentence, [...namePhrases, phrase]).split(/\s+/).length > MAX_NAME_WORD_COUNT) break;
     namePhrases.push(phrase);
   }

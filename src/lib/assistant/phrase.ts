@@ -65,3 +65,8 @@ export function findNeighbour(
   while (phrases[index] && skippedKinds.includes(phrases[index].kind)) index += step;
   return phrases[index];
 }
+
+/** Whether the text has a phrase of `nextKind` directly after `phrase`. */
+export function isFollowedBy(phrases: Phrase[], phrase: Phrase, nextKind: PhraseKind): boolean {
+  return phrases.some(({ kind, startIndex }) => kind === nextKind && startIndex === phrase.endIndex);
+}

@@ -1,4 +1,4 @@
-import { findNeighbour, hasPhrase, selectPhrases, type Phrase, type PhraseKind } from './phrase';
+import { findNeighbour, hasPhrase, isFollowedBy, selectPhrases, type Phrase, type PhraseKind } from './phrase';
 import type { Mention } from './types';
 
 export type Role = 'to' | 'at' | 'from' | 'of';
@@ -34,6 +34,8 @@ export function hasDanglingAdposition(phrases: Phrase[]): boolean {
     const noun = findNeighbour(phrases, adposition, 1, [...DETERMINER_KINDS, ...ROLES]);
     // A question may end in one: "what grid am I at".
     if (!noun) return adposition.kind !== 'at' || !hasPhrase(phrases, 'question', 'where');
+    // "Of my waypoint" is not "of me".
+    if (noun.kind === 'me' && adposition.kind !== 'at' && isFollowedBy(phrases, noun, 'waypoint')) return true;
     if (adposition.kind === 'from') return !PLACE_KINDS.includes(noun.kind);
     return adposition.kind === 'of' && ![...PLACE_KINDS, 'length'].includes(noun.kind);
   });

@@ -19,7 +19,7 @@ export const vocabulary: Vocabulary = {
     position: 'position, standort, koordinate(|n), gitter, gitterkoordinate(|n), mgrs, utmref',
     me: 'ich, mich, mir, mein(|e|er|em|en), wir, uns, unser(|e|er|em|en), aktuell(e|er|en), eigen(e|er|en), dies(e|er|en)',
     here: 'hier, hier aus, diese(|r) stelle',
-    to: 'zu, zum, zur, nach, bis, für',
+    to: '(|zurück) (zu|zum|zur|nach), bis, für',
     at: 'bei, an, am, auf, in, im, mit, unter',
     from: 'ab, zwischen, von, vom',
     of: 'des, von, vom',
@@ -28,8 +28,7 @@ export const vocabulary: Vocabulary = {
     decimalPoint: 'komma',
     article: 'ein(|e|en|em|er)',
     negation: 'nicht, kein(|e|en|er), nein, nie, niemals, abbrechen, ohne, vergiss',
-    filler:
-      'der, die, das, den, dem, bitte, jetzt, mal, es, hinzu, an, zurück, genau, etwa, kannst du, ich (möchte|will)',
+    filler: 'der, die, das, den, dem, bitte, jetzt, mal, es, hinzu, an, genau, etwa, kannst du, ich (möchte|will)',
   },
   distanceUnits: {
     m: 'meter(|n)',

@@ -5,7 +5,8 @@ export const vocabulary: Vocabulary = {
   isPostpositional: true,
   concepts: {
     create: 'koy(|un), ekle(|yin), işaretle(|yin), oluştur(|un), kaydet, kaydedin, bırak, yerleştir, yeni',
-    navigate: 'git, gidin, gidelim, götür(|ün), yönlendir(|in), ilerle, dön, navigasyon(|u), yol tarifi, nasıl giderim',
+    navigate:
+      'git, gidin, gidelim, götür(|ün), yönlendir(|in), ilerle, (|geri) dön, navigasyon(|u), yol tarifi, nasıl giderim',
     start: 'başla(|t|tın), aç, kaydet, sürdür, yeni',
     stop: 'durdur(|un), bitir(|in), sonlandır, kapat',
     question: 'ne, nedir, kaç, hangi, söyle, göster, ver, bildir',
@@ -27,7 +28,7 @@ export const vocabulary: Vocabulary = {
     article: 'bir',
     negation: `hayır, değil, iptal, asla, sakın, vazgeç, istemiyorum,
       (koy|başlat|başla|durdur|oluştur|bırak|aç|kapat)ma(|yın), (ekle|işaretle|kaydet|git|götür|bitir|yönlendir)me(|yin)`,
-    filler: 'lütfen, şimdi, yaklaşık, tam, geri, uzakta, ötede, ileride',
+    filler: 'lütfen, şimdi, yaklaşık, tam, uzakta, ötede, ileride',
   },
   distanceUnits: {
     m: 'metre(|ye|de)',
