@@ -1,3 +1,4 @@
+import { orderAxisColumns } from './axisLabels';
 import { readCapture, type InvalidSighting, type Placement, type Sighting } from './captureReader';
 import { flagDistantPositions } from './distanceFlags';
 import type { PassageReading } from './finding';
@@ -7,6 +8,7 @@ import { findPageDatum } from './pageDatum';
 import { arrangeRows } from './pageLayout';
 import { createPassage } from './passage';
 import { readPassage } from './passageReader';
+import { countDigits } from './repairs';
 import type { InvalidCandidate, PageAnalysis, RecognizedLine, ScanMatch, ScanOptions } from './types';
 import { voteOnSightings } from './voting';
 
@@ -47,6 +49,11 @@ function chooseLabel(group: Placement[]): string | undefined {
   return labels.find((label, index) => labels.lastIndexOf(label) > index) ?? labels[0];
 }
 
+/** Whether a capture whose text is invalid saw more digits than the reading has, which the others may have lost. */
+function hasUnreadDigits(group: AnySighting[], readingText: string): boolean {
+  return group.some((sighting) => !isValid(sighting) && countDigits(sighting.text) > countDigits(readingText));
+}
+
 function createMatches(groups: AnySighting[][], context: PageContext, options: ScanOptions): ScanMatch[] {
   const verdicts = groups.map((group) => voteOnSightings(group.filter(isValid), context));
   const flags = flagDistantPositions(
@@ -56,13 +63,14 @@ function createMatches(groups: AnySighting[][], context: PageContext, options: S
   return verdicts.map(({ reading, alternatives, marks, isUnanimous }, index) => {
     const { isFarFromUser, isFarFromOthers } = flags[index];
     const group = groups[index];
+    const isConfirmed = isUnanimous && !hasUnreadDigits(group, reading.text);
     return {
       ...reading,
       alternatives,
       marks,
       sources: group.flatMap(({ sources }) => sources),
       label: chooseLabel(group),
-      confidence: isUnanimous && !isFarFromUser && !isFarFromOthers ? 'high' : 'low',
+      confidence: isConfirmed && !isFarFromUser && !isFarFromOthers ? 'high' : 'low',
       isFarFromUser,
       isFarFromOthers,
     };
@@ -81,7 +89,7 @@ function createInvalidCandidate(group: InvalidSighting[]): InvalidCandidate {
 
 /** Reads every coordinate on a page. `captures` has the recognized lines of each photo of that page. */
 export function analyzePage(captures: RecognizedLine[][], options: ScanOptions = {}): PageAnalysis {
-  const pages = captures.map(arrangeRows);
+  const pages = captures.map((lines) => orderAxisColumns(arrangeRows(lines)));
   const rowTexts = pages.map((rows) => rows.map((row) => createPassage([row]).text));
   const context = createPageContext(rowTexts, options);
 

@@ -9,13 +9,13 @@ function normalizeEach(text: string): string {
   return text.replace(/[^ -`°]/g, (character) => normalizeCharacter(character) || ' ');
 }
 
-/** Returns the recognized character behind each character of `text`, ignoring spaces. */
+/** Returns the recognized character behind each character of `text`, ignoring spaces and the comma between angles. */
 function alignWithRecognized(text: string, recognizedText: string): string[] {
-  const compactRecognized = recognizedText.replace(/\s/g, '');
-  const compactText = normalizeEach(text.replace(/ /g, ''));
+  const compactRecognized = recognizedText.replace(/,(?=\s)|\s/g, '');
+  const compactText = normalizeEach(text.replace(/[, ]/g, ''));
   const { others } = alignCharacters(compactText, compactRecognized, normalizeEach(compactRecognized));
   let compactIndex = 0;
-  return text.split('').map((character) => (character === ' ' ? ' ' : others[compactIndex++]));
+  return text.split('').map((character) => (/[, ]/.test(character) ? character : others[compactIndex++]));
 }
 
 /** Marks where `text` differs from what was recognized, from `firstIndex` on. A mark that was only missing is not a repair. */

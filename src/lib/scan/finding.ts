@@ -17,6 +17,10 @@ export const NEARBY_BONUS = 6;
 /** A reading that scores within this margin of the best one is offered as an alternative. */
 export const ALTERNATIVE_MARGIN = 1;
 
+/** Decides between otherwise equal readings, such as bands D and Q for a 0, against the one in Antarctica. */
+const ANTARCTIC_PENALTY = 0.1;
+const ANTARCTIC_LATITUDE_DEG = -60;
+
 /** Counts the letters and digits that a reading explains, less the weighted cost of its repairs. */
 export function computeBaseScore(text: string, cost: number): number {
   return text.replace(/[^0-9A-Za-z]/g, '').length - COST_WEIGHT * cost;
@@ -31,7 +35,8 @@ export function createFinding(
   const isNearAnchor = isNearAny(match.position, context.anchors, FAR_DISTANCE_M);
   // Digits without a square always complete to a nearby position, which therefore says nothing.
   const bonus = isNearAnchor && !match.completedPrefix?.includes(' ') ? NEARBY_BONUS : 0;
-  return { match, cost, isNearAnchor, score: computeBaseScore(writtenText, cost) + bonus };
+  const penalty = match.position.latitude < ANTARCTIC_LATITUDE_DEG ? ANTARCTIC_PENALTY : 0;
+  return { match, cost, isNearAnchor, score: computeBaseScore(writtenText, cost) + bonus - penalty };
 }
 
 export function doFindingsOverlap(first: Finding, second: Finding): boolean {

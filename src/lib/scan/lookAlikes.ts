@@ -17,13 +17,13 @@ export type LookAlikes = { punctuation?: string; close?: string; remote?: string
 
 /** What text recognition returns for each printed character, by cost. Case matters. */
 export const LOOK_ALIKES: Record<string, LookAlikes> = {
-  '0': { close: 'OoQD@ØøÓÖöó', remote: 'CUe©' },
+  '0': { close: 'OoQD@Øø', remote: 'CUe©' },
   '1': { close: 'Iil|!L', remote: 'Jjt[]/\\)' },
   '2': { close: 'Zz', remote: '?' },
   '3': { remote: 'BS' },
   '4': { close: 'A', remote: 'uHY' },
   '5': { close: 'Ss$§' },
-  '6': { close: 'Gb', remote: 'é§' },
+  '6': { close: 'Gb', remote: 'e§' },
   '7': { close: 'T', remote: '?/' },
   '8': { close: 'B&', remote: 'Sg$§' },
   '9': { close: 'gq', remote: 'G' },

@@ -15,6 +15,8 @@ function hasUnequalDecimals({ text }: CoordinateMatch): boolean {
 export function isIrregular(match: CoordinateMatch, text: string): boolean {
   const { start, end } = match.span;
   if (match.format === 'maidenhead') return /^l[A-Z]/.test(text.slice(start, end));
+  // The grammar takes the O for "Ost".
+  if (match.format === 'utm' && /\sO\d/i.test(text.slice(start, end))) return true;
   const hasNoZone = match.completedPrefix !== undefined || match.format === 'bng';
   if (hasNoZone && ZONE_REMAINDER.test(text.slice(Math.max(0, start - 8), start))) return true;
   return hasUnequalDecimals(match) || SPECK_BESIDE_DIGIT.test(text.slice(Math.max(0, start - 1), end + 1));

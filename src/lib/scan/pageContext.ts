@@ -13,6 +13,7 @@ export type PageContext = {
   parse: ExcerptParser;
   /** The user's position and the trustworthy positions on the page. A repair that lands near one is more likely. */
   anchors: Position[];
+  hasUserPosition: boolean;
 };
 
 /** Anchors in the same cell of this size are merged, so that their number does not grow with the page. */
@@ -73,7 +74,8 @@ export function createPageContext(rowTexts: string[][], options: ScanOptions): P
 
   const pagePositions = [...confirmedPositions, ...positionsByCapture.flat()];
   const isUserOnPage = !!referencePosition && isNearAny(referencePosition, pagePositions, FAR_DISTANCE_M);
-  if (pagePositions.length === 0 || isUserOnPage) return { parse: parseNearUser, anchors };
+  const hasUserPosition = referencePosition !== undefined;
+  if (pagePositions.length === 0 || isUserOnPage) return { parse: parseNearUser, anchors, hasUserPosition };
   const parseNearPage = createParser({ ...options, referencePosition: pagePositions[0] });
-  return { parse: combineParsers(parseNearPage, parseNearUser), anchors };
+  return { parse: combineParsers(parseNearPage, parseNearUser), anchors, hasUserPosition };
 }

@@ -5,6 +5,11 @@ export type Cell = RecognizedLine & {
   lineIndex: number;
   /** The nearest cell above that overlaps this one horizontally. */
   above?: Cell;
+  /** The part of `text` to read, where the rest is a label. */
+  textStart?: number;
+  textEnd?: number;
+  /** A hemisphere that the column's heading gives. It is read after `text`. */
+  suffix?: string;
 };
 
 /** Cells from left to right. */
@@ -34,7 +39,7 @@ function getMedian(values: number[]): number {
   return [...values].sort((first, second) => first - second)[values.length >> 1];
 }
 
-function computeHorizontalOverlap(first: Frame, second: Frame): number {
+export function computeHorizontalOverlap(first: Frame, second: Frame): number {
   return Math.min(first.left + first.width, second.left + second.width) - Math.max(first.left, second.left);
 }
 

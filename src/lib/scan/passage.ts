@@ -3,7 +3,8 @@ import type { TextSpan } from '../coordinates/parse/types';
 import type { Row } from './pageLayout';
 import type { SourceRange } from './types';
 
-type Segment = TextSpan & { lineIndex: number };
+/** `textStart` is the index in the recognized line that corresponds to `start`. */
+type Segment = TextSpan & { lineIndex: number; textStart: number };
 
 export type Passage = { text: string; segments: Segment[] };
 
@@ -12,10 +13,11 @@ export function createPassage(rows: Row[]): Passage {
   let text = '';
   const segments: Segment[] = [];
   for (const row of rows) {
-    row.forEach((cell, cellIndex) => {
+    row.forEach(({ text: lineText, lineIndex, textStart = 0, textEnd, suffix = '' }, cellIndex) => {
       if (text !== '') text += cellIndex === 0 ? '\n' : ' ';
-      segments.push({ lineIndex: cell.lineIndex, start: text.length, end: text.length + cell.text.length });
-      text += cell.text;
+      const cellText = lineText.slice(textStart, textEnd);
+      segments.push({ lineIndex, textStart, start: text.length, end: text.length + cellText.length });
+      text += cellText + suffix;
     });
   }
   return { text, segments };
@@ -28,10 +30,10 @@ export function doSpansOverlap(first: TextSpan, second: TextSpan): boolean {
 export function listSourceRanges({ segments }: Passage, span: TextSpan, captureIndex: number): SourceRange[] {
   return segments
     .filter((segment) => doSpansOverlap(segment, span))
-    .map(({ lineIndex, start, end }) => ({
+    .map(({ lineIndex, textStart, start, end }) => ({
       captureIndex,
       lineIndex,
-      start: Math.max(span.start, start) - start,
-      end: Math.min(span.end, end) - start,
+      start: Math.max(span.start, start) - start + textStart,
+      end: Math.min(span.end, end) - start + textStart,
     }));
 }

@@ -3,6 +3,7 @@ import { getMatchEnd } from '../coordinates/parse/patterns';
 import { isNearAny, removeDuplicatePositions } from '../coordinates/parse/proximity';
 import type { ParseError, Rejection, TextSpan } from '../coordinates/parse/types';
 import { alignCharacters } from './alignment';
+import { addDoubts } from './doubts';
 import { ALTERNATIVE_MARGIN, createFinding, doFindingsOverlap } from './finding';
 import type { Finding, PassageReading } from './finding';
 import { COSTS } from './lookAlikes';
@@ -21,6 +22,10 @@ const IMPLAUSIBLE_DISTANCE_M = 1_000_000;
 const IRREGULARITY_PENALTY = 2;
 
 const MAXIMUM_ALTERNATIVE_COUNT = 3;
+
+/** Readings are compared pairwise, so long text is read in windows. They overlap by more than a coordinate's length. */
+const WINDOW_STEP = 400;
+const WINDOW_OVERLAP = 80;
 
 /** Text that no repair could read, but that a user would take for a coordinate. */
 const DAMAGED_OUTLINES = [
@@ -106,8 +111,7 @@ function listDamagedOutlines(text: string): Rejection[] {
   });
 }
 
-/** Rejections can overlap findings and one another; the earlier ones explain more. */
-export function readPassage(text: string, context: PageContext): PassageReading {
+function readWindow(text: string, context: PageContext): PassageReading {
   const parsed = context.parse(text);
   const rejections = parsed.rejections.map((rejection) =>
     endsInsideNumber(rejection.span, text) ? rejectCutShort(rejection, text) : rejection,
@@ -134,5 +138,27 @@ export function readPassage(text: string, context: PageContext): PassageReading 
     rejections.push(...reading.rejections);
   }
   if (convincing.length === 0) rejections.push(...listDamagedOutlines(preparedText));
-  return { findings: [...convincing, ...chooseFindings(literals, repaired, context)], rejections };
+  const findings = [...convincing, ...chooseFindings(literals, repaired, context)];
+  return { findings: findings.map((finding) => addDoubts(finding, text, context)), rejections };
+}
+
+/** Rejections can overlap findings and one another; the earlier ones explain more. */
+export function readPassage(text: string, context: PageContext): PassageReading {
+  if (text.length <= WINDOW_STEP) return readWindow(text, context);
+  const reading: PassageReading = { findings: [], rejections: [] };
+  for (let start = 0; start < text.length; start += WINDOW_STEP) {
+    const offset = Math.max(0, start - WINDOW_OVERLAP);
+    const { findings, rejections } = readWindow(text.slice(offset, start + WINDOW_STEP + WINDOW_OVERLAP), context);
+    const shiftSpan = (span: TextSpan): TextSpan => ({ start: span.start + offset, end: span.end + offset });
+    const startsInStep = (span: TextSpan): boolean => span.start >= start && span.start < start + WINDOW_STEP;
+    for (const { match, ...finding } of findings) {
+      const span = shiftSpan(match.span);
+      if (startsInStep(span)) reading.findings.push({ ...finding, match: { ...match, span } });
+    }
+    for (const rejection of rejections) {
+      const span = shiftSpan(rejection.span);
+      if (startsInStep(span)) reading.rejections.push({ ...rejection, span });
+    }
+  }
+  return reading;
 }

@@ -1,4 +1,5 @@
 // Proposes a name for a coordinate from the text around it.
+import { startsWithAxisLabel } from './axisLabels';
 
 /** Military and search-and-rescue designators, with their number or code name: "CP 1", "OBJ JACKAL", "LZ". */
 const DESIGNATOR =
@@ -9,7 +10,7 @@ const DESIGNATOR_SUFFIX = /^(?:[ -]?(\d{1,4}[A-Z]?)|([lIL])| ?([A-Z]{3,12}))?(?!
 const FILLER = /(?:^|\s)(?:at|vic|is|in|to|of|and|from|grid|gr|ref|mgrs|usng|utm|georef|locator|lat|latitude|zone)$/i;
 
 /** Headings that say what the value is and not which point it is. */
-const HEADING = /locat|position|coordinate|latitude|longitude|easting|northing|elev|datum|^line|^name|^waypoint$/i;
+const HEADING = /locat|position|coordinate|easting|northing|elev|datum|^line|^name|^waypoint$/i;
 
 const MAXIMUM_WORD_COUNT = 3;
 const MAXIMUM_CONTEXT_LENGTH = 60;
@@ -43,7 +44,7 @@ function findShortName(text: string): string | undefined {
     .sort((first, second) => second.length - first.length);
   const isName =
     name.length >= 3 && name.split(' ').length <= MAXIMUM_WORD_COUNT && !/^[a-z]|[^\s\w\u00C0-\uFFFF'./-]/.test(name);
-  return isName && !HEADING.test(name) ? name : undefined;
+  return isName && !HEADING.test(name) && !startsWithAxisLabel(name) ? name : undefined;
 }
 
 /** `before` and `after` are on the coordinate's row; `above` is the line over it, if that holds no coordinate. */

@@ -36,19 +36,21 @@ function parseRepair(
   return match ? { match: { ...match, span: repair.span } } : { error: rejections.find(isWhole)?.error };
 }
 
-function needsAnchor({ cost, hasGuess }: Repair): boolean {
-  return hasGuess || cost > UNCONFIRMED_COST;
+/** The end of one line and the start of the next fit a shape by chance more often than one line does. */
+function needsAnchor({ cost, hasGuess, span }: Repair, text: string): boolean {
+  const hasLineBreak = text.slice(span.start, span.end).includes('\n');
+  return hasGuess || cost + (hasLineBreak ? COSTS.close : 0) > UNCONFIRMED_COST;
 }
 
-function isCredible({ match, isNearAnchor }: Finding, repair: Repair): boolean {
-  return isNearAnchor || !(needsAnchor(repair) || match.completedPrefix || match.format === 'bng');
+function isCredible({ match, isNearAnchor }: Finding, repair: Repair, text: string): boolean {
+  return isNearAnchor || !(needsAnchor(repair, text) || match.completedPrefix || match.format === 'bng');
 }
 
 /** Parses the repairs from the best score down, and skips those that can no longer win. */
 function parseRepairs(repairs: Repair[], text: string, literals: Finding[], context: PageContext): PassageReading {
   const hasAnchors = context.anchors.length > 0;
   const ranked = repairs
-    .filter((repair) => hasAnchors || !needsAnchor(repair))
+    .filter((repair) => hasAnchors || !needsAnchor(repair, text))
     .map((repair) => ({ repair, score: computeBaseScore(repair.text, repair.cost) }))
     .sort((first, second) => second.score - first.score);
   const findings: Finding[] = [];
@@ -67,7 +69,7 @@ function parseRepairs(repairs: Repair[], text: string, literals: Finding[], cont
     const { match, error } = parseRepair(repair, text, context);
     const finding = match && !isCutShort(match, text) ? createFinding(match, repair.text, cost, context) : undefined;
     const isLiteral = cost === 0 && literals.some((literal) => literal.match.text === match?.text);
-    if (finding && !isLiteral && isCredible(finding, repair)) findings.push(finding);
+    if (finding && !isLiteral && isCredible(finding, repair, text)) findings.push(finding);
     if (error && cost <= COSTS.close && !PARTIAL_GRID_ERRORS.includes(error.code)) rejections.push({ span, error });
   }
   return { findings, rejections };

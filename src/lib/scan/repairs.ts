@@ -25,7 +25,10 @@ const WORD_START = /(?<![0-9A-Za-z]|\d[.:])[^\s#]|(?<=[A-Za-z]{3})\d/g;
 const DIGITS_AHEAD = compilePattern(/(?:[^\d#]{0,9}\d){0,24}/);
 
 /** A space or a speck before a digit. A space between two long numbers is not an accident. */
-const INTERRUPTION = compilePattern(/[.,']\d|(?<!\w{4}) \d| \d(?!\d\d)/);
+const INTERRUPTION = compilePattern(/[.,']\d|(?<!\w{4}) \d|(?<=[A-Z]{2}\d\d?) \d| \d(?!\d\d)/);
+/** Metres are also printed in groups: "4306 483". */
+const INTERRUPTION_IN_METRES = compilePattern(/[.,' ]\d/);
+const METRE_DIGIT_COUNT = 6;
 
 const NO_REPLACEMENTS: Replacement[] = [];
 
@@ -95,26 +98,25 @@ function extendSlot(search: Search, slotIndex: number, progress: Progress, lengt
     const isExact = replacements[index].cost === 0;
     extendSlot(search, slotIndex, advance(progress, 1, replacements[index]), length + 1, exactCount + Number(isExact));
   }
-  if (
-    replacements.length === 0 &&
-    slot.kind === 'digits' &&
-    exactCount > 0 &&
-    matchAt(INTERRUPTION, source, progress.index)
-  ) {
+  if (replacements.length > 0 || slot.kind !== 'digits' || exactCount === 0) return;
+  const interruption = slot.minimumLength >= METRE_DIGIT_COUNT ? INTERRUPTION_IN_METRES : INTERRUPTION;
+  if (matchAt(interruption, source, progress.index)) {
     const digit = { text: source[progress.index + 1], cost: COSTS.spacing };
     extendSlot(search, slotIndex, advance(progress, 2, digit), length + 1, exactCount + 1);
   }
 }
 
-/** Replaces typographic marks and other scripts' digits, keeping the length and the case. */
+/** Replaces typographic marks and other scripts' digits, and removes accents, keeping the length and the case. */
 function normalizeMarks(text: string): string {
   return text.replace(/[^ -~°]/g, (character) => {
+    const [baseLetter] = character.normalize('NFD');
+    if (isLetter(baseLetter)) return baseLetter;
     const normalized = normalizeCharacter(character);
     return normalized.toLowerCase() === character ? character : normalized || ' ';
   });
 }
 
-function countDigits(text: string): number {
+export function countDigits(text: string): number {
   return text.length - text.replace(/\d+/g, '').length;
 }
 

@@ -2,6 +2,7 @@
 import { compilePattern } from '../coordinates/parse/patterns';
 import { COSTS } from './lookAlikes';
 import {
+  ANGLE_GAP,
   createDigits,
   createLetters,
   createOptionalLetter,
@@ -47,6 +48,9 @@ const GRID_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 
 const GRID_ZONE = [createDigits(1, 2), GAP, createLetters(GRID_LETTERS.slice(2, -2), 1), GAP];
 const SQUARE = [createLetters(GRID_LETTERS, 2), GAP];
+const SPLIT_SQUARE = [createLetters(GRID_LETTERS, 1), SPACE, createLetters(GRID_LETTERS, 1), GAP];
+/** MGRS has no letter O. */
+const BRITISH_SQUARE_WITH_O = [createLetters('NS', 1), createLetters('O', 1), GAP];
 const METRE_UNIT = createOptionalLetter('M');
 const EASTING_LETTER = createOptionalLetter('E');
 const NORTHING_LETTER = createOptionalLetter('N');
@@ -80,8 +84,8 @@ function createDecimals(minimumLength: number, maximumLength: number, role: Slot
 /** The slots of one angle after its degrees; both angles of a pair have the same number of decimals. */
 type AngleTail = (role: Slot['lengthRole']) => Slot[];
 
-const MINUTES = [SPACE, DEGREE_MARK, GAP, createDigits(2)];
-const SECONDS = [...MINUTES, MARK_BEFORE_SECONDS, GAP, createDigits(2)];
+const MINUTES = [SPACE, DEGREE_MARK, ANGLE_GAP, createDigits(2)];
+const SECONDS = [...MINUTES, MARK_BEFORE_SECONDS, ANGLE_GAP, createDigits(2)];
 
 function createDecimalTail(minimumDecimalCount: number): AngleTail {
   return (role) => [...createDecimals(minimumDecimalCount, 8, role), OPTIONAL_DEGREE_MARK];
@@ -134,7 +138,12 @@ const DEFINITIONS: ShapeDefinition[] = [
     condition: /(?=\w\w? ?[A-Za-z] ?[A-Za-z]{2})/,
   },
   { slots: [...GRID_ZONE, ...SQUARE, ...LABELLED_AXIS_DIGITS] },
+  {
+    slots: [...GRID_ZONE, ...SPLIT_SQUARE, ...createAxisDigits(3, 5)],
+    condition: /(?=\w\w? ?\w ?[A-Z] [A-Z])/,
+  },
   { slots: [...SQUARE, ...createAxisDigits(3, 5)] },
+  { slots: [...BRITISH_SQUARE_WITH_O, ...createAxisDigits(3, 5)] },
   {
     slots: [UNREADABLE_ZONE, ...SQUARE, ...createAxisDigits(3, 5)],
     baseCost: COSTS.guess,

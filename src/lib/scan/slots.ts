@@ -73,6 +73,10 @@ LOCATOR_FIELD.replacements.get('l')!.find(({ text }) => text === 'L')!.cost = CO
 
 export const GAP = createGap(SPECKS);
 
+/** Between the fields of one angle. Unrelated angles on two lines, such as the corners of a map, must not join. */
+export const ANGLE_GAP = createGap(SPECKS);
+ANGLE_GAP.replacements.set('\n', [{ text: ' ', cost: COSTS.remote }]);
+
 export const GAP_OR_COMMA = createGap(SPECKS.replace(',', ''));
 addReplacements(GAP_OR_COMMA.replacements, ',', ' ', 0);
 
