@@ -43,6 +43,11 @@ describe('importing routes', () => {
     expect(getNames(waypoints)).toEqual(['RPT0', 'RPT804']);
   });
 
+  it('imports the only point of a route as a waypoint', async () => {
+    const { routes, waypoints } = await importGpx(`<rte>${repeatGpxPoint('rtept', 1, () => '<name>A</name>')}</rte>`);
+    expect([routes, getNames(waypoints)]).toEqual([[], ['A']]);
+  });
+
   it("uses the file's waypoints as the stops", async () => {
     const { stores } = await importContent(SAMPLE_CONTENT);
     const { waypoints } = stores.waypoints.getState();

@@ -10,7 +10,7 @@ export type Collector = {
   skippedRows: SkippedRow[];
   /** Call it for each point before reading it. Returns the point's number, counted from 1. */
   countPoint: () => number;
-  /** A route of one point becomes a waypoint. */
+  /** Omits a route without points. */
   addRoute: (name: string, points: FileRoutePoint[]) => void;
   /** Omits empty segments, and a track without points. */
   addTrack: (name: string, segments: FileTrackPoint[][]) => void;
@@ -29,8 +29,7 @@ export function createCollector(): Collector {
       return ++pointCount;
     },
     addRoute(name, points) {
-      if (points.length > 1) content.routes.push({ name: shortenName(name), points });
-      if (points.length === 1) content.waypoints.push({ ...points[0], name: points[0].name || shortenName(name) });
+      if (points.length > 0) content.routes.push({ name: shortenName(name), points });
     },
     addTrack(name, allSegments) {
       const segments = allSegments.filter((segment) => segment.length > 0);

@@ -30,7 +30,8 @@ function* readXmlFiles(
   }
 
   for (const [index, file] of files.entries()) {
-    yield* readXml(decodeXml(file), createHandler, (fraction) => onProgress((index + fraction) / files.length));
+    const xml = yield* decodeXml(file);
+    yield* readXml(xml, createHandler, (fraction) => onProgress((index + fraction) / files.length));
   }
   yield* convertPlacemarks(placemarks, collector);
   return format;
@@ -54,7 +55,7 @@ function* readFile(
   }
 
   if (kind !== 'other') throw new ImportError('unsupportedFormat');
-  const text = decodeCsv(bytes, options.encoding);
+  const text = yield* decodeCsv(bytes, options.encoding);
   if (text.trim() === '') throw new ImportError('emptyFile');
   if (/\.(gpx|kml)$/i.test(fileName)) throw new ImportError('malformedXml');
   if (/\.kmz$/i.test(fileName)) throw new ImportError('malformedArchive');

@@ -1,5 +1,5 @@
 import type { Position } from '../geodesy';
-import { buildStops, type Route, type RoutePoint } from '../routes';
+import { buildStops, MIN_STOP_COUNT, type Route, type RoutePoint } from '../routes';
 import type { TrackPoint } from '../tracks/types';
 import { buildWaypoint, type Waypoint } from '../waypoints';
 import { createDuplicateIndex, isSamePosition } from './duplicates';
@@ -108,6 +108,8 @@ export function* planImport(content: FileContent, context: PlanContext): SlicedT
   for (const [index, fileRoute] of content.routes.entries()) {
     const name = fileRoute.name || getDefaultName(index, content.routes.length);
     const stops = buildStops(yield* listRoutePoints({ ...fileRoute, name }));
+    // The only point of a route is imported as a waypoint.
+    if (stops.length < MIN_STOP_COUNT) continue;
     if (storedRouteKeys.has(getRouteKey({ name, stops })) && skipDuplicate(name)) continue;
     plan.routes.push({ id: createId(), name, stops, speedProfile: 'foot', createdAt: nowMs });
   }

@@ -17,6 +17,7 @@ export type Placemark = {
   geometries: Geometry[];
 };
 
+const FEATURE_ELEMENTS = new Set(['placemark', 'networklink']);
 const GEOMETRY_ELEMENTS = new Set(['point', 'linestring', 'linearring', 'track']);
 /** Values joined by commas. The specification allows no space within a tuple, but apps write one. */
 const TUPLE = /[^\s,]+(?:[ \t]*,\s*[^\s,]+)*/g;
@@ -29,7 +30,7 @@ export function createKmlHandler(placemarks: Placemark[]): XmlHandler {
 
   return {
     openElement(name, parentName, getAttributes) {
-      if (name === 'placemark' || name === 'networklink') {
+      if (FEATURE_ELEMENTS.has(name)) {
         placemark = { isLink: name === 'networklink', name: '', description: '', data: new Map(), geometries: [] };
         placemarks.push(placemark);
       } else if (GEOMETRY_ELEMENTS.has(name) && parentName !== 'innerboundaryis') {
@@ -42,15 +43,15 @@ export function createKmlHandler(placemarks: Placemark[]): XmlHandler {
 
     closeElement(name, parentName, text) {
       if (!placemark) return;
-      if (name === 'placemark' || name === 'networklink') placemark = null;
+      if (FEATURE_ELEMENTS.has(name)) placemark = null;
       else if (GEOMETRY_ELEMENTS.has(name)) geometry = null;
       else if (geometry && name === 'coordinates') geometry.coordinates = text;
       else if (geometry && name === 'coord') geometry.coords.push(text);
       else if (geometry && name === 'when') geometry.times.push(text);
       else if (geometry && name === 'altitudemode') geometry.isAboveGround = text.startsWith('relativeTo');
       else if (name === 'simpledata' || (name === 'value' && parentName === 'data')) placemark.data.set(dataName, text);
-      else if (name === 'name' && parentName !== 'author') placemark.name = text;
-      else if (name === 'description') placemark.description = text;
+      else if (name === 'name' && FEATURE_ELEMENTS.has(parentName)) placemark.name = text;
+      else if (name === 'description' && FEATURE_ELEMENTS.has(parentName)) placemark.description = text;
     },
   };
 }
@@ -66,7 +67,15 @@ function convertHtmlToText(html: string): string {
 /** Yields the longitude, latitude and optional altitude of each position. */
 function* listTuples({ coordinates, coords }: Geometry): Generator<string[]> {
   for (const [tuple] of coordinates.matchAll(TUPLE)) yield tuple.split(',').map((value) => value.trim());
-  for (const coord of coords) yield coord.split(/\s+/);
+  for (const coord of coords) yield coord.split(/\s/.test(coord) ? /,?\s+/ : ',');
+}
+
+/**
+ * Some apps append an integer, such as a time. Other long tuples have decimal commas or several positions, and their
+ * first two values would be a valid but wrong result.
+ */
+function isSinglePosition(tuple: readonly string[]): boolean {
+  return tuple.length <= 3 || (tuple.length === 4 && tuple[0].includes('.') && !tuple[3].includes('.'));
 }
 
 function* readGeometry(
@@ -78,8 +87,7 @@ function* readGeometry(
   let index = 0;
   for (const tuple of listTuples(geometry)) {
     const [longitude, latitude, altitude] = tuple;
-    // Decimal commas give more than three values, of which the first two are a valid but wrong position.
-    const position = tuple.length <= 3 ? readPosition(latitude, longitude) : null;
+    const position = isSinglePosition(tuple) ? readPosition(latitude, longitude) : null;
     // Apps write 0 for an unknown altitude.
     const altitudeM = geometry.isAboveGround ? null : readNumber(altitude) || null;
     if (position) points.push({ position, altitudeM, timeMs: readTimeMs(geometry.times[index]) });

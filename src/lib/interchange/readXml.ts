@@ -5,6 +5,8 @@ import { ImportError, MAX_NESTING_DEPTH } from './importError';
 import type { SlicedTask } from './runTask';
 
 const CHUNK_LENGTH = 32_768;
+/** A CDATA section, or a tag that saxen cannot read: one with spaces around "=" or a character that is not ASCII. */
+const CDATA_OR_UNSUPPORTED_TAG = /<!\[CDATA\[[^]*?(?:\]\]>|$)|<(?=[^<>]*(?:\s=|=\s|[\u0080-\uffff]))[^<>]*>/g;
 
 export type GetAttributes = () => Partial<Record<string, string>>;
 
@@ -17,6 +19,29 @@ export type XmlHandler = {
 
 export function decodeEntities(text: string): string {
   return text.includes('&') ? decode(text, { scope: 'strict' }) : text;
+}
+
+/** The names and attributes that Romer reads are all ASCII. */
+function normalizeTag(tag: string): string {
+  const parts = tag.replace(/[\u0080-\uffff]/g, '_').split('=');
+  return parts.map((part) => part.trim()).join('=');
+}
+
+function normalizeTags(xml: string): string {
+  return xml.replace(CDATA_OR_UNSUPPORTED_TAG, (match) =>
+    match.startsWith('<![CDATA[') ? match : normalizeTag(match),
+  );
+}
+
+/** The index of the first tag after `start + minLength` that is outside a CDATA section. */
+function findChunkEnd(xml: string, start: number, minLength: number): number {
+  function findIndex(text: string, fromIndex: number): number {
+    const index = xml.indexOf(text, fromIndex);
+    return index === -1 ? xml.length : index;
+  }
+  const end = findIndex('<', start + minLength);
+  const cdataIndex = xml.slice(start, end).lastIndexOf('<![CDATA[');
+  return cdataIndex === -1 ? end : findIndex('<', Math.max(end, findIndex(']]>', start + cdataIndex)));
 }
 
 function createParser(createHandler: (rootName: string) => XmlHandler, onContent: () => void): Parser {
@@ -63,12 +88,10 @@ export function* readXml(
   const parser = createParser(createHandler, () => (chunkLength = CHUNK_LENGTH));
 
   for (let start = 0; start < xml.length;) {
-    const nextTagIndex = xml.indexOf('<', start + chunkLength);
-    const end = nextTagIndex === -1 ? xml.length : nextTagIndex;
-    // The parser rescans an unfinished comment or CDATA section at each write. Doubling keeps the total time linear.
+    const end = findChunkEnd(xml, start, chunkLength);
+    // The parser rescans an unfinished comment at each write. Doubling keeps the total time linear.
     chunkLength *= 2;
-    // XML 1.0, section 2.11: every line ending is read as a line feed.
-    parser.write(xml.slice(start, end).replace(/\r\n?/g, '\n'));
+    parser.write(normalizeTags(xml.slice(start, end)));
     start = end;
     onProgress(end / xml.length);
     yield;

@@ -36,6 +36,7 @@ export type SkipReason =
   | 'incompleteGrid'
   | 'otherDatum'
   | 'extraCells'
+  | 'totalRow'
   | 'linkedContent';
 
 /** `text` is the content that was refused; `parseError` refines `invalidCoordinates`. */

@@ -27,6 +27,7 @@ describe('CSV as spreadsheets save it', () => {
     ['a title above the header', `Search points; June, 2027\n,,\n${CLEAN_CSV}`],
     ['empty rows', CLEAN_CSV.replaceAll('\n', '\n\n,,\n')],
     ['a byte-order mark', `\ufeff${CLEAN_CSV}`],
+    ['Korean headers', CLEAN_CSV.replace('Name,Latitude,Longitude', '이름,위도,경도')],
     ['X and Y columns', 'X,Y,Name\n-3.25,51.5,Café Süd\n151.2,-33.75,CP 2'],
   ])('reads %s', async (_title, text) => {
     expect(await parseCsv(text)).toMatchObject({ waypoints: EXPECTED_WAYPOINTS, skippedRows: [] });
@@ -39,6 +40,36 @@ describe('CSV as spreadsheets save it', () => {
   ])('reads %s', async (_encoding, bytes) => {
     const { waypoints } = await parseImportFile(new Uint8Array(bytes), 'test.csv');
     expect(waypoints).toEqual(EXPECTED_WAYPOINTS);
+  });
+
+  it('reads English text with one accent as UTF-8', async () => {
+    const note =
+      'The gate at the end of the road is the one that leads to the station and to the other side of the river';
+    const { waypoints } = await parseCsv(`Name,Lat,Lon,Note\nCafé,1,2,${`${note}. `.repeat(5)}`);
+    expect(waypoints[0].name).toBe('Café');
+  });
+
+  it('reads quoted line breaks and accents in a file that spans many chunks', async () => {
+    const rows = Array.from({ length: 20_000 }, (_, index) => `"Žlab ""${index}""",1,2,"é\r\nü"\r\n`);
+    const { waypoints } = await parseCsv(`Name,Lat,Lon,Note\r\n${rows.join('')}`);
+    expect(waypoints.map(({ name, note }) => name + note)).toEqual(rows.map((_, index) => `Žlab "${index}"é\nü`));
+  });
+
+  it('names the row of an unclosed quote beyond the first chunk', async () => {
+    await expect(parseCsv(`Name,Lat,Lon\n${'A,1,2\n'.repeat(20_000)}"B,1,2\nC,1,2`)).rejects.toMatchObject({
+      details: { rowNumber: 20_002 },
+    });
+  });
+
+  it('skips a row of totals', async () => {
+    expect(await parseCsv(`${CLEAN_CSV}Total,17.75,147.95`)).toMatchObject({
+      waypoints: EXPECTED_WAYPOINTS,
+      skippedRows: [{ rowNumber: 4, reason: 'totalRow' }],
+    });
+  });
+
+  it('keeps a waypoint that is named Total', async () => {
+    expect((await parseCsv(`${CLEAN_CSV}Total,48.1,2.3`)).waypoints).toHaveLength(3);
   });
 
   it('uses the encoding that the user chooses', async () => {
@@ -60,9 +91,16 @@ describe('CSV coordinates', () => {
   it.each([
     ['degrees, minutes and seconds', `Name;Lat;Lon\nA;N38 53'22.2;W77 02'06.7`],
     ['an MGRS column', 'Name,MGRS\nA,18SUJ2348706483'],
+    ['MGRS columns without a leading zero', 'Name,Square,Easting,Northing\nA,18S UJ,23487,6483'],
     ['UTM columns with a band', 'Name,Zone,Band,Easting,Northing\nA,18,S,323487,4306483'],
     ['UTM columns with a hemisphere', 'Name,Zone,Hemisphere,Easting,Northing\nA,18,N,"323,487","4,306,483"'],
   ])('reads %s', (_title, text) => expectPositionNear(text, MONUMENT));
+
+  it('reads British grid columns', () =>
+    expectPositionNear('Name,BNG-Zone,BNG-East,BNG-North\nA,TQ,38883,77320', {
+      latitude: 51.47781,
+      longitude: -0.00148,
+    }));
 
   it('keeps the precision of a six-figure grid', async () => {
     expect((await parseCsv('Name,Grid\nA,18S UJ 234 064')).waypoints[0].precisionDigits).toBe(3);
@@ -90,6 +128,7 @@ describe('CSV coordinates', () => {
     ['invalidCoordinates', 'Name,Lat,Lon\nA,151.2,33.8'],
     ['ambiguousCoordinates', 'Name,Lat,Lon\nA,33.8-,5.2'],
     ['ambiguousCoordinates', 'Name,Lat,Lon\nA,33.8,5.2-'],
+    ['ambiguousCoordinates', 'Name,Square,Easting,Northing\nA,18S UJ,234,640'],
     ['ambiguousHemisphere', 'Name,Grid\nA,18S 323487 4306483'],
     ['incompleteGrid', 'Name,Grid\nA,234 064'],
     ['otherDatum', 'Name,Lat,Lon,Datum\nA,38,-77,NAD27'],

@@ -54,6 +54,21 @@ describe('GPX waypoints', () => {
     expect(waypoints[0].position).toEqual({ latitude: 50.4711, longitude: 7.25 });
   });
 
+  it('reads attributes with spaces around the equals sign', async () => {
+    const { waypoints } = await parseGpx(`<wpt lat = "1.5"\n lon=\n'2'/>`);
+    expect(waypoints[0].position).toEqual({ latitude: 1.5, longitude: 2 });
+  });
+
+  it('ignores elements whose names are not ASCII', async () => {
+    const waypoint = await parseWaypoint('<name>Süd</name><extensions><x:Höhe>1</x:Höhe><тип a="б"/></extensions>');
+    expect(waypoint.name).toBe('Süd');
+  });
+
+  it('keeps text that looks like a tag in a CDATA section longer than a chunk', async () => {
+    const { note } = await parseWaypoint(`<desc><![CDATA[${' '.repeat(40_000)}<b><Höhe a = "1">]]></desc>`);
+    expect(note).toBe('<b><Höhe a = "1">');
+  });
+
   it('reports each point without a valid position', async () => {
     const { skippedRows } = await parseGpx(
       '<wpt lat="1" lon="1"/><wpt lat="91" lon="1"/><wpt lat="" lon="1"><name>B</name></wpt>',

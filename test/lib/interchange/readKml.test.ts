@@ -53,6 +53,21 @@ describe('KML', () => {
     expect(tracks[0].segments.map(({ length }) => length)).toEqual([4]);
   });
 
+  it('ignores an integer after the altitude', async () => {
+    const { waypoints } = await parsePlacemark('<Point><coordinates>7.25,50.47,0,1812987000</coordinates></Point>');
+    expect(waypoints[0].position).toEqual({ latitude: 50.47, longitude: 7.25 });
+  });
+
+  it('ignores a name inside extended data', async () => {
+    const { waypoints } = await parsePlacemark(`<ExtendedData><x:name>Other</x:name></ExtendedData>${POINT}`);
+    expect(waypoints[0].name).toBe('A');
+  });
+
+  it('ignores the charset that the HTML of a description declares', async () => {
+    const description = '<description><![CDATA[<html><meta charset="iso-8859-1">Süd]]></description>';
+    expect((await parsePlacemark(description + POINT)).waypoints[0].note).toBe('Süd');
+  });
+
   it('skips a tuple written with decimal commas', async () => {
     const { waypoints, skippedRows } = await parsePlacemark('<Point><coordinates>7,25,50,47</coordinates></Point>');
     expect([waypoints, skippedRows]).toMatchObject([[], [{ rowNumber: 1, reason: 'invalidCoordinates' }]]);

@@ -24,6 +24,9 @@ const HEADER_KEYS = {
     'الاسم',
     '名称',
     '名前',
+    '이름',
+    'ad',
+    'isim',
     'ident',
     'point',
     'site',
@@ -43,6 +46,9 @@ const HEADER_KEYS = {
     'широта',
     '纬度',
     '緯度',
+    '위도',
+    'enlem',
+    'خطالعرض',
   ],
   longitude: [
     'longitude',
@@ -58,6 +64,9 @@ const HEADER_KEYS = {
     'довгота',
     '经度',
     '経度',
+    '경도',
+    'boylam',
+    'خطالطول',
   ],
   grid: [
     'grid',
@@ -85,10 +94,22 @@ const HEADER_KEYS = {
     'position',
     'location',
   ],
-  zone: ['utmzone', 'zone', 'gridzone', 'zona', 'fuseau', 'huso'],
+  zone: ['utmzone', 'zone', 'gridzone', 'bngzone', 'square', 'gridsquare', 'zona', 'fuseau', 'huso'],
   band: ['utmch', 'utmband', 'band', 'latitudeband', 'latband', 'zoneletter', 'hemisphere'],
-  easting: ['easting', 'eastings', 'utmeasting', 'utmeast', 'utme', 'utmx', 'east', 'rechtswert', 'e', 'x'],
-  northing: ['northing', 'northings', 'utmnorthing', 'utmnorth', 'utmn', 'utmy', 'north', 'hochwert', 'n', 'y'],
+  easting: ['easting', 'eastings', 'utmeasting', 'utmeast', 'utme', 'utmx', 'bngeast', 'east', 'rechtswert', 'e', 'x'],
+  northing: [
+    'northing',
+    'northings',
+    'utmnorthing',
+    'utmnorth',
+    'utmn',
+    'utmy',
+    'bngnorth',
+    'north',
+    'hochwert',
+    'n',
+    'y',
+  ],
   datum: ['datum', 'mapdatum', 'griddatum'],
   altitude: ['altitude', 'elevation', 'alt', 'ele', 'elev', 'height', 'hohe', 'altitud', 'высота', 'z'],
   symbol: ['symbol', 'sym', 'icon'],
@@ -134,7 +155,8 @@ function toHeaderKey(header: string): string {
   return words
     .replace(QUALIFIERS, '')
     .normalize('NFD')
-    .replace(/[^\p{L}\d]/gu, '');
+    .replace(/[^\p{L}\d]/gu, '')
+    .normalize('NFC');
 }
 
 function findColumn(headerKeys: readonly string[], candidates: readonly string[]): number | undefined {

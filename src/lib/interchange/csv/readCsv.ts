@@ -10,6 +10,7 @@ import { isMappingComplete, REQUIRED_FIELDS, suggestMapping, type ColumnMapping 
 import { unescapeFormula } from './formulaEscape';
 import { conflictsWithDatum, ROW_READERS, type GetCell } from './readRowPosition';
 import { readTable } from './readTable';
+import { createTotalRowDetector } from './totalRows';
 
 const FEET = /(?:^|[^a-z])(?:ft|feet)\b/i;
 
@@ -89,7 +90,7 @@ export function* readCsv(
   collector: Collector,
   onProgress: (fraction: number) => void,
 ): SlicedTask<CsvLayout> {
-  const { rows, headerIndex } = readTable(text);
+  const { rows, headerIndex } = yield* readTable(text);
   const dataRows = rows.slice(headerIndex + 1);
   const sampleRow = dataRows.find((cells) => !isBlankRow(cells));
   if (!sampleRow) throw new ImportError('noCoordinates');
@@ -98,6 +99,7 @@ export function* readCsv(
   if (!isMappingComplete(csvLayout.mapping)) throw new ImportError('missingColumns', { csvLayout });
 
   const readPoint = createPointReader(csvLayout, options);
+  const isTotalRow = createTotalRowDetector();
   const lines = new Map<string, Line>();
   for (const [index, cells] of dataRows.entries()) {
     if (index % POINTS_PER_STEP === 0) yield onProgress(index / dataRows.length);
@@ -109,7 +111,8 @@ export function* readCsv(
       : readPoint(getCell);
     const rowNumber = headerIndex + index + 2;
 
-    if ('reason' in point) collector.skipRow({ ...point, rowNumber, name: getCell('name') });
+    if (isTotalRow(getCell, cells[0])) collector.skipRow({ reason: 'totalRow', rowNumber, name: getCell('name') });
+    else if ('reason' in point) collector.skipRow({ ...point, rowNumber, name: getCell('name') });
     else if (['routePoint', 'trackPoint'].includes(getCell('record'))) addLinePoint(lines, point, getCell);
     else if (point.name === '') collector.skipRow({ reason: 'missingName', rowNumber });
     else collector.content.waypoints.push(point);

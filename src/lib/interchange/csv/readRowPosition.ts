@@ -23,6 +23,10 @@ type RowReader = (getCell: GetCell, options: CsvOptions, getHeader: GetCell) => 
 /** An unread sign, direction or digit after a coordinate, as in "5.0036-", would change the position. */
 const MEANINGFUL_SUFFIX = /[\p{L}\p{N}\p{Pd}\u2212]/u;
 
+/** The 100 km square of the British grid or of MGRS: "SO" or "30U VC". */
+const GRID_SQUARE = /^(?:\d\d? ?[a-z] ?)?[a-z]{2}$/i;
+const METRE_DIGIT_COUNT = 5;
+
 /** A custom datum can be a transformation of any named datum, so only a built-in one can conflict. */
 export function conflictsWithDatum(datumName: string | undefined, datum: Datum = WGS84_DATUM): boolean {
   return datumName !== undefined && datum.isBuiltIn && datumName !== datum.name;
@@ -80,9 +84,21 @@ function readMetres(text: string): number | null {
   return readNumber(hasAmbiguousSeparator(text) ? text.replace(/[.,]/, '') : text);
 }
 
+/**
+ * Reads an easting and a northing within a lettered square. Spreadsheets drop leading zeros, so "712" is 712 m or
+ * 71,200 m unless the other cell has all five digits.
+ */
+function readSquareOffsets([square, ...offsets]: string[], options: CsvOptions): RowPosition | SkipCause {
+  if (!offsets.some((offset) => offset.length === METRE_DIGIT_COUNT)) {
+    return { reason: 'ambiguousCoordinates', text: [square, ...offsets].join(' ') };
+  }
+  return parseCells([square, ...offsets.map((offset) => offset.padStart(METRE_DIGIT_COUNT, '0'))].join(' '), options);
+}
+
 const readUtm: RowReader = (getCell, options, getHeader) => {
   const cells = [getCell('zone') + getCell('band'), getCell('easting'), getCell('northing')];
   if (cells.includes('')) return { reason: 'missingCoordinates' };
+  if (GRID_SQUARE.test(cells[0])) return readSquareOffsets(cells, options);
   const text = cells.join(' ');
   const [zone, eastingM, northingM] = [readNumber(getCell('zone')), readMetres(cells[1]), readMetres(cells[2])];
   const letter = getCell('band').toUpperCase();

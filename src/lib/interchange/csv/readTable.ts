@@ -1,9 +1,11 @@
 import Papa from 'papaparse';
 
 import { ImportError, MAX_POINT_COUNT } from '../importError';
+import type { SlicedTask } from '../runTask';
 import { isMappingComplete, suggestMapping } from './columns';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const CHUNK_LENGTH = 65_536;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 20_000;
 /** Leaves room for an empty row after each point. */
@@ -28,19 +30,33 @@ function findHeader(text: string): { delimiter: string; rowIndex: number } | und
   );
 }
 
-export function readTable(source: string): CsvTable {
-  const text = source.replace(/\r\n?/g, '\n');
+function* parseRows(text: string, delimiter: string | undefined): SlicedTask<string[][]> {
+  const rows: string[][] = [];
+  let pausedParser: Papa.Parser | undefined;
+
+  function handleChunk({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser): void {
+    // A stray quote merges the following rows into one cell, which would lose them without a report. The unfinished
+    // last row of a chunk is not in `data`, and is parsed again with the next chunk.
+    const quoteError = errors.find(({ type, row = 0 }) => type === 'Quotes' && row < data.length);
+    if (quoteError) throw new ImportError('unclosedQuote', { rowNumber: rows.length + (quoteError.row ?? 0) + 1 });
+    for (const cells of data) rows.push(cells);
+    if (rows.length > MAX_ROW_COUNT) throw new ImportError('tooManyPoints');
+    parser.pause();
+    pausedParser = parser;
+  }
+
+  Papa.parse<string[]>(text, { delimiter, newline: '\n', chunkSize: CHUNK_LENGTH, chunk: handleChunk, complete() {} });
+  while (pausedParser) {
+    yield;
+    const parser = pausedParser;
+    pausedParser = undefined;
+    parser.resume();
+  }
+  return rows;
+}
+
+/** `text` has line feeds as its line endings. */
+export function* readTable(text: string): SlicedTask<CsvTable> {
   const header = findHeader(text);
-  const { data, errors, meta } = Papa.parse<string[]>(text, {
-    delimiter: header?.delimiter,
-    newline: '\n',
-    preview: MAX_ROW_COUNT,
-    // Fast mode splits the whole text into lines before it applies `preview`.
-    fastMode: false,
-  });
-  if (meta.truncated) throw new ImportError('tooManyPoints');
-  // A stray quote merges the following rows into one cell, which would lose them without a report.
-  const quoteError = errors.find(({ type }) => type === 'Quotes');
-  if (quoteError) throw new ImportError('unclosedQuote', { rowNumber: (quoteError.row ?? 0) + 1 });
-  return { rows: data, headerIndex: header?.rowIndex ?? -1 };
+  return { rows: yield* parseRows(text, header?.delimiter), headerIndex: header?.rowIndex ?? -1 };
 }
