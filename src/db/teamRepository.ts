@@ -1,5 +1,6 @@
 import type { DeletionNotice, Replica, SharedContent, Team, TeamEntry, TeamMember } from '../lib/team';
 import type { SqlExecutor } from './database';
+import { readKeptWaypoints } from './formerTeamRepository';
 import { upsertRows } from './upsertRows';
 import { readTeamWaypoints } from './waypointRepository';
 
@@ -78,6 +79,7 @@ export async function readReplica(transaction: SqlExecutor, teamId: string): Pro
     entries: rows.map(convertToEntry),
     waypoints: await readTeamWaypoints(transaction, teamId, { isDeleted: false }),
     deletedWaypoints: await readTeamWaypoints(transaction, teamId, { isDeleted: true }),
+    keptWaypoints: await readKeptWaypoints(transaction, teamId),
   };
 }
 

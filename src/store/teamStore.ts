@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { readFormerMembership, writeFormerMembership } from '../db/formerTeamRepository';
 import {
   clearDeletionNotices,
   countEntries,
@@ -12,9 +13,11 @@ import {
 } from '../db/teamRepository';
 import { markWaypointsDeleted } from '../db/waypointRepository';
 import {
+  buildFormerMembership,
   buildTeam,
   getMemberFileName,
   MAX_TEAM_RECORD_COUNT,
+  resumeMembership,
   TEAM_MIME_TYPE,
   type DeletionNotice,
   type Team,
@@ -25,6 +28,7 @@ import { nameSchema, resolveWaypoints } from '../lib/waypoints';
 import type { StoreDependencies } from './dependencies';
 import type { FolderStore } from './folderStore';
 import { shareNewFile } from './shareNewFile';
+import { createTaskQueue } from './taskQueue';
 import {
   buildReport,
   mergeFiles,
@@ -72,14 +76,12 @@ type Dependencies = SyncDependencies &
 
 export function createTeamStore(dependencies: Dependencies): TeamStore {
   const { database, clock, ids, files, waypoints, folders } = dependencies;
-  let previousOperation: Promise<unknown> = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   return createStore<TeamState>((set, get) => {
     /** Runs operations one at a time, because a sync spans several transactions, and reloads the state after each. */
     function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-      const result = previousOperation.then(operation).finally(get().load);
-      previousOperation = Promise.allSettled([result]);
-      return result;
+      return enqueue(() => operation().finally(get().load));
     }
 
     function runExchange(teamId: string, exchange: () => Promise<SyncReport>): Promise<SyncReport> {
@@ -118,7 +120,9 @@ export function createTeamStore(dependencies: Dependencies): TeamStore {
         enqueueOperation(async () => {
           const existingTeam = get().teams.find(({ id }) => id === identity.id);
           if (existingTeam) return existingTeam;
-          const team = buildTeam(identity, ids.createId(), memberName, clock.getNowMs());
+          const newTeam = buildTeam(identity, ids.createId(), memberName, clock.getNowMs());
+          const formerMembership = await readFormerMembership(database, identity.id);
+          const team = formerMembership ? resumeMembership(newTeam, formerMembership) : newTeam;
           await database.runTransaction((transaction) => writeTeam(transaction, team));
           return team;
         }),
@@ -184,12 +188,14 @@ export function createTeamStore(dependencies: Dependencies): TeamStore {
         enqueueOperation(async () => {
           await syncDirectory(dependencies, teamId, { hasLeft: true });
           await database.runTransaction(async (transaction) => {
-            const { team, entries, waypoints: teamWaypoints } = await readReplica(transaction, teamId);
+            const replica = await readReplica(transaction, teamId);
+            const { team, entries, waypoints: teamWaypoints } = replica;
             const ownIds = new Set(
               entries.filter(({ record }) => record.ownerId === team.memberId).map(({ waypointId }) => waypointId),
             );
             const teammateIds = teamWaypoints.map(({ id }) => id).filter((id) => !ownIds.has(id));
             if (!keepsTeammateWaypoints) await markWaypointsDeleted(transaction, teammateIds, clock.getNowMs());
+            await writeFormerMembership(transaction, buildFormerMembership(replica));
             await deleteTeam(transaction, teamId);
           });
           await waypoints.getState().reload();

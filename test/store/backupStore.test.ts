@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import type { Reckoning } from '../../src/lib/deadReckoning/reckoning';
 import { loadStores } from '../../src/store/createStores';
 import { createFakeIds } from '../fakes/device';
 import { SAMPLE_CONTENT } from '../support/interchange';
@@ -18,6 +19,12 @@ const REGION = {
   minZoom: 12,
   maxZoom: 12,
 } as const;
+
+const RECKONING: Reckoning = {
+  start: { name: 'Gate', position: POSITION, precisionDigits: 4 },
+  target: null,
+  legs: [{ bearing: 1600, north: 'true', unit: 'mil', trueBearingDeg: 90, paces: 130, paceCountPer100m: 65 }],
+};
 
 async function startOldPhone() {
   const runtime = await startRuntime({ settings: { angleUnit: 'mil' } });
@@ -71,6 +78,13 @@ describe('backup and restore', () => {
     const newPhone = await startNewPhone(await createBackup(oldPhone));
     await restoreAndReload(newPhone);
     expect(readAllData(newPhone)).toEqual(readAllData(oldPhone));
+  });
+
+  it('carries a dead reckoning over', async () => {
+    const oldPhone = await startOldPhone();
+    await oldPhone.stores.reckoning.getState().replaceReckoning(RECKONING);
+    const stores = await restoreAndReload(await startNewPhone(await createBackup(oldPhone)));
+    expect(stores.reckoning.getState().reckoning).toEqual(RECKONING);
   });
 
   it('includes a table that a later migration adds', async () => {

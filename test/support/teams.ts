@@ -13,7 +13,7 @@ export type Device = Awaited<ReturnType<typeof startDevice>>;
 
 type DeviceOptions = { deviceIndex: number; name: string; files: ReturnType<typeof createFakeFiles> };
 
-async function startDevice({ deviceIndex, name, files }: DeviceOptions) {
+export async function startDevice({ deviceIndex, name, files }: DeviceOptions) {
   const directories = createFakeDirectories({ files });
   const services = { files, directories, clock: createFakeClock(), ids: createFakeIds({ deviceIndex }) };
   const runtime = await startRuntime({ services });

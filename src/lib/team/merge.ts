@@ -19,7 +19,7 @@ export type MergePlan = {
   records: TeamRecord[];
   changedEntries: TeamEntry[];
   addedWaypoints: Waypoint[];
-  /** Includes those that a teammate restored. */
+  /** Includes those that a teammate restored, and kept ones that return to the team. */
   updatedWaypoints: Waypoint[];
   deletedWaypoints: Waypoint[];
   hasLocalEdits: boolean;
@@ -60,6 +60,7 @@ export function planMerge(replica: Replica, files: readonly TeamFile[], context:
 
   const waypointsById = indexWaypoints(replica.waypoints);
   const deletedWaypointsById = indexWaypoints(replica.deletedWaypoints);
+  const keptWaypointsByRecordId = new Map(replica.keptWaypoints.map((kept) => [kept.recordId, kept]));
   const changedEntriesById = new Map(localEdits.map((entry) => [entry.record.id, entry]));
   const addedWaypoints: Waypoint[] = [];
   const updatedWaypoints: Waypoint[] = [];
@@ -75,6 +76,12 @@ export function planMerge(replica: Replica, files: readonly TeamFile[], context:
 
     // The next local edit is dated after the waypoint's `updatedAt`, which must therefore not lie in the future.
     const updatedAt = Math.min(record.updatedAt, context.nowMs);
+    const kept = entry ? undefined : keptWaypointsByRecordId.get(record.id);
+    // A private edit is neither shared nor overwritten: the team's version is added beside it.
+    if (kept && (!kept.isEdited || isSameContent(kept.waypoint, record.content))) {
+      updatedWaypoints.push({ ...kept.waypoint, ...record.content, teamId: team.id, updatedAt });
+      return { record, waypointId: kept.waypoint.id, hasDeletionNotice: false };
+    }
     const waypoint = liveWaypoint ?? deletedWaypointsById.get(waypointId);
     if (!waypoint) {
       const draft = { ...record.content, source: 'team', teamId: team.id } as const;

@@ -1,6 +1,7 @@
 import { nameSchema } from '../waypoints';
-import { renewOwnMember } from './members';
-import type { Invitation, Team, TeamFile, TeamIdentity, TeamRecord } from './types';
+import { indexWaypoints } from './localEdits';
+import { findMember, renewOwnMember } from './members';
+import type { FormerMembership, Invitation, Replica, Team, TeamFile, TeamIdentity, TeamRecord } from './types';
 
 /** Throws a ZodError when a name is invalid. */
 export function buildTeam(identity: TeamIdentity, memberId: string, memberName: string, nowMs: number): Team {
@@ -17,6 +18,26 @@ export function buildTeam(identity: TeamIdentity, memberId: string, memberName: 
     hasUnsentChanges: false,
   };
   return { ...team, members: renewOwnMember(team, nowMs) };
+}
+
+export function buildFormerMembership({ team, entries, waypoints, keptWaypoints }: Replica): FormerMembership {
+  const waypointsById = indexWaypoints(waypoints);
+  const sharedWaypoints = entries.flatMap(({ record, waypointId }) => {
+    const waypoint = waypointsById.get(waypointId);
+    return waypoint ? { recordId: record.id, waypoint } : [];
+  });
+  // Waypoints are still kept when the user joined again and leaves before any file arrived.
+  const links = [...keptWaypoints.filter(({ isEdited }) => !isEdited), ...sharedWaypoints].map(
+    ({ recordId, waypoint }) => ({ recordId, waypointId: waypoint.id, updatedAt: waypoint.updatedAt }),
+  );
+  const sequence = findMember(team, team.memberId)?.sequence ?? 0;
+  return { teamId: team.id, memberId: team.memberId, folderId: team.folderId, sequence, links };
+}
+
+/** Makes the only member of a newly built `team` the one who left it. */
+export function resumeMembership(team: Team, { memberId, folderId, sequence }: FormerMembership): Team {
+  const members = [{ ...team.members[0], id: memberId, sequence: sequence + 1 }];
+  return { ...team, memberId, folderId, members, hasUnsentChanges: true };
 }
 
 export function buildInvitation({ id, name, memberName, directory }: Team): Invitation {

@@ -68,12 +68,24 @@ export type TeamEntry = {
   hasDeletionNotice: boolean;
 };
 
-/** A device's copy of one team. It holds no waypoint outside the team, so a merge cannot change one. */
+/** What a device remembers of a team that it left, so that joining again adds no second member, folder or waypoint. */
+export type FormerMembership = Pick<Team, 'memberId' | 'folderId'> & {
+  teamId: string;
+  sequence: number;
+  /** `updatedAt` is that of the waypoint when the user left. */
+  links: { recordId: string; waypointId: string; updatedAt: number }[];
+};
+
+/** A private waypoint that belonged to the team until the user left it. */
+export type KeptWaypoint = { recordId: string; waypoint: Waypoint; isEdited: boolean };
+
+/** A device's copy of one team. It holds no waypoint that was never the team's, so a merge cannot change one. */
 export type Replica = {
   team: Team;
   entries: readonly TeamEntry[];
   waypoints: readonly Waypoint[];
   deletedWaypoints: readonly Waypoint[];
+  keptWaypoints: readonly KeptWaypoint[];
 };
 
 export type DeletionNotice = { teamId: string; waypointId: string; waypointName: string; editorId: string };

@@ -36,6 +36,15 @@ export function compareVersions(first: TeamRecord, second: TeamRecord): number {
   );
 }
 
+/** Whether `held` has the version of each of `records`. */
+export function hasAllVersions(held: readonly TeamRecord[], records: readonly TeamRecord[]): boolean {
+  const heldById = new Map(held.map((record) => [record.id, record]));
+  return records.every(({ id, epoch, updatedAt, editorId }) => {
+    const heldRecord = heldById.get(id);
+    return heldRecord?.epoch === epoch && heldRecord.updatedAt === updatedAt && heldRecord.editorId === editorId;
+  });
+}
+
 /**
  * The result always wins over `previous`. When `previous` is dated in the future, it starts a new epoch at the
  * editor's time, so that later edits are ordered by correct clocks again.

@@ -5,6 +5,7 @@ import { markWaypointsDeleted, writeWaypoints } from '../../db/waypointRepositor
 import {
   buildTeamFile,
   findMember,
+  hasAllVersions,
   MAX_TEAM_FILE_BYTES,
   planMerge,
   renewOwnMember,
@@ -105,10 +106,12 @@ export async function publishOwnFile(
   return null;
 }
 
+/** The content is compared because a phone that was restored from the member's backup writes the same file. */
 function isOwnFileCurrent({ ownFile }: DirectoryContent, { team, plan }: MergeResult, nowMs: number): boolean {
-  const ownMember = ownFile && findMember(ownFile, team.memberId);
+  if (!ownFile) return false;
+  const ownMember = findMember(ownFile, team.memberId);
   const isRecent = ownMember !== undefined && Math.abs(nowMs - ownMember.syncedAt) < MIN_REWRITE_INTERVAL_MS;
-  return isRecent && !team.hasUnsentChanges && plan.changedEntries.length === 0;
+  return isRecent && !team.hasUnsentChanges && hasAllVersions(ownFile.records, plan.records);
 }
 
 /** Merges the files of the team's directory and writes the own one. Without a directory, only records local edits. */

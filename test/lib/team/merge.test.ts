@@ -17,7 +17,7 @@ const YEAR_MS = 365 * 86_400_000;
 const CONTENT = getSharedContent(createTestWaypoint('Shelter'));
 const CONTEXT = { nowMs: NOW_MS, createId: () => 'new-id' };
 const team = buildTeam({ id: 'team', name: 'Ridge party' }, 'sam', 'Sam', NOW_MS);
-const EMPTY_REPLICA: Replica = { team, entries: [], waypoints: [], deletedWaypoints: [] };
+const EMPTY_REPLICA: Replica = { team, entries: [], waypoints: [], deletedWaypoints: [], keptWaypoints: [] };
 
 function createRecord(fields: Partial<TeamRecord> = {}): TeamRecord {
   return { id: 'record', ownerId: 'alex', editorId: 'alex', epoch: 0, updatedAt: NOW_MS, content: CONTENT, ...fields };

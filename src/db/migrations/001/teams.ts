@@ -26,4 +26,12 @@ CREATE TABLE team_entries (
   has_deletion_notice INTEGER NOT NULL
 );
 CREATE INDEX team_entries_by_team ON team_entries (team_id);
+
+CREATE TABLE former_teams (
+  id TEXT PRIMARY KEY,
+  member_id TEXT NOT NULL,
+  member_sequence INTEGER NOT NULL,
+  folder_id TEXT REFERENCES folders (id) ON DELETE SET NULL,
+  links_json TEXT NOT NULL
+);
 `;
