@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
 import { Banner, IconButton, TextField } from '../../ui';
@@ -7,9 +8,13 @@ import type { VoiceInput } from './useVoiceInput';
 
 type CommandBarProps = { text: string; voice: VoiceInput; onChangeText: (text: string) => void; onSubmit: () => void };
 
+/** Above this the longer placeholder does not fit into the field. */
+const MAX_PLACEHOLDER_FONT_SCALE = 1.5;
+
 export function CommandBar({ text, voice, onChangeText, onSubmit }: CommandBarProps): ReactElement {
   const { t } = useTranslation(['assistant', 'common']);
   const { system } = useServices();
+  const { fontScale } = useWindowDimensions();
   const settingsAction = { label: t('common:openSettings'), onPress: () => void system.openSettings() };
   const sendButton = (
     <IconButton icon="arrow-up" label={t('send')} color="primary" isDisabled={text.trim() === ''} onPress={onSubmit} />
@@ -35,7 +40,7 @@ export function CommandBar({ text, voice, onChangeText, onSubmit }: CommandBarPr
       <TextField
         label={t('command')}
         isLabelHidden
-        placeholder={t('placeholder')}
+        placeholder={t(fontScale > MAX_PLACEHOLDER_FONT_SCALE ? 'command' : 'placeholder')}
         value={text}
         editable={!voice.isListening}
         onChangeText={onChangeText}
