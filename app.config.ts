@@ -15,7 +15,8 @@ const config: ExpoConfig = {
   backgroundColor: '#000000',
   locales: PERMISSION_PROMPT_LOCALES,
   ios: {
-    bundleIdentifier: 'app.romer.navigator',
+    bundleIdentifier: process.env.APPLE_BUNDLE_ID ?? 'app.romer.navigator',
+    appleTeamId: process.env.APPLE_TEAM_ID,
     privacyManifests: {
       NSPrivacyTracking: false,
       // The app's own defaults, and those that it shares with its widgets. CocoaPods adds each library's entries.

@@ -10,6 +10,7 @@ const VIEW_NAMES = ['HStack', 'Image', 'Spacer', 'Text', 'VStack'];
 const MODIFIER_NAMES = [
   'accessibilityLabel',
   'activityBackgroundTint',
+  'background',
   'containerBackground',
   'font',
   'foregroundStyle',

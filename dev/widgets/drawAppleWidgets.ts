@@ -31,7 +31,8 @@ function drawActivity(snapshot: GlanceSnapshot): string {
   const nodes = renderActivity(createCardProps(snapshot, snapshot.activity, SAMPLE_TIME_MS), {});
   const islandStyle = 'width:290px;height:36px;padding:0 12px;border-radius:18px;background:#000;display:flex';
   return `<aside>${drawFrame('width:360px;border-radius:22px', nodes.banner)}
-    ${drawFrame(`${islandStyle};align-items:center;justify-content:space-between`, nodes.compactLeading, nodes.compactTrailing)}</aside>`;
+    ${drawFrame(`${islandStyle};align-items:center;justify-content:space-between`, nodes.compactLeading, nodes.compactTrailing)}</aside>
+    ${drawFrame('width:176px;height:80px;border-radius:14px', nodes.bannerSmall)}`;
 }
 
 function drawSnapshot(snapshot: GlanceSnapshot): string {
@@ -41,7 +42,7 @@ function drawSnapshot(snapshot: GlanceSnapshot): string {
   const drawHome = (props: object, widgetFamily: string, colorScheme: string): string =>
     drawFrame(
       `width:${widgetFamily === 'systemSmall' ? 158 : 338}px;height:158px;border-radius:22px`,
-      renderWidget(props, { widgetFamily, colorScheme }),
+      renderWidget(props, { widgetFamily, colorScheme, widgetContentMargins: {} }),
     );
   const drawLock = (props: object): string =>
     drawFrame(
@@ -63,7 +64,7 @@ function shrinkOverflowingText(elements: HTMLElement[]): void {
 
 async function drawWidgets(): Promise<void> {
   const browser = await chromium.launch(getLaunchOptions());
-  const page = await browser.newPage({ viewport: { width: 1280, height: 720 } });
+  const page = await browser.newPage({ viewport: { width: 1472, height: 720 } });
   await page.setContent(PAGE_STYLE + Object.values(createSampleSnapshots()).map(drawSnapshot).join(''));
   await page.locator('.shrinks').evaluateAll(shrinkOverflowingText);
   await page.screenshot({ path: OUTPUT_PATH, fullPage: true });

@@ -3,12 +3,10 @@ import { type CSSProperties, Fragment, type ReactNode } from 'react';
 
 import type { Modifier, ViewNode } from './appleLayouts';
 
-type Font = { textStyle: string; weight?: string; design?: string };
+type Font = { size?: number; textStyle: string; weight?: string; design?: string };
 
 /** The sizes of iOS's text styles at the default text size, in points. */
 const TEXT_STYLE_SIZES: Record<string, number> = {
-  largeTitle: 34,
-  title3: 20,
   headline: 17,
   subheadline: 15,
   footnote: 13,
@@ -26,9 +24,8 @@ const SYMBOL_PATHS: Record<string, string> = {
 function convertModifier({ name, value }: Modifier): CSSProperties {
   switch (name) {
     case 'font': {
-      const { textStyle, weight, design } = value as Font;
-      const fontWeight = weight ?? (textStyle === 'headline' ? 'bold' : 'normal');
-      return { fontSize: TEXT_STYLE_SIZES[textStyle], fontWeight, fontFamily: design && 'monospace' };
+      const { size, textStyle, weight, design } = value as Font;
+      return { fontSize: size ?? TEXT_STYLE_SIZES[textStyle], fontWeight: weight, fontFamily: design && 'monospace' };
     }
     case 'foregroundStyle':
       return { color: value as string };
@@ -45,8 +42,9 @@ function convertModifier({ name, value }: Modifier): CSSProperties {
   }
 }
 
-function formatAge(ageMs: number): string {
+function formatAge(ageMs: number, dateStyle: unknown): string {
   const seconds = Math.round(ageMs / 1000);
+  if (dateStyle === 'timer') return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return seconds < 60 ? `${seconds} sec` : `${Math.floor(seconds / 60)} min, ${seconds % 60} sec`;
 }
 
@@ -70,7 +68,7 @@ export function renderViewNode(node: ViewNode | null, nowMs: number): ReactNode 
   if (type === 'Text') {
     return (
       <div className={className} style={style}>
-        {props.date ? formatAge(nowMs - Number(props.date)) : (props.children as string)}
+        {props.date ? formatAge(nowMs - Number(props.date), props.dateStyle) : (props.children as string)}
       </div>
     );
   }

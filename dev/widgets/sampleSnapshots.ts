@@ -14,7 +14,7 @@ const POSITION = { latitude: 51.8840165, longitude: -3.4368374 };
 const RANGE_M = 1360;
 const BEARING_DEG = 104;
 
-function createInput(
+export function createSampleInput(
   fixAgeMs: number,
   formatOptions: FormatOptions = { format: 'mgrs', precisionDigits: 5 },
 ): SnapshotInput {
@@ -49,13 +49,13 @@ function createInput(
 
 /** One snapshot for each state of the surfaces, at SAMPLE_TIME_MS. */
 export function createSampleSnapshots(): Record<string, GlanceSnapshot> {
-  const input = createInput(3_000);
+  const input = createSampleInput(3_000);
   const recording = { distanceM: 4210, durationMs: 4_980_000 };
   return {
     guidance: buildSnapshot(input),
-    stale: buildSnapshot(createInput(754_000)),
+    stale: buildSnapshot(createSampleInput(754_000)),
     recording: buildSnapshot({
-      ...createInput(3_000, { format: 'dms', precisionDigits: 5 }),
+      ...createSampleInput(3_000, { format: 'dms', precisionDigits: 5 }),
       guidance: null,
       recording,
     }),

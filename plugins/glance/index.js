@@ -4,6 +4,7 @@ const { en: strings } = require('./nativeStrings.json');
 const withNativeStrings = require('./withNativeStrings');
 const withPrivateWidgetImages = require('./withPrivateWidgetImages');
 const withShortcutIcons = require('./withShortcutIcons');
+const withShortcutLaunchLink = require('./withShortcutLaunchLink');
 const withTargetDirectories = require('./withTargetDirectories');
 
 const IOS_FAMILIES = { ios: { supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryRectangular'] } };
@@ -17,6 +18,7 @@ const ANDROID_WIDGETS = [
   { name: 'TargetWidget', label: '@string/glance_target_name', description: '@string/glance_target_description' },
 ].map((widget) => ({
   ...widget,
+  previewImage: `./assets/widgets/${widget.name}.png`,
   minWidth: '130dp',
   minHeight: '110dp',
   targetCellWidth: 2,
@@ -46,6 +48,7 @@ module.exports = function withGlance(config) {
     ['react-native-android-widget', { fonts: [ANDROID_WIDGET_FONT], widgets: ANDROID_WIDGETS }],
     withPrivateWidgetImages,
     withShortcutIcons,
+    withShortcutLaunchLink,
     withNativeStrings,
     withTargetDirectories,
     '@bacons/apple-targets',

@@ -22,6 +22,7 @@ export function createShortcutsService(): ShortcutsService {
   return {
     setShortcuts: (shortcuts) =>
       QuickActions.setItems(shortcuts.map(({ id, title, url }) => ({ id, title, icon: getIcon(id), params: { url } }))),
+    // Always null on Android, where plugins/glance/withShortcutLaunchLink.js turns the shortcut into a link.
     getLaunchUrl: async () => getUrl(QuickActions.initial),
     subscribe: (listener) => {
       const subscription = QuickActions.addListener((action) => {

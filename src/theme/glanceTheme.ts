@@ -7,11 +7,11 @@ export type GlanceColors = Pick<Palette, 'surface' | 'text' | 'textSecondary' | 
 export type GlanceColorSchemes = {
   light: GlanceColors;
   dark: GlanceColors;
-  /** The iOS lock screen discards hue and turns brightness into opacity, so red text would be unreadable. */
-  lockScreen: GlanceColors;
+  /** The iOS lock screen and StandBy at night discard hue and turn brightness into opacity, which would hide red. */
+  vibrant: GlanceColors;
 };
 
-/** The sizes in Android widgets. The iOS widgets use the system's text styles. */
+/** The sizes in Android widgets. The iOS layouts cannot import values. */
 export const WIDGET_FONT_SIZES = { title: 15, figure: 34, message: 13, caption: 12 } as const;
 
 function selectColors({ surface, text, textSecondary, primary, warning }: Palette): GlanceColors {
@@ -22,6 +22,6 @@ export function getGlanceColorSchemes(nightMode: NightMode): GlanceColorSchemes 
   return {
     light: selectColors(PALETTES[nightMode === 'off' ? 'light' : nightMode]),
     dark: selectColors(PALETTES[nightMode === 'off' ? 'dark' : nightMode]),
-    lockScreen: selectColors(PALETTES.dark),
+    vibrant: selectColors(PALETTES.dark),
   };
 }

@@ -30,6 +30,21 @@ describe.each(['systemSmall', 'systemMedium', 'accessoryRectangular'])('the %s w
   });
 });
 
+describe('a home screen widget in red mode', () => {
+  const props = createCardProps(snapshots.night, snapshots.night.grid, SAMPLE_TIME_MS);
+
+  it('draws its own black background on iOS 16, which has no content margins', () => {
+    expect(JSON.stringify(renderWidget(props, { widgetFamily: 'systemSmall' }))).toContain(
+      '{"name":"background","value":"#000000"}',
+    );
+  });
+
+  it('uses no red where the system discards hue', () => {
+    const environment = { widgetFamily: 'systemSmall', widgetRenderingMode: 'vibrant' };
+    expect(JSON.stringify(renderWidget(props, environment))).not.toContain('#ff0000');
+  });
+});
+
 describe('the widget timeline', () => {
   it('turns stale 30 s after the fix', () => {
     const [first, second] = createTimeline(snapshots.guidance, snapshots.guidance.grid, SAMPLE_TIME_MS);
@@ -49,6 +64,15 @@ describe('the Live Activity layout', () => {
 
   it('shows the range in the Dynamic Island', () => {
     expect(JSON.stringify(renderActivity(props, {}).compactLeading)).toContain('1.36 km');
+  });
+
+  it.each(['banner', 'bannerSmall', 'compactTrailing', 'expandedBottom'])('counts the age in %s', (section) => {
+    expect(JSON.stringify(renderActivity(props, {})[section])).toMatch(/"dateStyle":"(relative|timer)"/);
+  });
+
+  it('uses under half of the 4 KB that ActivityKit allows', () => {
+    // expo-widgets stores the props as a JSON string inside the activity's JSON.
+    expect(Buffer.byteLength(JSON.stringify({ props: JSON.stringify(props) }))).toBeLessThan(4_096 / 2);
   });
 
   it('marks its figures as last known when the app stops updating it', () => {

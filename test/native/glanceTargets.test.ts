@@ -1,9 +1,11 @@
 import { IOSConfig } from 'expo/config-plugins';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import nativeStrings from '../../plugins/glance/nativeStrings.json';
 import { LANGUAGES } from '../../src/lib/settings/languages';
-import { getNativeProject } from '../support/nativeProject';
+import { APPLE_IDS, getNativeProject } from '../support/nativeProject';
+import { createSwiftParser } from '../support/swiftSources';
 
 type Reference = { value: string };
 
@@ -24,6 +26,7 @@ async function readTarget(name: string) {
     (target as { fileSystemSynchronizedGroups?: Reference[] }).fileSystemSynchronizedGroups ?? [];
   return {
     bundleId: unquote(buildSettings.PRODUCT_BUNDLE_IDENTIFIER),
+    teamId: unquote(buildSettings.DEVELOPMENT_TEAM ?? ''),
     entitlements: readPlist(path.join('ios', unquote(buildSettings.CODE_SIGN_ENTITLEMENTS))),
     embeddedProducts: embeddedFiles
       .map(({ value }: Reference) => unquote(objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path))
@@ -74,6 +77,21 @@ describe('Apple targets', () => {
     expect(await readTarget(name)).toMatchObject({ directories, hasResourcesPhase: true });
   });
 
+  it.each(['Romer', 'ExpoWidgetsTarget', 'RomerWatch', 'RomerComplications'])(
+    '%s is signed by the team in APPLE_TEAM_ID',
+    async (name) => {
+      expect((await readTarget(name)).teamId).toBe(APPLE_IDS.APPLE_TEAM_ID);
+    },
+  );
+
+  it.each(['Romer', 'RomerWatch'])('%s has no privacy manifest beside the one that pod install adds', async (name) => {
+    const { directory } = await getNativeProject();
+    const manifestPaths = (await readTarget(name)).directories.map((targetDirectory) =>
+      path.join(directory, 'targets', targetDirectory, 'PrivacyInfo.xcprivacy'),
+    );
+    expect(manifestPaths.filter(existsSync)).toEqual([]);
+  });
+
   it('allows Live Activities without push updates', async () => {
     expect((await getNativeProject()).infoPlist).toMatchObject({
       NSSupportsLiveActivities: true,
@@ -107,6 +125,12 @@ describe('Android widgets', () => {
     expect((await findAndroidElement('receiver', name))?.getAttribute('android:exported')).toBe('false');
   });
 
+  it.each(['gridwidget', 'targetwidget'])('shows a picture of %s in the picker', async (name) => {
+    expect((await getNativeProject()).readText(`android/app/src/main/res/xml/widgetprovider_${name}.xml`)).toContain(
+      `android:previewImage="@drawable/${name}_preview"`,
+    );
+  });
+
   it('lets only launchers read the widget images', async () => {
     const provider = await findAndroidElement('provider', 'RNWidgetImageProvider');
     const { readText } = await getNativeProject();
@@ -115,6 +139,24 @@ describe('Android widgets', () => {
     expect(readText('android/app/src/main/java/app/romer/navigator/MainApplication.kt')).toMatch(
       /super\.onCreate\(\)\s+shareWidgetImagesWithLaunchers\(this\)/,
     );
+  });
+});
+
+describe('Android shortcuts', () => {
+  it('become the link of the activity before it is created', async () => {
+    const { readText } = await getNativeProject();
+    expect(readText('android/app/src/main/java/app/romer/navigator/MainActivity.kt')).toMatch(
+      /intent = convertShortcutToLink\(intent\)[^}]*super\.onCreate/,
+    );
+  });
+});
+
+describe('the backup function in AppDelegate', () => {
+  it('parses as Swift', async () => {
+    const parseSwift = await createSwiftParser();
+    const source = (await getNativeProject()).readText('ios/Romer/AppDelegate.swift');
+
+    expect(parseSwift(source.slice(source.indexOf('private func excludeUserDataFromBackup'))).hasError).toBe(false);
   });
 });
 

@@ -18,6 +18,9 @@ const CHECKOUT_DIRECTORY = path.resolve(__dirname, '../..');
 const EXCLUDED_ENTRIES = /^(\..*|node_modules|android|ios|dist|dev|test|e2e|bench|docs|screenshots|test-results)$/;
 const POLL_INTERVAL_MS = 200;
 
+/** These override the developer's own, so that the output is the same on every machine. */
+export const APPLE_IDS = { APPLE_TEAM_ID: 'ABCDE12345', APPLE_BUNDLE_ID: 'app.romer.navigator' };
+
 type Plist = Record<string, unknown>;
 type PrebuildResult = { exitCode: number | null; output: string };
 
@@ -43,7 +46,7 @@ function runPrebuild(directory: string): PrebuildResult {
   const { status, stdout, stderr } = spawnSync(process.execPath, [cliPath, 'prebuild', '--no-install'], {
     cwd: directory,
     encoding: 'utf8',
-    env: { ...process.env, NODE_ENV: 'production', CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...APPLE_IDS, NODE_ENV: 'production', CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   return { exitCode: status, output: stdout + stderr };
 }

@@ -12,7 +12,7 @@ function renderElement(node: ReactNode): ReactNode {
     return <div style={{ ...(style as CSSProperties), ...font, whiteSpace, lineHeight: 1.32 }}>{text}</div>;
   }
   const { style, children } = node.props as FlexWidgetProps;
-  const size = style?.width === 'match_parent' ? { width: '100%', height: '100%', overflow: 'hidden' } : {};
+  const [width, height] = [style?.width, style?.height].map((size) => (size === 'match_parent' ? '100%' : size));
   return (
     <div
       style={{
@@ -20,7 +20,9 @@ function renderElement(node: ReactNode): ReactNode {
         flexDirection: 'column',
         boxSizing: 'border-box',
         ...(style as CSSProperties),
-        ...size,
+        width,
+        height,
+        overflow: 'hidden',
       }}
     >
       {Children.map(children, renderElement)}

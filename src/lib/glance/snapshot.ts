@@ -84,3 +84,8 @@ export function parseLastFix(storedJson: string): LastFix | null {
 export function isCardStale({ reading }: GlanceCard, nowMs: number): boolean {
   return reading !== null && nowMs >= reading.staleAtMs;
 }
+
+/** Puts the figures on one line. A space cannot separate those that hold spaces, such as "1.36 km" and "104° G". */
+export function joinFigures(figures: string[]): string {
+  return figures.join(figures.some((figure) => figure.includes(' ')) ? ' · ' : ' ');
+}

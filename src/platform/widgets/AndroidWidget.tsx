@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, type HexColor, TextWidget } from 'react-native-android-widget';
 
-import { type CardReading, type GlanceCard, isCardStale } from '../../lib/glance/snapshot';
+import { type CardReading, type GlanceCard, isCardStale, joinFigures } from '../../lib/glance/snapshot';
 import { type GlanceColors, WIDGET_FONT_SIZES } from '../../theme/glanceTheme';
 import { radii, spacing } from '../../theme/metrics';
 import { fontFamilies } from '../../theme/typography';
@@ -24,7 +24,7 @@ const MIN_FIGURES_HEIGHT_DP = 24;
 
 /** Puts the figures on one line or on two, whichever draws them larger. A figure is never cut. */
 export function fitFigures(figures: string[], size: AndroidWidgetProps['size']): { lines: string[]; fontSize: number } {
-  const [oneLine, twoLines] = [[figures.join(' ')], figures].map((lines) => {
+  const [oneLine, twoLines] = [[joinFigures(figures)], figures].map((lines) => {
     const characterCount = Math.max(...lines.map((line) => line.length));
     // One spare character allows for wider glyphs from a fallback font.
     const widthLimit = (size.width - 2 * spacing.md) / ((characterCount + 1) * CHARACTER_WIDTH_EM);
@@ -49,11 +49,20 @@ function renderFigures({ card, colors, size, nowMs }: AndroidWidgetProps, readin
 
 /** The widget is an image that stays until the next update, so it calls every fix the last known one. */
 function renderAge({ lastKnownLabel, colors }: AndroidWidgetProps, reading: CardReading): ReactElement {
-  const timeText = [reading.fixTimeText, reading.caption].filter(Boolean).join(' · ');
   return (
     <FlexWidget>
       {renderLine(reading.minimumAgeText || lastKnownLabel, colors.warning, WIDGET_FONT_SIZES.caption, 'bold')}
-      {renderLine(timeText, colors.textSecondary, WIDGET_FONT_SIZES.caption, '500')}
+      {renderLine(reading.fixTimeText, colors.textSecondary, WIDGET_FONT_SIZES.caption, '500')}
+    </FlexWidget>
+  );
+}
+
+/** A long title is truncated, and never the accuracy. */
+function renderHeader({ card: { title, reading }, colors }: AndroidWidgetProps): ReactElement {
+  return (
+    <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center' }}>
+      <FlexWidget style={{ flex: 1 }}>{renderLine(title, colors.primary, WIDGET_FONT_SIZES.title, 'bold')}</FlexWidget>
+      {reading && renderLine(reading.caption, colors.textSecondary, WIDGET_FONT_SIZES.caption, '500')}
     </FlexWidget>
   );
 }
@@ -75,7 +84,7 @@ export function AndroidWidget(props: AndroidWidgetProps): ReactElement {
         backgroundColor: colors.surface as HexColor,
       }}
     >
-      {renderLine(title, colors.primary, WIDGET_FONT_SIZES.title, 'bold')}
+      {renderHeader(props)}
       <FlexWidget style={{ flex: 1, justifyContent: 'center' }}>
         {reading ? (
           renderFigures(props, reading)

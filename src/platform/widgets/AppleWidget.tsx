@@ -1,12 +1,14 @@
 import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
   accessibilityLabel,
+  background,
   containerBackground,
   font,
   foregroundStyle,
   frame,
   lineLimit,
   minimumScaleFactor,
+  padding,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
@@ -29,25 +31,29 @@ export function AppleWidget(
   const isLockScreen = environment.widgetFamily === 'accessoryRectangular';
   const isSmall = environment.widgetFamily === 'systemSmall';
   const homeScreenColors = environment.colorScheme === 'dark' ? props.colors.dark : props.colors.light;
-  const colors = isLockScreen ? props.colors.lockScreen : homeScreenColors;
+  const isVibrant = isLockScreen || environment.widgetRenderingMode === 'vibrant';
+  const colors = isVibrant ? props.colors.vibrant : homeScreenColors;
   const ageColor = props.isStale ? colors.warning : colors.textSecondary;
+  const homeScreenFigureSize = isSmall ? 32 : 46;
   const figureModifiers = [
-    font({ textStyle: isLockScreen ? 'title3' : 'largeTitle', weight: 'bold', design: 'monospaced' }),
+    font({ size: isLockScreen ? 22 : homeScreenFigureSize, weight: 'bold', design: 'monospaced' }),
     foregroundStyle(props.isStale ? colors.textSecondary : colors.text),
     lineLimit(isSmall ? 2 : 1),
     minimumScaleFactor(0.3),
   ];
   const captionModifiers = [font({ textStyle: 'caption' }), lineLimit(1), minimumScaleFactor(0.6)];
+  const fullFrame = frame({ maxWidth: 1000, maxHeight: 1000, alignment: 'topLeading' });
+  // iOS 16 has no content margins and ignores containerBackground.
+  const needsOwnBackground = !isLockScreen && !environment.widgetContentMargins;
+  const containerModifiers = needsOwnBackground
+    ? [padding({ all: 16 }), fullFrame, background(colors.surface)]
+    : [fullFrame, containerBackground(isLockScreen ? 'clear' : colors.surface, 'widget')];
 
   return (
     <VStack
       alignment="leading"
       spacing={isLockScreen ? 0 : 2}
-      modifiers={[
-        frame({ maxWidth: 1000, maxHeight: 1000, alignment: 'topLeading' }),
-        containerBackground(isLockScreen ? 'clear' : colors.surface, 'widget'),
-        widgetURL(props.url),
-      ]}
+      modifiers={containerModifiers.concat(widgetURL(props.url))}
     >
       <HStack
         spacing={4}
@@ -59,7 +65,7 @@ export function AppleWidget(
       <Spacer minLength={0} />
       {reading ? (
         <Text modifiers={figureModifiers.concat(accessibilityLabel(reading.accessibilityLabel))}>
-          {isSmall ? props.stackedFigures : reading.figures.join(' ')}
+          {isSmall ? props.stackedFigures : props.inlineFigures}
         </Text>
       ) : (
         <Text modifiers={[font({ textStyle: 'footnote' }), foregroundStyle(colors.text), minimumScaleFactor(0.7)]}>
@@ -70,10 +76,10 @@ export function AppleWidget(
       {reading ? (
         <HStack spacing={4} modifiers={captionModifiers.concat(foregroundStyle(ageColor))}>
           <Image systemName={props.isStale ? 'exclamationmark.triangle.fill' : 'clock'} size={11} />
-          {props.isStale && !isSmall ? <Text>{props.lastKnownLabel + ' ·'}</Text> : null}
+          {props.isStale && !isSmall && !isLockScreen ? <Text>{props.lastKnownLabel + ' ·'}</Text> : null}
           <Text date={new Date(reading.fixTimeMs)} dateStyle="relative" />
           <Spacer minLength={0} />
-          {isLockScreen && props.isStale ? null : <Text>{reading.caption}</Text>}
+          {reading.caption ? <Text>{reading.caption}</Text> : null}
         </HStack>
       ) : null}
     </VStack>

@@ -1,4 +1,10 @@
-import { type CardReading, type GlanceCard, type GlanceSnapshot, isCardStale } from '../../lib/glance/snapshot';
+import {
+  type CardReading,
+  type GlanceCard,
+  type GlanceSnapshot,
+  isCardStale,
+  joinFigures,
+} from '../../lib/glance/snapshot';
 import { getGlanceColorSchemes, type GlanceColorSchemes } from '../../theme/glanceTheme';
 
 /** expo-widgets stores these in UserDefaults, which cannot hold null or undefined. */
@@ -6,6 +12,7 @@ export type AppleCardProps = Omit<GlanceCard, 'reading'> & {
   reading?: CardReading;
   /** One figure per line, with non-breaking spaces inside a figure. */
   stackedFigures: string;
+  inlineFigures: string;
   symbolName: 'scope' | 'flag.fill' | 'figure.walk';
   isStale: boolean;
   lastKnownLabel: string;
@@ -25,10 +32,12 @@ function getSymbolName(snapshot: GlanceSnapshot, card: GlanceCard): AppleCardPro
 
 export function createCardProps(snapshot: GlanceSnapshot, card: GlanceCard, timeMs: number): AppleCardProps {
   const { reading, ...text } = card;
+  const figures = reading?.figures ?? [];
   return {
     ...text,
     ...(reading && { reading }),
-    stackedFigures: (reading?.figures ?? []).map((figure) => figure.replaceAll(' ', '\u00a0')).join('\n'),
+    stackedFigures: figures.map((figure) => figure.replaceAll(' ', '\u00a0')).join('\n'),
+    inlineFigures: joinFigures(figures),
     symbolName: getSymbolName(snapshot, card),
     isStale: isCardStale(card, timeMs),
     lastKnownLabel: snapshot.labels.lastKnown,

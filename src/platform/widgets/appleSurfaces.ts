@@ -1,5 +1,6 @@
 import { createLiveActivity, createWidget } from 'expo-widgets';
 
+import { OLD_FIX_AGE_MS } from '../../lib/location/locationStatus';
 import type { GlanceSurface } from '../../services/glance';
 import { AppleLiveActivity } from './AppleLiveActivity';
 import { createCardProps, createTimeline } from './appleProps';
@@ -21,20 +22,29 @@ export function createWidgetSurface(): GlanceSurface {
   };
 }
 
-/** Asks the system for the running activities each time, so that one left by a crash is updated or ended. */
+/** Ends the activity that a crashed process left. Guidance or a recording that resumes starts a new one. */
 export function createLiveActivitySurface(): GlanceSurface {
   const factory = createLiveActivity('RomerActivity', AppleLiveActivity);
+
+  async function endActivities(): Promise<void> {
+    await Promise.all(factory.getInstances().map((activity) => activity.end('immediate')));
+  }
+
+  // This waits for no snapshot, so it also runs on a background launch and when the database does not open.
+  const launchCleanup = endActivities().catch(() => undefined);
+
   return {
     updateIntervalMs: LIVE_ACTIVITY_INTERVAL_MS,
     async show(snapshot) {
+      await launchCleanup;
       const card = snapshot.activity;
+      if (card === null) return endActivities();
+
+      const nowMs = Date.now();
+      const props = createCardProps(snapshot, card, nowMs);
+      // An activity without figures turns stale too, or it would say that guidance runs after a crash.
+      const staleDate = new Date(card.reading?.staleAtMs ?? nowMs + OLD_FIX_AGE_MS);
       const activities = factory.getInstances();
-      if (card === null) {
-        await Promise.all(activities.map((activity) => activity.end('immediate')));
-        return;
-      }
-      const props = createCardProps(snapshot, card, Date.now());
-      const staleDate = card.reading ? new Date(card.reading.staleAtMs) : undefined;
       // start throws in the background, and when the user has turned Live Activities off.
       if (activities.length === 0) factory.start(props, card.url, staleDate);
       await Promise.all(activities.map((activity) => activity.update(props, staleDate)));
