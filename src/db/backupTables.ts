@@ -5,8 +5,8 @@ import type { Database, SqlExecutor, SqlValue } from './database';
 import { readRecording, writeRecordingChange } from './trackRepository';
 import { purgeDeletedWaypoints } from './waypointRepository';
 
-/** The state of this phone: its tile files and its running guidance. A backup omits them and a restore keeps them. */
-const DEVICE_TABLES = ['regions', 'tile_rate_limits', 'guidance'];
+/** The state of this phone: tile files, map camera and running guidance. A backup omits them and a restore keeps them. */
+const DEVICE_TABLES = ['regions', 'tile_rate_limits', 'map_camera', 'guidance'];
 
 const ROWS_PER_RECORD = 2000;
 /** A quarter of SQLite's limit. */

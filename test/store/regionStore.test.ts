@@ -1,9 +1,11 @@
+import { getTileAt } from '../../src/lib/map/tiles';
 import { listAreaTiles } from '../../src/lib/regions/areaTiles';
 import { DOWNLOAD_LIMITS } from '../../src/lib/regions/tileServers';
 import type { RegionDraft } from '../../src/lib/regions/types';
 import type { TileResponse } from '../../src/services/tileSource';
 import { SLOW_REQUEST_MS } from '../../src/store/regions/tileFetcher';
 import { getTileUri } from '../../src/store/regions/tileFiles';
+import { getElevationsUri } from '../../src/store/terrainFiles';
 import { createFakeFiles } from '../fakes/files';
 import { FAKE_POSITION } from '../fakes/location';
 import { stallRequest, TERRAIN_ELEVATION_M } from '../fakes/tileSource';
@@ -17,6 +19,11 @@ function createHttpError(status: number, retryAfter: string | null = null): Tile
   return { outcome: 'httpError', status, retryAfter };
 }
 
+/** Leaves out the decoded elevations in the cache directory. */
+function listTileUris(files: ReturnType<typeof createFakeFiles>): string[] {
+  return [...files.contents.keys()].filter((uri) => uri.startsWith(files.getDataUri('tiles')));
+}
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -24,8 +31,8 @@ describe('a download', () => {
   it('stores every tile and makes the region ready', async () => {
     const app = await startApp();
     await app.download();
-    const sizeBytes = [...app.files.contents.values()].reduce((sum, bytes) => sum + bytes.length, 0);
-    expect(app.files.contents.size).toBe(TILE_COUNT);
+    const sizeBytes = listTileUris(app.files).reduce((sum, uri) => sum + app.files.contents.get(uri)!.length, 0);
+    expect(listTileUris(app.files)).toHaveLength(TILE_COUNT);
     expect(app.getRegion()).toMatchObject({ state: 'ready', storedTileCount: TILE_COUNT, sizeBytes });
   });
 
@@ -35,6 +42,12 @@ describe('a download', () => {
     await app.stores.map.getState().sampleElevations([FAKE_POSITION]);
     await app.actions.downloadRegion(app.id);
     expect(await app.stores.map.getState().sampleElevations([FAKE_POSITION])).toEqual([TERRAIN_ELEVATION_M]);
+  });
+
+  it('decodes the finest terrain ahead of its first use', async () => {
+    const app = await startApp();
+    await app.download();
+    expect(app.files.contents.has(getElevationsUri(app.files, getTileAt(FAKE_POSITION, 12)))).toBe(true);
   });
 
   it('uses the server named in Settings', async () => {
@@ -98,7 +111,7 @@ describe('a failure', () => {
     await app.download();
     expect(app.getStatus()).toBe('failed');
     expect(app.getRegion()).toMatchObject({ failure, storedTileCount: 10 });
-    expect(app.files.contents.size).toBe(10);
+    expect(listTileUris(app.files)).toHaveLength(10);
   });
 
   it('part-way is followed by a retry that fetches only the missing tiles', async () => {
@@ -164,7 +177,11 @@ describe('an interruption', () => {
   it('by a cancel keeps the stored tiles', async () => {
     const app = await startStalledDownload();
     await runToEnd(app.actions.cancelDownload(app.id));
-    expect([app.getStatus(), app.getRegion().storedTileCount, app.files.contents.size]).toEqual(['stopped', 30, 30]);
+    expect([app.getStatus(), app.getRegion().storedTileCount, listTileUris(app.files).length]).toEqual([
+      'stopped',
+      30,
+      30,
+    ]);
   });
 
   it('by a cancel lets the screen sleep again', async () => {
@@ -207,7 +224,7 @@ describe('a full disk', () => {
     const files = createFakeFiles();
     const { write } = files;
     files.write = (uri, content) =>
-      files.contents.size < 12 ? write(uri, content) : Promise.reject(new Error('ENOSPC'));
+      listTileUris(files).length < 12 ? write(uri, content) : Promise.reject(new Error('ENOSPC'));
     const app = await startApp({ services: { files } });
     await app.download();
     expect(app.getRegion()).toMatchObject({ state: 'incomplete', failure: 'storageFull', storedTileCount: 12 });
@@ -243,7 +260,7 @@ describe('a stored region', () => {
     await app.download(other.id);
     await runToEnd(app.actions.deleteRegions([app.id]));
     const expectedUris = listAreaTiles(other).map((tile) => getTileUri(app.files, tile));
-    expect(new Set(app.files.contents.keys())).toEqual(new Set(expectedUris));
+    expect(new Set(listTileUris(app.files))).toEqual(new Set(expectedUris));
   });
 
   it('leaves no tiles when it is deleted during its download', async () => {

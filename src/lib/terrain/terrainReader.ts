@@ -1,9 +1,8 @@
 import type { Position } from '../geodesy/types';
 import { projectToWorld } from '../map/mercator';
-import { runInSlices } from '../map/slicedTask';
 import { getTileAt, getTilePath, MAX_TILE_ZOOMS } from '../map/tiles';
 import type { TileAddress } from '../map/types';
-import { decodeTerrarium, interpolateElevationM, type TerrainTile } from './terrarium';
+import { interpolateElevationM, type TerrainTile } from './terrarium';
 
 /** Resolves to null when the tile is not stored or cannot be decoded. */
 export type TerrainReader = (address: TileAddress) => Promise<TerrainTile | null>;
@@ -12,23 +11,14 @@ const CACHED_TILE_COUNT = 24;
 /** A pixel of a coarser tile spans over 150 m at the equator, which hides most of a route's climb. */
 const MIN_SAMPLE_ZOOM = 10;
 
-/** `readFile` takes a path relative to the data directory and resolves to null when no file exists. */
-export function createTerrainReader(readFile: (relativePath: string) => Promise<Uint8Array | null>): TerrainReader {
+/** Keeps the most recently used results of `readTile` in memory. */
+export function memoizeTerrainReader(readTile: TerrainReader): TerrainReader {
   // In order of last use.
   const cache = new Map<string, Promise<TerrainTile | null>>();
 
-  async function readTile(path: string): Promise<TerrainTile | null> {
-    try {
-      const bytes = await readFile(path);
-      return bytes && (await runInSlices(decodeTerrarium(bytes)));
-    } catch {
-      return null;
-    }
-  }
-
   return (address) => {
     const path = getTilePath('terrain', address);
-    const tile = cache.get(path) ?? readTile(path);
+    const tile = cache.get(path) ?? readTile(address);
     cache.delete(path);
     cache.set(path, tile);
     if (cache.size > CACHED_TILE_COUNT) cache.delete([...cache.keys()][0]);

@@ -1,8 +1,10 @@
+import { MAX_TILE_ZOOMS } from '../../lib/map/tiles';
 import { estimateTileBytes } from '../../lib/regions/areaTiles';
 import { hasSpaceFor } from '../../lib/regions/downloadPlan';
 import { DOWNLOAD_LIMITS, MAX_TILE_BYTES } from '../../lib/regions/tileServers';
 import type { DownloadFailure, StoredTiles, Tile } from '../../lib/regions/types';
 import type { FilesService } from '../../services/files';
+import { decodeAndCacheTerrain } from '../terrainFiles';
 import type { TileFetcher } from './tileFetcher';
 import { getTileUri, scanTileFiles } from './tileFiles';
 
@@ -46,6 +48,10 @@ async function storeTiles(
       return 'storageFull';
     }
     onTileStored(result.bytes.length);
+    // Routes sample the finest terrain, so its elevations are ready before the first route is measured.
+    if (tile.kind === 'terrain' && tile.z === MAX_TILE_ZOOMS.terrain) {
+      await decodeAndCacheTerrain(files, tile, result.bytes, signal);
+    }
     return undefined;
   }
 

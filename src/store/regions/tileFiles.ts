@@ -1,6 +1,7 @@
 import { getTilePath } from '../../lib/map/tiles';
 import type { StoredTiles, Tile } from '../../lib/regions/types';
 import type { FilesService } from '../../services/files';
+import { getElevationsUri } from '../terrainFiles';
 
 /** The file system's calls are synchronous on the phone, so a long loop yields to the event loop between batches. */
 const FILES_PER_BATCH = 50;
@@ -32,5 +33,8 @@ export async function scanTileFiles(
 }
 
 export function deleteTileFiles(files: FilesService, tiles: readonly Tile[]): Promise<void> {
-  return visitInBatches(tiles, (tile) => files.deleteFile(getTileUri(files, tile)));
+  return visitInBatches(tiles, async (tile) => {
+    if (tile.kind === 'terrain') await files.deleteFile(getElevationsUri(files, tile));
+    await files.deleteFile(getTileUri(files, tile));
+  });
 }

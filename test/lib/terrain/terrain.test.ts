@@ -10,15 +10,19 @@ import {
   planContours,
 } from '../../../src/lib/terrain/contourPlan';
 import { buildContours, type ContourProperties } from '../../../src/lib/terrain/contours';
-import { createTerrainReader, sampleElevations, type TerrainReader } from '../../../src/lib/terrain/terrainReader';
+import { sampleElevations, type TerrainReader } from '../../../src/lib/terrain/terrainReader';
 import { decodeTerrarium } from '../../../src/lib/terrain/terrarium';
+import { readTerrainFile } from '../../../src/store/terrainFiles';
+import { createFakeFiles } from '../../fakes/files';
 import { encodeTerrainTile } from '../../support/terrainTiles';
 
 const TILE = { z: 12, x: 2177, y: 1435 };
 const TILE_PATH = 'tiles/terrain/12/2177/1435.png';
 
 function createReader(filesByPath: Record<string, Uint8Array>): TerrainReader {
-  return createTerrainReader(async (path) => filesByPath[path] ?? null);
+  const files = createFakeFiles();
+  for (const [path, bytes] of Object.entries(filesByPath)) files.contents.set(files.getDataUri(path), bytes);
+  return (address) => readTerrainFile(files, address);
 }
 
 /** `x` and `y` are fractions of `TILE`'s side. */

@@ -2,6 +2,7 @@ import { AVERAGING_SCHEMA } from './averaging';
 import { CONVERSIONS_SCHEMA } from './conversions';
 import { DEAD_RECKONING_SCHEMA } from './deadReckoning';
 import { GUIDANCE_SCHEMA } from './guidance';
+import { MAP_SCHEMA } from './map';
 import { REFERENCE_SYSTEMS_SCHEMA } from './referenceSystems';
 import { REGIONS_SCHEMA } from './regions';
 import { ROUTES_SCHEMA } from './routes';
@@ -17,6 +18,7 @@ export const MIGRATION_001 = [
   CONVERSIONS_SCHEMA,
   WAYPOINTS_SCHEMA,
   AVERAGING_SCHEMA,
+  MAP_SCHEMA,
   REGIONS_SCHEMA,
   ROUTES_SCHEMA,
   TRACKS_SCHEMA,
