@@ -37,6 +37,12 @@ async function readResponse(response: Response, onChunk: () => void): Promise<Ti
   return body ? { outcome: 'received', body } : { outcome: 'invalidTile' };
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The tile request was aborted.')));
+  });
+}
+
 /** Expo installs expo/fetch as the global `fetch`, which streams response bodies. */
 export function createTileSource({ appVersion, idleTimeoutMs = 15_000 }: TileSourceOptions): TileSource {
   const headers = { 'User-Agent': `Romer/${appVersion} (offline grid navigator)` };
@@ -57,7 +63,8 @@ export function createTileSource({ appVersion, idleTimeoutMs = 15_000 }: TileSou
       const url = buildTileUrl(urlTemplate, tile);
       const response = await fetch(url, { headers, credentials: 'omit', signal: controller.signal });
       restartTimer();
-      const tileResponse = await readResponse(response, restartTimer);
+      // When the connection drops before the first read, expo/fetch on iOS never ends the stream, even on abort.
+      const tileResponse = await Promise.race([readResponse(response, restartTimer), rejectOnAbort(controller.signal)]);
       // Stops the transfer of a body that was not read to its end.
       if (tileResponse.outcome !== 'received') abortRequest();
       return tileResponse;

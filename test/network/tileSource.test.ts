@@ -88,6 +88,14 @@ describe('a request', () => {
     expect(await fetchTile(urlTemplate, { idleTimeoutMs: SHORT_TIMEOUT_MS })).toEqual({ outcome: 'timeout' });
   });
 
+  it('times out when the body stream ignores the abort, as expo/fetch does after an early drop on iOS', async () => {
+    const urlTemplate = await startServer(() => undefined);
+    const fetchSpy = jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response(new ReadableStream()));
+    const response = await fetchTile(urlTemplate, { idleTimeoutMs: SHORT_TIMEOUT_MS });
+    fetchSpy.mockRestore();
+    expect(response).toEqual({ outcome: 'timeout' });
+  });
+
   it('ends when it is aborted', async () => {
     const controller = new AbortController();
     const urlTemplate = await startServer(() => controller.abort());
