@@ -24,12 +24,13 @@ export const scenes: Scene[] = [
   createScene('partial-grid', 'GR 712479'),
   {
     name: 'convert-old-position',
-    async setUp({ openTab, fill, simulate, waitForText }) {
+    async setUp({ openTab, fill, evaluate, waitForText }) {
       await openTab('Convert');
       await fill('Coordinate', 'GR 712479');
       await waitForText('30U VC 712 479');
-      await simulate({ gps: 'searching' });
-      await simulate({ clockOffsetMs: 40 * 60_000 });
+      await evaluate(({ simulator }) =>
+        simulator.setState(({ clockOffsetMs }) => ({ gps: 'searching', clockOffsetMs: clockOffsetMs + 40 * 60_000 })),
+      );
       await waitForText(/your last position/);
     },
   },
