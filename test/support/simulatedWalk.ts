@@ -97,6 +97,35 @@ export function simulateWalk(stages: readonly WalkStage[], options: WalkOptions 
   });
 }
 
+/** A walk of 8 to 12 km over four hills of 80 to 300 m, with random stages, bends, speeds and rests. */
+export function createRandomWalk(seed: number): WalkStage[] {
+  const random = createRandom(seed);
+  const drawBetween = (minimum: number, maximum: number) => minimum + (maximum - minimum) * random();
+  let bearingDeg = drawBetween(0, 360);
+
+  function createSlope(riseM: number): WalkStage[] {
+    const stages = Array.from({ length: 8 }, () => ({
+      bearingDeg: (bearingDeg += drawBetween(-100, 100)),
+      distanceM: drawBetween(30, 280),
+      riseM: riseM / 8,
+      speedMps: riseM > 0 ? drawBetween(0.5, 1.1) : drawBetween(0.9, 1.7),
+    }));
+    return [...stages, { restS: Math.round(drawBetween(0, 300)) }];
+  }
+  return Array.from({ length: 4 }, () => drawBetween(80, 300)).flatMap((heightM) => [
+    ...createSlope(heightM),
+    ...createSlope(-heightM),
+  ]);
+}
+
+export function sumStages(stages: readonly WalkStage[]): { distanceM: number; climbM: number } {
+  const movingStages = stages.filter((stage) => 'distanceM' in stage);
+  return {
+    distanceM: movingStages.reduce((sumM, { distanceM }) => sumM + distanceM, 0),
+    climbM: movingStages.reduce((sumM, { riseM = 0 }) => sumM + Math.max(0, riseM), 0),
+  };
+}
+
 /** 5,000 m with 400 m of climb over two hills, with bends, a steep slow stage, level ground and two rests. */
 export const HILL_WALK: WalkStage[] = [
   { restS: 60 },

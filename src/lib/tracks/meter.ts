@@ -16,6 +16,8 @@ type OpenSegment = {
   estimate: Estimate;
   /** The last vertex, from which the next step is measured. */
   anchor: { position: Position; timeMs: number | null; accuracyM: number };
+  /** The vertex before the anchor. */
+  previousAnchorPosition: Position;
   /** The estimates since the anchor while moving, among which a corner is looked for. */
   stepPositions: Position[];
   isMoving: boolean;
@@ -36,12 +38,17 @@ export const EMPTY_METER: TrackMeter = {
 /** Phones report optimistic accuracies, and most files report none. */
 const MIN_ACCURACY_M = 4;
 /** Thresholds in multiples of the accuracy. Leaving a standstill takes a longer step, which drift does not reach. */
-const MOVING_STEP = 3;
+const MOVING_STEP = 4;
 const STANDSTILL_STEP = 5;
-const CORNER_OFFSET = 0.9;
+const CORNER_OFFSET = 1.3;
 const SPIKE_DISTANCE = 5;
-const SLOPE_REVERSAL = 2.5;
-/** A step that takes longer than it would at this speed ends in a standstill. */
+const MIN_BEND_DETOUR = 0.3;
+/** In multiples of the distance by which the estimate trails the last point. */
+const MAX_BEND_ALLOWANCE = 1.5;
+/** A slope reverses after the first plus the second times the reported accuracy. */
+const MIN_SLOPE_REVERSAL_M = 10;
+const SLOPE_REVERSAL = 1.4;
+/** A step that takes longer than it would at this speed ends in a standstill, unless it turned a corner. */
 const MIN_MOVING_SPEED_MPS = 0.4;
 const MAX_STEP_POSITION_COUNT = 30;
 const MAX_SPIKE_INTERVAL_MS = 6_000;
@@ -54,15 +61,29 @@ function getElapsedMs(start: { timeMs: number | null }, end: TrackPoint): number
   return start.timeMs === null || end.timeMs === null ? null : Math.max(0, end.timeMs - start.timeMs);
 }
 
+/**
+ * Smoothing and stepping both cut bends. The path is longer than its steps by about as much as two steps are longer
+ * than their common chord (Richardson extrapolation). Drawn and sparse points have no lag, and get no allowance.
+ */
+function computeStepLengthM({ previousAnchorPosition, anchor, estimate, lastPoint }: OpenSegment): number {
+  const stepM = computeNearbyDistanceM(anchor.position, estimate.position);
+  const previousStepM = computeNearbyDistanceM(previousAnchorPosition, anchor.position);
+  const detourM = previousStepM + stepM - computeNearbyDistanceM(previousAnchorPosition, estimate.position);
+  const allowanceM = detourM - MIN_BEND_DETOUR * getAccuracyM(lastPoint);
+  if (allowanceM <= 0) return stepM;
+  const lagM = computeNearbyDistanceM(estimate.position, lastPoint.position);
+  return stepM + Math.min(allowanceM, MAX_BEND_ALLOWANCE * lagM);
+}
+
 /** Ends a step at `segment.estimate`. */
 function addVertex(totals: TrackTotals, segment: OpenSegment): Measurement & { meter: { segment: OpenSegment } } {
   const { estimate, anchor, lastPoint } = segment;
-  const accuracyM = getAccuracyM(lastPoint);
+  const reversalM = MIN_SLOPE_REVERSAL_M + SLOPE_REVERSAL * (lastPoint.accuracyM ?? 0);
   const { slope, climbM } =
     estimate.altitudeM === null
       ? { slope: segment.slope, climbM: 0 }
-      : followSlope(segment.slope, estimate.altitudeM, SLOPE_REVERSAL * accuracyM);
-  const distanceM = totals.distanceM + computeNearbyDistanceM(anchor.position, estimate.position);
+      : followSlope(segment.slope, estimate.altitudeM, reversalM);
+  const distanceM = totals.distanceM + computeStepLengthM(segment);
   return {
     meter: {
       totals: { ...totals, distanceM, climbM: totals.climbM + climbM, vertexCount: totals.vertexCount + 1 },
@@ -70,17 +91,22 @@ function addVertex(totals: TrackTotals, segment: OpenSegment): Measurement & { m
         ...segment,
         slope,
         stepPositions: [],
-        anchor: { position: estimate.position, timeMs: lastPoint.timeMs, accuracyM },
+        previousAnchorPosition: anchor.position,
+        anchor: { position: estimate.position, timeMs: lastPoint.timeMs, accuracyM: getAccuracyM(lastPoint) },
       },
     },
     vertices: [{ ...estimate, distanceM, segmentIndex: lastPoint.segmentIndex }],
   };
 }
 
+function findStepCorner({ anchor, stepPositions, estimate, lastPoint }: OpenSegment): Position | null {
+  return findCorner(anchor.position, stepPositions, estimate.position, CORNER_OFFSET * getAccuracyM(lastPoint));
+}
+
 /** As `addVertex`, by way of the corner that the step would otherwise cut, if there is one. */
 function addStep(totals: TrackTotals, segment: OpenSegment): Measurement {
-  const { anchor, stepPositions, estimate, lastPoint } = segment;
-  const corner = findCorner(anchor.position, stepPositions, estimate.position, CORNER_OFFSET * getAccuracyM(lastPoint));
+  const { estimate } = segment;
+  const corner = findStepCorner(segment);
   if (corner === null) return addVertex(totals, segment);
 
   const toCorner = addVertex(totals, { ...segment, estimate: { ...estimate, position: corner } });
@@ -96,6 +122,7 @@ function openSegment(totals: TrackTotals, point: TrackPoint): Measurement {
     hasSkippedSpike: false,
     estimate: { position, altitudeM },
     anchor: { position, timeMs, accuracyM: getAccuracyM(point) },
+    previousAnchorPosition: position,
     stepPositions: [],
     isMoving: timeMs === null,
     slope: null,
@@ -132,7 +159,7 @@ function measureStep(totals: TrackTotals, segment: OpenSegment): Measurement {
 
   const stepDurationMs = getElapsedMs(segment.anchor, segment.lastPoint) ?? 0;
   if (stepDurationMs > (minStepM / MIN_MOVING_SPEED_MPS) * 1000)
-    return addVertex(totals, { ...segment, isMoving: false });
+    return addStep(totals, { ...segment, isMoving: findStepCorner(segment) !== null });
   const stepPositions = [...segment.stepPositions.slice(1 - MAX_STEP_POSITION_COUNT), segment.estimate.position];
   return { meter: { totals, segment: { ...segment, stepPositions } }, vertices: [] };
 }

@@ -5,8 +5,8 @@ import type { TrackPoint } from './types';
 /** The filtered position and altitude. */
 export type Estimate = { position: Position; altitudeM: number | null };
 
-const POSITION_TIME_CONSTANT_MS = 5_000;
-const ALTITUDE_TIME_CONSTANT_MS = 15_000;
+const POSITION_TIME_CONSTANT_MS = 7_000;
+const ALTITUDE_TIME_CONSTANT_MS = 12_000;
 /** In multiples of the accuracy. At driving speed the estimate would otherwise trail far enough to cut corners. */
 const MAX_POSITION_LAG = 3;
 const MAX_ALTITUDE_LAG = 5;
