@@ -1,3 +1,4 @@
+import { computeDistanceM } from '../geodesy';
 import { type Fix, MAX_USABLE_ACCURACY_M } from '../location/fix';
 import { findEarliestNearest, getPlanLegs, type Leg, type LegMatch, matchSegments } from './leg';
 import { computeLegRangeM, getCurrentLeg, matchCurrentLeg } from './reading';
@@ -15,6 +16,9 @@ const MAX_ARRIVAL_ACCURACY = 2;
 const OFF_ROUTE_DISTANCE_M = 50;
 const ON_ROUTE_DISTANCE_M = 30;
 const OFF_ROUTE_DELAY_MS = 15_000;
+const AT_FINISH_DISTANCE_M = 50;
+/** A user who leaves a leg this near to its end and takes the next leg has passed the point between them. */
+const MAX_PASSING_DISTANCE_M = 50;
 /** Where a path passes the user more than once, the passes within this distance of the nearest count as equal. */
 const SAME_PATH_TOLERANCE_M = 15;
 
@@ -40,13 +44,28 @@ function matchRestOfLeg(leg: Leg, fix: Fix, fromM: number): LegMatch {
   return findEarliestNearest(matchSegments(leg, fix.position, fromM, Infinity), SAME_PATH_TOLERANCE_M);
 }
 
-/** A backtrack starts where the path is nearest. A route starts on the first leg that the user is on, if any. */
+/** The first leg that the user is on. Away from the route, or at its finish, the whole route is still ahead. */
+function findStartingPointIndex({ points }: GuidancePlan, matches: readonly LegMatch[], { position }: Fix): number {
+  if (matches.length > 1 && matches[0].offsetM <= ON_ROUTE_DISTANCE_M) return 1;
+  if (computeDistanceM(position, points[points.length - 1].position) <= AT_FINISH_DISTANCE_M) return 0;
+  return Math.max(
+    0,
+    matches.findIndex(({ offsetM }) => offsetM <= ON_ROUTE_DISTANCE_M),
+  );
+}
+
+/** A backtrack starts where the path is nearest. */
 function joinPlan(plan: GuidancePlan, progress: GuidanceProgress, fix: Fix): GuidanceProgress {
   const matches = getPlanLegs(plan).map((leg) => matchRestOfLeg(leg, fix, 0));
-  const legIndex = matches.findIndex(({ offsetM }, index) => index > 0 && offsetM <= ON_ROUTE_DISTANCE_M);
-  const isAtFirstPoint = matches[0].offsetM <= ON_ROUTE_DISTANCE_M && matches.length > 1;
-  const pointIndex = progress.pointIndex > 0 ? progress.pointIndex : isAtFirstPoint ? 1 : Math.max(0, legIndex);
+  const pointIndex = progress.pointIndex > 0 ? progress.pointIndex : findStartingPointIndex(plan, matches, fix);
   return { ...progress, pointIndex, startPosition: fix.position, alongM: matches[pointIndex].alongM };
+}
+
+/** The centre of a coarse grid square can be out of reach, and a fast user crosses the arrival radius between fixes. */
+function hasPassedPoint(plan: GuidancePlan, progress: GuidanceProgress, leg: Leg, match: LegMatch, fix: Fix): boolean {
+  const nextLeg = getPlanLegs(plan).at(progress.pointIndex + 1);
+  const hasLeftLegEnd = match.offsetM > OFF_ROUTE_DISTANCE_M && leg.lengthM - progress.alongM <= MAX_PASSING_DISTANCE_M;
+  return nextLeg !== undefined && hasLeftLegEnd && matchRestOfLeg(nextLeg, fix, 0).offsetM <= ON_ROUTE_DISTANCE_M;
 }
 
 function reachPoint(plan: GuidancePlan, progress: GuidanceProgress): ProgressChange {
@@ -91,13 +110,14 @@ export function advanceProgress(plan: GuidancePlan, previous: GuidanceProgress, 
   const leg = getCurrentLeg(plan, joined);
   const match = matchCurrentLeg(leg, joined, fix.position);
   const radiusM = ARRIVAL_RADII_M[plan.speedProfile];
-  const isInRadius =
-    fix.accuracyM <= MAX_ARRIVAL_ACCURACY * radiusM && computeLegRangeM(leg, match, fix.position) <= radiusM;
+  const isAtPoint =
+    fix.accuracyM <= MAX_ARRIVAL_ACCURACY * radiusM &&
+    (computeLegRangeM(leg, match, fix.position) <= radiusM || hasPassedPoint(plan, joined, leg, match, fix));
   const progress = {
     ...joined,
     // Far from the path the nearest segment is arbitrary, and following it would skip part of the leg.
     alongM: match.offsetM <= OFF_ROUTE_DISTANCE_M ? match.alongM : joined.alongM,
-    arrivalFixCount: isInRadius ? joined.arrivalFixCount + 1 : 0,
+    arrivalFixCount: isAtPoint ? joined.arrivalFixCount + 1 : 0,
   };
   if (progress.arrivalFixCount >= CONFIRMING_FIX_COUNT) return reachPoint(plan, progress);
 

@@ -116,6 +116,28 @@ describe('along a route', () => {
     expect(followPlan(route, simulateWalk([], { start: getOffsetPosition(150, 410) })).progress.pointIndex).toBe(2);
   });
 
+  it('leads to the first point when it is started at the finish', () => {
+    const { alerts, progress } = followPlan(
+      route,
+      simulateWalk([{ restS: 30 }], { start: getOffsetPosition(295, 400) }),
+    );
+    expect([alerts, progress.pointIndex]).toEqual([[], 0]);
+  });
+
+  it('advances when the user turns onto the next leg 25 m before the point', () => {
+    expect(followPlan(route, simulateWalk(createStages([0, 375], [90, 100]))).alerts).toEqual(['pointReached']);
+  });
+
+  it('advances when a cyclist crosses the arrival radius in fewer than three fixes', () => {
+    const stages = createStages([0, 400], [90, 200]).map((stage) => ({ ...stage, speedMps: 20 }));
+    expect(followPlan(route, simulateWalk(stages)).alerts).toEqual(['pointReached']);
+  });
+
+  it('does not count a point as reached after a shortcut that misses it by 150 m', () => {
+    const fixes = simulateWalk(createStages([0, 250], [90, 150], [0, 150], [90, 50]));
+    expect(followPlan(route, fixes).alerts).toEqual(['offRoute']);
+  });
+
   it('reports leaving the route and returning to it once each', () => {
     const fixes = simulateWalk(createStages([0, 100], [270, 120], [90, 120]), { noise: NOISE_MODELS['white, 6 m'] });
     expect(followPlan(route, fixes).alerts).toEqual(['offRoute', 'backOnRoute']);
