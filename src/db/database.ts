@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../lib/concurrency/taskQueue';
 import type { DatabaseFileService, SqlConnection, SqlExecutor } from '../services/database';
 import { applyMigrations } from './migrate';
 import { MIGRATIONS } from './migrations';
@@ -31,15 +32,13 @@ async function openMigratedConnection(databaseFile: DatabaseFileService): Promis
  */
 export function createDatabase(databaseFile: DatabaseFileService): Database {
   let openConnection: SqlConnection | undefined;
-  let previousOperation: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function enqueueOperation<Result>(operation: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
-    const result = previousOperation.then(async () => {
+    return enqueueTask(async () => {
       openConnection ??= await openMigratedConnection(databaseFile);
       return operation(openConnection);
     });
-    previousOperation = Promise.allSettled([result]);
-    return result;
   }
 
   return {

@@ -9,7 +9,7 @@ import { startAnnouncements } from './background/announcements';
 import type { BackgroundDependencies } from './background/dependencies';
 import { createNotificationUpdater } from './background/ongoingNotification';
 import { isGuiding } from './guidanceStore';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../lib/concurrency/taskQueue';
 import { isRecording } from './trackStore';
 
 /** What guidance and recording need with the screen off: the receiver, the notification and the announcements. */

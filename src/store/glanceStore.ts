@@ -8,7 +8,7 @@ import { type BackgroundDependencies, getCurrentFormatters } from './background/
 import type { StoreDependencies } from './dependencies';
 import { createWatchMessageHandler, type WatchMarkDependencies } from './glance/watchMarks';
 import { getFormatOptions } from './referenceSystemStore';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../lib/concurrency/taskQueue';
 import { getRecordingTimeMs, isRecording } from './trackStore';
 
 /** Keeps the widgets, the Live Activity, Siri and the watch up to date, with or without a screen. */

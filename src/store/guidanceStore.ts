@@ -14,7 +14,7 @@ import type {
 import { getFixAgeMs, STALE_FIX_AGE_MS } from '../lib/location/locationStatus';
 import type { StoreDependencies } from './dependencies';
 import type { LocationStore } from './locationStore';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../lib/concurrency/taskQueue';
 import type { WaypointStore } from './waypointStore';
 
 export type GuidanceState = {

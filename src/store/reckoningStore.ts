@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { readReckoning, writeLegPaces, writeReckoning } from '../db/reckoningRepository';
 import { addPaces, type Reckoning } from '../lib/deadReckoning/reckoning';
 import type { StoreDependencies } from './dependencies';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../lib/concurrency/taskQueue';
 
 export type ReckoningState = {
   reckoning: Reckoning | null;

@@ -28,7 +28,7 @@ import { nameSchema, resolveWaypoints } from '../lib/waypoints';
 import type { StoreDependencies } from './dependencies';
 import type { FolderStore } from './folderStore';
 import { shareNewFile } from './shareNewFile';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../lib/concurrency/taskQueue';
 import {
   buildReport,
   mergeFiles,

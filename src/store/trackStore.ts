@@ -18,7 +18,7 @@ import type { Track, TrackVertex } from '../lib/tracks/types';
 import { nameSchema } from '../lib/waypoints';
 import type { StoreDependencies } from './dependencies';
 import type { LocationStore } from './locationStore';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../lib/concurrency/taskQueue';
 
 export type TrackState = {
   /** The stopped tracks, newest first. */

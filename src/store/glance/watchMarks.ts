@@ -3,7 +3,7 @@ import { parseMarkMessage, type WatchMark } from '../../lib/glance/watchMessages
 import { buildWaypoint, getNextWaypointName } from '../../lib/waypoints';
 import type { WatchMessageHandler } from '../../services/glance';
 import type { StoreDependencies } from '../dependencies';
-import { createTaskQueue } from '../taskQueue';
+import { createTaskQueue } from '../../lib/concurrency/taskQueue';
 import type { WaypointStore } from '../waypointStore';
 
 export type WatchMarkDependencies = Pick<StoreDependencies, 'clock' | 'database' | 'i18n' | 'ids'> & {
