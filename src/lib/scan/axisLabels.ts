@@ -7,12 +7,15 @@ import { type Cell, computeHorizontalOverlap, type Row } from './pageLayout';
 /** `hemisphere` is set by a heading such as "Long (W)". `hasValue` tells whether the label's own cell has the angle. */
 type AxisLabel = { axis: Axis; hemisphere?: string; hasValue: boolean; cell: Cell };
 
-type LabelledValue = { axis: Axis; cell: Cell };
+/** `cell` holds the angle, and is absent when that is unreadable. */
+type LabelledValue = Pick<AxisLabel, 'axis' | 'hemisphere'> & { cell?: Cell };
 
 type LabelPair = Record<Axis, AxisLabel>;
 
-/** X and Y also head columns of metres. */
-const AXIS_LABEL = new RegExp(`^(?![XY])${AXIS_WORD}(?:[\\s.(°]*([NSEW])\\W*$)?`);
+/** X and Y also head columns of metres, and "Long haul" is no label. */
+const AXIS_LABEL = new RegExp(
+  `^(?![XY])${AXIS_WORD}(?! (?!DE[CG]|WGS|NAD|NORTH|SOUTH|EAST|WEST|DDM|DMS)[A-Z]{3})(?:[\\s.(°]*([NSEW])(?:\\W*$|\\)))?`,
+);
 const LABEL_LENGTH = 24;
 
 const INNER_LONGITUDE_LABEL = /[\s,;/]+(?:longitude|long?|lng)\b[\s.:=]*/i;
@@ -56,20 +59,22 @@ function findAngleBelow(heading: Cell, row: Row): Cell | undefined {
   return row.find(({ text, frame }) => ANGLE.test(text) && computeHorizontalOverlap(frame, heading.frame) > 0);
 }
 
+/** Gives the latitude and longitude the hemispheres of their labels, unless either has a sign or hemisphere of its own. */
+function addHemispheres(cells: Cell[], [north, east]: (string | undefined)[]): Cell[] {
+  const isDirected = cells.some(({ text, textStart, textEnd }) => OWN_DIRECTION.test(text.slice(textStart, textEnd)));
+  if (isDirected || (!north && !east)) return cells;
+  return [
+    { ...cells[0], suffix: north ?? 'N' },
+    { ...cells[1], suffix: east ?? 'E' },
+  ];
+}
+
 function orderRow(row: Row, headings: LabelPair): Row {
   const latitude = findAngleBelow(headings.latitude.cell, row);
   const longitude = findAngleBelow(headings.longitude.cell, row);
   if (!latitude || !longitude || latitude === longitude) return row;
 
-  const hasHemisphere = headings.latitude.hemisphere ?? headings.longitude.hemisphere;
-  const isUndirected = !OWN_DIRECTION.test(latitude.text) && !OWN_DIRECTION.test(longitude.text);
-  const pair =
-    hasHemisphere && isUndirected
-      ? [
-          { ...latitude, suffix: headings.latitude.hemisphere ?? 'N' },
-          { ...longitude, suffix: headings.longitude.hemisphere ?? 'E' },
-        ]
-      : [latitude, longitude];
+  const pair = addHemispheres([latitude, longitude], [headings.latitude.hemisphere, headings.longitude.hemisphere]);
   const firstCell = row.find((cell) => cell === latitude || cell === longitude);
   return row.flatMap((cell) => (cell === firstCell ? pair : cell === latitude || cell === longitude ? [] : [cell]));
 }
@@ -93,31 +98,42 @@ function findValue({ cell, hasValue }: AxisLabel, row: Row, nextRow: Row = []): 
 }
 
 /** One cell can hold both values: "Lat: 38.88951 Lon: -77.03531". */
-function listLabelledValues(label: AxisLabel, row: Row, nextRow?: Row): LabelledValue[] {
+function readLabel(label: AxisLabel, row: Row, nextRow?: Row): LabelledValue[] {
+  const { axis, hemisphere } = label;
   const cell = findValue(label, row, nextRow);
-  if (!cell) return [];
-  const innerLabel = label.axis === 'latitude' && INNER_LONGITUDE_LABEL.exec(cell.text);
-  if (!innerLabel) return [{ axis: label.axis, cell }];
+  const innerLabel = cell && axis === 'latitude' && INNER_LONGITUDE_LABEL.exec(cell.text);
+  if (!innerLabel) return [{ axis, hemisphere, cell }];
   return [
-    { axis: 'latitude', cell: { ...cell, textEnd: innerLabel.index } },
+    { axis, hemisphere, cell: { ...cell, textEnd: innerLabel.index } },
     { axis: 'longitude', cell: { ...cell, textStart: getMatchEnd(innerLabel) } },
   ];
 }
 
-/** Returns each labelled latitude and longitude as two stacked rows without the labels, which the repairs cannot read. */
-export function listLabelledStacks(rows: Row[]): Row[][] {
+function stackValues(latitude: LabelledValue, longitude: LabelledValue): Row[][] {
+  if (!latitude.cell || !longitude.cell) return [];
+  const cells = addHemispheres([latitude.cell, longitude.cell], [latitude.hemisphere, longitude.hemisphere]);
+  return [cells.map((cell) => [cell])];
+}
+
+/**
+ * Returns each labelled latitude and longitude as two stacked rows without the labels, which the repairs cannot read.
+ * `hasUnpairedLabel` is true when the labels are uneven, as on a page that is cut off, so that the pairs may be shifted.
+ */
+export function pairLabelledValues(rows: Row[]): { stacks: Row[][]; hasUnpairedLabel: boolean } {
+  const values = rows.flatMap((row, rowIndex) =>
+    listAxisLabels(row)
+      .flatMap((label) => readLabel(label, row, rows[rowIndex + 1]))
+      .map((value) => ({ ...value, rowIndex })),
+  );
   const stacks: Row[][] = [];
-  let previous: (LabelledValue & { rowIndex: number }) | undefined;
-  rows.forEach((row, rowIndex) => {
-    const values = listAxisLabels(row).flatMap((label) => listLabelledValues(label, row, rows[rowIndex + 1]));
-    for (const { axis, cell } of values) {
-      if (previous && previous.axis !== axis && rowIndex - previous.rowIndex <= MAXIMUM_ROW_DISTANCE) {
-        stacks.push(axis === 'longitude' ? [[previous.cell], [cell]] : [[cell], [previous.cell]]);
-        previous = undefined;
-      } else {
-        previous = { axis, cell, rowIndex };
-      }
-    }
-  });
-  return stacks;
+  for (let index = 0; index + 1 < values.length; index++) {
+    const [first, second] = [values[index], values[index + 1]];
+    if (first.axis === second.axis || second.rowIndex - first.rowIndex > MAXIMUM_ROW_DISTANCE) continue;
+    // Two labels of one axis in a row belong to two columns, which are read by their cells.
+    if (values[index - 1]?.axis === first.axis && values[index - 1].rowIndex === first.rowIndex) continue;
+    stacks.push(...(first.axis === 'latitude' ? stackValues(first, second) : stackValues(second, first)));
+    index++;
+  }
+  const latitudeCount = values.filter(({ axis }) => axis === 'latitude').length;
+  return { stacks, hasUnpairedLabel: 2 * latitudeCount !== values.length };
 }

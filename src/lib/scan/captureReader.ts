@@ -1,18 +1,23 @@
 // Reads one capture: each row, and then the coordinates that continue on the next line.
 import type { CoordinateMatch, TextSpan } from '../coordinates/parse/types';
-import { listLabelledStacks } from './axisLabels';
+import { pairLabelledValues } from './axisLabels';
 import type { Cell, Row } from './pageLayout';
 import { createPassage, listSourceRanges, type Passage } from './passage';
-import type { Finding, PassageReading } from './finding';
+import { type Finding, isCompletionError, type PassageReading } from './finding';
 import { proposeLabel } from './pointLabels';
-import { listStackedPassages } from './stackedPassages';
+import { areInOtherColumns, listStackedPassages } from './stackedPassages';
 import type { Frame, InvalidCandidate, SourceRange } from './types';
 
 /** Where something lies in one capture. `frame` is that of its first line. */
 export type Placement = { sources: SourceRange[]; frame: Frame; rowIndex: number; label?: string };
 
 /** One coordinate as one capture saw it. `recognizedText` is its text before repair. */
-export type Sighting = Placement & { match: CoordinateMatch; recognizedText: string; cost: number };
+export type Sighting = Placement & {
+  match: CoordinateMatch;
+  recognizedText: string;
+  cost: number;
+  isDoubtful: boolean;
+};
 
 export type InvalidSighting = Placement & InvalidCandidate;
 
@@ -85,12 +90,23 @@ export function readCapture(rows: Row[], captureIndex: number, readPassage: Pass
       readPassage(passage.text).findings.map((finding) => ({ ...locate(passage, finding.match.span), finding })),
     );
 
+  const cellsByLine = new Map(rows.flatMap((row, rowIndex) => row.map((cell) => [cell.lineIndex, { cell, rowIndex }])));
+  const crossesColumns = ({ sources }: Entry): boolean => {
+    const locations = sources.map(({ lineIndex }) => cellsByLine.get(lineIndex)!);
+    const cells = locations.map(({ cell }) => cell);
+    return locations.some(
+      ({ cell, rowIndex }, index) =>
+        rowIndex > locations[index - 1]?.rowIndex && areInOtherColumns(cells[index - 1], cell, rows[rowIndex], cells),
+    );
+  };
+
   const rowPassages = rows.map((row) => createPassage([row]));
   const rowEntries = listEntries(rowPassages);
   const readRanges = rowEntries.flatMap(({ sources }) => sources);
-  const stackedPassages = [...listStackedPassages(rows, readRanges), ...listLabelledStacks(rows).map(createPassage)];
+  const labelled = pairLabelledValues(rows);
+  const stackedPassages = [...listStackedPassages(rows, readRanges), ...labelled.stacks.map(createPassage)];
   const stackedEntries = listEntries(stackedPassages).filter(
-    (entry) => getText(entry).includes('\n') && !isColumnPair(entry.finding.match),
+    (entry) => getText(entry).includes('\n') && !isColumnPair(entry.finding.match) && !crossesColumns(entry),
   );
 
   const claims: Claims = new Map();
@@ -101,9 +117,10 @@ export function readCapture(rows: Row[], captureIndex: number, readPassage: Pass
     .flatMap((passage) =>
       readPassage(passage.text).rejections.map(({ span, error }) => ({ ...locate(passage, span), error })),
     )
+    // A heading of two letters above a column of numbers is no partial grid.
+    .filter((entry) => !(isCompletionError(entry.error) && getText(entry).includes('\n')))
     .filter(({ sources }) => claimRanges(claims, sources));
 
-  const cellsByLine = new Map(rows.flatMap((row, rowIndex) => row.map((cell) => [cell.lineIndex, { cell, rowIndex }])));
   const maskedRows = rows.map((row) => maskClaims(row, claims));
   const place = (entry: Entry): Placement => {
     const { cell, rowIndex } = cellsByLine.get(entry.sources[0].lineIndex)!;
@@ -119,6 +136,7 @@ export function readCapture(rows: Row[], captureIndex: number, readPassage: Pass
       ...place(entry),
       match: entry.finding.match,
       cost: entry.finding.cost,
+      isDoubtful: entry.finding.isDoubtful ?? (labelled.hasUnpairedLabel && getText(entry).includes('\n')),
       recognizedText: getText(entry),
     })),
     invalidSightings: invalidEntries.map((entry) => ({ ...place(entry), text: getText(entry), error: entry.error })),

@@ -35,7 +35,7 @@ function includeDamagedZone(finding: Finding, text: string): Finding {
 
   const [withSpace, word] = previousWord;
   const isZone = ZONE_WORD.test(word) || alignCharacters(word.toUpperCase(), completedPrefix).distance <= 1;
-  if (!isZone) return CLEAN_WORD.test(word) ? finding : { ...finding, cost: finding.cost + COSTS.punctuation };
+  if (!isZone) return CLEAN_WORD.test(word) ? finding : { ...finding, isDoubtful: true };
   const match = {
     ...finding.match,
     completedPrefix: undefined,
@@ -44,14 +44,15 @@ function includeDamagedZone(finding: Finding, text: string): Finding {
   return { ...finding, match, cost: finding.cost + COSTS.guess };
 }
 
-/** Adds the reading of `otherText`, if it is valid. With either reading first, the finding no longer counts as exact. */
+/** Adds the reading of `otherText`, if it is valid. */
 function addReading(finding: Finding, otherText: string, isPreferred: boolean, context: PageContext): Finding {
   const [other] = context.parse(`position: ${otherText}`).matches;
   if (!other || other.completedPrefix) return finding;
   const { match } = finding;
   const [first, second] = isPreferred ? [{ ...other, span: match.span }, match] : [match, other];
   const alternatives = [second, ...match.alternatives].filter(({ text }) => text !== first.text);
-  return { ...finding, match: { ...first, alternatives }, cost: finding.cost + COSTS.punctuation };
+  const cost = finding.cost + (isPreferred ? COSTS.lostPoint : 0);
+  return { ...finding, match: { ...first, alternatives }, cost, isDoubtful: true };
 }
 
 function addDecimalMinutes(finding: Finding, text: string, context: PageContext): Finding {

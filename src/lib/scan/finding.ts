@@ -1,11 +1,18 @@
 import { isNearAny } from '../coordinates/parse/proximity';
-import type { CoordinateMatch, Rejection } from '../coordinates/parse/types';
+import type { CoordinateMatch, ParseError, Rejection } from '../coordinates/parse/types';
 import { FAR_DISTANCE_M } from './distanceFlags';
 import type { PageContext } from './pageContext';
 import { doSpansOverlap } from './passage';
 
 /** A coordinate in a passage. Of two that overlap, the one with the higher `score` is the more likely. */
-export type Finding = { match: CoordinateMatch; cost: number; score: number; isNearAnchor: boolean };
+export type Finding = {
+  match: CoordinateMatch;
+  cost: number;
+  score: number;
+  isNearAnchor: boolean;
+  /** A misreading would explain the text as well, so agreement between captures does not confirm it. */
+  isDoubtful?: boolean;
+};
 
 export type PassageReading = { findings: Finding[]; rejections: Rejection[] };
 
@@ -41,4 +48,9 @@ export function createFinding(
 
 export function doFindingsOverlap(first: Finding, second: Finding): boolean {
   return doSpansOverlap(first.match.span, second.match.span);
+}
+
+/** Whether the text is a partial grid that no known position completes. */
+export function isCompletionError({ code }: ParseError): boolean {
+  return code === 'squareNotNearby' || code === 'needsReferencePosition';
 }

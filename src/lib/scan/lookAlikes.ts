@@ -55,8 +55,8 @@ export const LOOK_ALIKES: Record<string, LookAlikes> = {
   Y: { remote: '¥', guess: 'V' },
   Z: { close: '2', remote: '7' },
 
-  '°': { punctuation: `"'*^?®`, close: 'oO', remote: '0972' },
-  "'": { punctuation: '"°*!?', remote: '1' },
+  '°': { punctuation: `"'*^?®:-`, close: 'oO', remote: '0972' },
+  "'": { punctuation: '"°*!?:-', remote: '1' },
   '"': { punctuation: `'°*?` },
   '.': { punctuation: ',', close: `:·'-_` },
   '-': { guess: `~"_=+` },

@@ -5,6 +5,7 @@ import type { ParseResult } from '../coordinates/parse/types';
 import type { Position } from '../geodesy/types';
 import { FAR_DISTANCE_M, findNeighbours } from './distanceFlags';
 import { isCutShort, isIrregular } from './misreadingSigns';
+import { findPageZone, withPageZone } from './pageZone';
 import type { ScanOptions } from './types';
 
 export type ExcerptParser = (text: string) => ParseResult;
@@ -74,8 +75,14 @@ export function createPageContext(rowTexts: string[][], options: ScanOptions): P
 
   const pagePositions = [...confirmedPositions, ...positionsByCapture.flat()];
   const isUserOnPage = !!referencePosition && isNearAny(referencePosition, pagePositions, FAR_DISTANCE_M);
-  const hasUserPosition = referencePosition !== undefined;
-  if (pagePositions.length === 0 || isUserOnPage) return { parse: parseNearUser, anchors, hasUserPosition };
-  const parseNearPage = createParser({ ...options, referencePosition: pagePositions[0] });
-  return { parse: combineParsers(parseNearPage, parseNearUser), anchors, hasUserPosition };
+  const parse =
+    pagePositions.length === 0 || isUserOnPage
+      ? parseNearUser
+      : combineParsers(createParser({ ...options, referencePosition: pagePositions[0] }), parseNearUser);
+  const pageZone = findPageZone(rowTexts.flat());
+  return {
+    parse: pageZone ? withPageZone(parse, pageZone) : parse,
+    anchors,
+    hasUserPosition: referencePosition !== undefined,
+  };
 }

@@ -10,7 +10,10 @@ function createTolerantPattern(name: string): RegExp {
     (character) => `[${character}${(LOOK_ALIKES[character]?.close ?? '').replace(/[\]\\]/g, '\\$&')}]`,
   );
   const [letters, year] = [characterClasses.slice(0, -2), characterClasses.slice(-2)];
-  return new RegExp(`(?<![0-9A-Z]|\\d[A-Z] )${letters.join('')}[ -]?${year.join('')}(?![0-9A-Z]| \\d\\d\\b)`, 'i');
+  return new RegExp(
+    `(?<![0-9A-Z]|\\b\\d\\d?[A-Z] )${letters.join('')}[ -]?${year.join('')}(?![0-9A-Z]| \\d\\d\\b)`,
+    'i',
+  );
 }
 
 const TOLERANT_PATTERNS = ABBREVIATIONS.map((name) => ({ name, pattern: createTolerantPattern(name) }));

@@ -21,6 +21,7 @@ const NEIGHBOUR_COUNT = 10;
 /** About 11°. */
 const MAXIMUM_SLOPE = 0.2;
 const SLOPE_TOLERANCE = 0.03;
+const LEVEL_SLOPE = 0.01;
 const MINIMUM_PAIR_COUNT = 3;
 
 /** In line heights. */
@@ -61,7 +62,9 @@ function listNeighbourSlopes(cells: Cell[]): number[] {
 /** The slope of the text is the one that most pairs share: the cells of a row all agree, and those of two rows do not. */
 function estimateSlope(cells: Cell[]): number {
   const slopes = listNeighbourSlopes(cells);
-  let best = { slope: 0, score: MINIMUM_PAIR_COUNT - 1 };
+  // Three cells on a diagonal of a small table also agree, so another slope needs a lead over a level page.
+  const levelCount = slopes.filter((slope) => Math.abs(slope) <= LEVEL_SLOPE).length;
+  let best = { slope: 0, score: Math.max(MINIMUM_PAIR_COUNT - 1, levelCount + 1) };
   let end = 0;
   slopes.forEach((lowestSlope, start) => {
     while (end < slopes.length && slopes[end] <= lowestSlope + SLOPE_TOLERANCE) end++;

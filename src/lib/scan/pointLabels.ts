@@ -10,7 +10,7 @@ const DESIGNATOR_SUFFIX = /^(?:[ -]?(\d{1,4}[A-Z]?)|([lIL])| ?([A-Z]{3,12}))?(?!
 const FILLER = /(?:^|\s)(?:at|vic|is|in|to|of|and|from|grid|gr|ref|mgrs|usng|utm|georef|locator|lat|latitude|zone)$/i;
 
 /** Headings that say what the value is and not which point it is. */
-const HEADING = /locat|position|coordinate|easting|northing|elev|datum|^line|^name|^waypoint$/i;
+const HEADING = /locat|position|coordinate|easting|northing|elev|datum|zone|^line|^name|^waypoint$/i;
 
 const MAXIMUM_WORD_COUNT = 3;
 const MAXIMUM_CONTEXT_LENGTH = 60;

@@ -1,6 +1,6 @@
 // Passes the repairs of a part of a passage to the grammar, and keeps those that are credible.
 import type { CoordinateMatch, ParseError, Rejection, TextSpan } from '../coordinates/parse/types';
-import { ALTERNATIVE_MARGIN, computeBaseScore, createFinding, NEARBY_BONUS } from './finding';
+import { ALTERNATIVE_MARGIN, computeBaseScore, createFinding, isCompletionError, NEARBY_BONUS } from './finding';
 import type { Finding, PassageReading } from './finding';
 import { COSTS } from './lookAlikes';
 import { isCutShort } from './misreadingSigns';
@@ -16,9 +16,6 @@ const UNCONFIRMED_COST = 3.25;
 
 /** Bounds the work on text that is full of numbers. */
 const MAXIMUM_PARSES_PER_START = 24;
-
-/** Too much text can be repaired into two letters and six digits for these to be worth showing. */
-const PARTIAL_GRID_ERRORS: ParseError['code'][] = ['squareNotNearby', 'needsReferencePosition'];
 
 const LABEL_LENGTH = 20;
 
@@ -70,7 +67,8 @@ function parseRepairs(repairs: Repair[], text: string, literals: Finding[], cont
     const finding = match && !isCutShort(match, text) ? createFinding(match, repair.text, cost, context) : undefined;
     const isLiteral = cost === 0 && literals.some((literal) => literal.match.text === match?.text);
     if (finding && !isLiteral && isCredible(finding, repair, text)) findings.push(finding);
-    if (error && cost <= COSTS.close && !PARTIAL_GRID_ERRORS.includes(error.code)) rejections.push({ span, error });
+    // Too much text can be repaired into two letters and six digits for such an error to be worth showing.
+    if (error && cost <= COSTS.close && !isCompletionError(error)) rejections.push({ span, error });
   }
   return { findings, rejections };
 }

@@ -18,8 +18,8 @@ type Search = { source: string; slots: Slot[]; start: number; maximumCost: numbe
 /** The repair so far, up to `index`. `leaderLength` is the length of the last `leader` slot. */
 type Progress = { index: number; text: string; cost: number; hasGuess: boolean; leaderLength: number };
 
-/** The first character of a word, a character after punctuation, or a digit after a word of letters. */
-const WORD_START = /(?<![0-9A-Za-z]|\d[.:])[^\s#]|(?<=[A-Za-z]{3})\d/g;
+/** The first character of a word, a character after punctuation, a digit after a word of letters, or a grid after an item number. */
+const WORD_START = /(?<![0-9A-Za-z]|\d[.:])[^\s#]|(?<=[A-Za-z]{3})\d|(?<=\d[.:])\d(?=\d?[C-X] ?[A-Z]{2})/g;
 
 /** The text up to the last digit that can belong to the same coordinate. */
 const DIGITS_AHEAD = compilePattern(/(?:[^\d#]{0,9}\d){0,24}/);

@@ -61,3 +61,17 @@ export function listStackedPassages(rows: Row[], readRanges: SourceRange[]): Pas
   });
   return [...passages.values()];
 }
+
+/**
+ * Whether two cells in successive rows belong to different entries of a table. `cells` are all those of the coordinate,
+ * and `lowerRow` is the row of `lower`.
+ */
+export function areInOtherColumns(upper: Cell, lower: Cell, lowerRow: Row, cells: Cell[]): boolean {
+  if (lower.above?.lineIndex === upper.lineIndex) return false;
+  const isOtherNumber = (cell?: Cell): boolean =>
+    cell !== undefined && /\d\d/.test(cell.text) && !cells.some(({ lineIndex }) => lineIndex === cell.lineIndex);
+  const belowUpper = lowerRow.find(({ above }) => above?.lineIndex === upper.lineIndex);
+  if (isOtherNumber(lower.above) && isOtherNumber(belowUpper)) return true;
+  // Text wraps to the start of the next line, never further along it.
+  return lower.frame.left > upper.frame.left + upper.frame.width;
+}

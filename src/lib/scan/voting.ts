@@ -79,6 +79,6 @@ export function voteOnSightings(sightings: Sighting[], context: PageContext): Ve
     ...(best.cost > 0 ? listRepairMarks(text, best.recognizedText, completedPrefix.length) : []),
     ...listCompletionMarks(completedPrefix),
   ]);
-  const isUnanimous = isAgreed && sightings.filter(({ cost }) => cost === 0).length >= 2;
+  const isUnanimous = isAgreed && sightings.filter(({ cost, isDoubtful }) => cost === 0 && !isDoubtful).length >= 2;
   return { reading: getReading(match), alternatives: [...alternatives.values()], marks, isUnanimous };
 }

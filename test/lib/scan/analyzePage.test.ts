@@ -196,6 +196,8 @@ describe('datums', () => {
     ['Datum NAD 27', 'NAD27'],
     ['1927 North American Datum', 'NAD27'],
     ['Datum ED5O', 'ED50'],
+    ['18S 0323487E 4306483N NAD 27', 'NAD27'],
+    ['Zone 30T ED50', 'ED50'],
     ['34U ED 5012 3456', undefined],
   ])('proposes for %j %s', (page, expected) => expect(scanPage(page).datumName).toBe(expected));
 

@@ -1,4 +1,4 @@
-import { readTexts, scanPage } from './pages';
+import { readTexts, scanCaptures, scanPage } from './pages';
 
 describe('table headings', () => {
   it('pairs columns that are not adjacent', () => {
@@ -38,6 +38,10 @@ describe('labelled values', () => {
     expect(readTexts(page)).toEqual(['38.88951, -77.03531']);
   });
 
+  it('takes the hemispheres from the labels', () => {
+    expect(readTexts('Lat (S): 33.45120\nLong (W): 70.66931')).toEqual(['33.45120°S 70.66931°W']);
+  });
+
   it('locates a value after its label', () => {
     expect(scanPage('Lat: 38.8895l\nLon: -77.O3531').matches[0].sources).toMatchObject([
       { start: 5, end: 13 },
@@ -47,5 +51,24 @@ describe('labelled values', () => {
 
   it('does not propose an axis label as the name', () => {
     expect(scanPage('Breite 49,70121\nLänge 11,90120').matches).toMatchObject([{ label: undefined }]);
+  });
+});
+
+describe('values of different points', () => {
+  it('pairs each column of two stacked coordinates', () => {
+    const page = "Start\tEnd\nN38°53.370'\tN38°55.370'\nW77°02.118'\tW77°04.118'";
+    expect(readTexts(page)).toEqual(['N38°53.370′ W77°02.118′', 'N38°55.370′ W77°04.118′']);
+  });
+
+  it.each(['Lat\tLon\n38.88951\t\n\t-77.05531', 'CP 1\nLat 38.88951\nLon ###\nCP 2\nLat ###\nLon -77.05531'])(
+    'does not pair the remains of two points in %j',
+    (page) => {
+      expect(readTexts(page)).toEqual([]);
+    },
+  );
+
+  it('has low confidence when a label lacks its counterpart', () => {
+    const page = 'Lon -77.03531\nLat 38.90951\nLon -77.05531';
+    expect(scanCaptures([page, page])).toMatchObject([{ confidence: 'low', marks: [] }]);
   });
 });

@@ -54,6 +54,8 @@ describe('valid text with a second explanation', () => {
 
 describe('recognition errors', () => {
   it.each([
+    ['1.18SUJ23480648', '18S UJ 2348 0648'],
+    ['38-53-22N 077-O2-07W', '38°53′22″N 077°02′07″W'],
     ['18S ÙJ 2348 0648', '18S UJ 2348 0648'],
     ['18S U J 2348 O648', '18S UJ 2348 0648'],
     ['43SGV4 136177017', '43S GV 41361 77017'],

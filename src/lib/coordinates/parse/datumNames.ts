@@ -5,15 +5,18 @@ const SPELLINGS: [DatumName, RegExp][] = [
   ['WGS 84', /(?:WGS|WORLD GEODETIC SYSTEM)[ _-]?(?:OF )?(?:19)?84/],
   ['NAD27', /(?:NAD|NORTH AMERICAN(?: DATUM)?)[ _-]?(?:OF )?(?:19)?27|1927 NORTH AMERICAN DATUM/],
   ['NAD83', /(?:NAD|NORTH AMERICAN(?: DATUM)?)[ _-]?(?:OF )?(?:19)?83|1983 NORTH AMERICAN DATUM/],
-  // "ED 50 12" and "ED50XA" are grid references.
-  ['ED50', /(?:ED[ _-]?(?:19)?50(?! ?\d\d\b(?![.,°]))|EUROPEAN(?: DATUM)?(?: OF)? (?:19)?50)/],
+  // "ED 50 12", "34U ED 1950 3456" and "ED50XA" are grid references.
+  [
+    'ED50',
+    /(?:(?<!(?:^|\s)\d\d?[A-Z] (?=ED ?(?:19)?50 ?\d))ED[ _-]?(?:19)?50(?! ?\d\d\b(?![.,°]))|EUROPEAN(?: DATUM)?(?: OF)? (?:19)?50)/,
+  ],
   ['OSGB36', /OSGB[ _-]?(?:19)?36|ORD SRVY GB/],
   ['Tokyo', /TOKYO DATUM|DATUM:? TOKYO/],
   ['Pulkovo 1942', /PULKOVO(?:[ _-]?(?:19)?42)?|(?:SK|CK|СК)-42/],
 ];
 
 const DATUM_NAME = new RegExp(
-  `(?<![0-9A-Z]|\\d[A-Z] )(?:${SPELLINGS.map(([, pattern]) => `(${pattern.source})`).join('|')})(?![0-9A-Z])`,
+  `(?<![0-9A-Z])(?:${SPELLINGS.map(([, pattern]) => `(${pattern.source})`).join('|')})(?![0-9A-Z])`,
   'g',
 );
 
