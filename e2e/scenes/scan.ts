@@ -1,3 +1,4 @@
+import { CAPTURE_TIMEOUT_MS } from '../../src/features/scan/createScanSession';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scene';
 import { releasePendingCapture, type ScriptedCapture, showScriptedPage } from '../support/scriptedPage';
@@ -105,6 +106,13 @@ export const scenes: Scene[] = [
     setUp: (app) => scan(app, 'No coordinates found', ['Radio 155.160', 'DTG 141530ZJUN27', 'Scale 1:25,000']),
   },
   { name: 'scan-failed', setUp: (app) => scan(app, 'Could not read the page', NOTE, ['error']) },
+  {
+    name: 'scan-timeout',
+    async setUp(app) {
+      await scan(app, 'Reading the page', NOTE, ['pending']);
+      await app.page.getByText('Reading took too long').waitFor({ timeout: 2 * CAPTURE_TIMEOUT_MS });
+    },
+  },
   {
     name: 'scan-manual-entry',
     async setUp(app) {

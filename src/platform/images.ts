@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import type { Rect } from '../lib/photoGeometry/types';
 import type { ImageService, UprightImage } from '../services/images';
 
 /** Where expo-camera, expo-image-picker and expo-image-manipulator write, within the cache directory. */
@@ -9,7 +10,7 @@ const TEMPORARY_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
 const JPEG_QUALITY = 0.92;
 
 export function createImageService(): ImageService {
-  return { pickFromLibrary, importPhoto, deleteTemporaryImage, deleteAllTemporaryImages };
+  return { pickFromLibrary, importPhoto, cropImage, deleteTemporaryImage, deleteAllTemporaryImages };
 }
 
 /** The system picker runs outside the app, so it needs no permission. */
@@ -30,13 +31,30 @@ async function importPhoto(uri: string, maxSidePx: number): Promise<UprightImage
       image = await context.renderAsync();
       fullSizeImage.release();
     }
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    return { uri: saved.uri, widthPx: saved.width, heightPx: saved.height };
+    return await saveImage(image);
   } finally {
     image?.release();
     context.release();
     deleteTemporaryImage(uri);
   }
+}
+
+async function cropImage({ uri }: UprightImage, { left, top, width, height }: Rect): Promise<UprightImage> {
+  const context = ImageManipulator.manipulate(uri);
+  let image: ImageRef | undefined;
+  try {
+    context.crop({ originX: left, originY: top, width, height });
+    image = await context.renderAsync();
+    return await saveImage(image);
+  } finally {
+    image?.release();
+    context.release();
+  }
+}
+
+async function saveImage(image: ImageRef): Promise<UprightImage> {
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return { uri: saved.uri, widthPx: saved.width, heightPx: saved.height };
 }
 
 function deleteTemporaryImage(uri: string): void {

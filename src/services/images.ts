@@ -1,3 +1,5 @@
+import type { Rect } from '../lib/photoGeometry/types';
+
 /** A temporary JPEG whose pixels are upright and which has no metadata. */
 export type UprightImage = { uri: string; widthPx: number; heightPx: number };
 
@@ -9,6 +11,8 @@ export type ImageService = {
    * Deletes that file, also when it cannot be decoded and the promise rejects.
    */
   importPhoto: (uri: string, maxSidePx: number) => Promise<UprightImage>;
+  /** Copies `rect`, in whole pixels within the image, to a new temporary file. */
+  cropImage: (image: UprightImage, rect: Rect) => Promise<UprightImage>;
   /** Does nothing if the file is already gone. */
   deleteTemporaryImage: (uri: string) => void;
   /** Deletes every temporary image, including those left by a process that was killed. */

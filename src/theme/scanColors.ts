@@ -16,6 +16,6 @@ export function getScanBoxColor(tone: keyof typeof DAY_BOX_COLORS, theme: AppThe
 }
 
 /** Returns the ground of a bar over a camera view or photo. A light bar is opaque, as a picture would turn it grey. */
-export function getCameraBarColor({ dark, colors }: AppTheme): string {
-  return dark ? withOpacity(colors.background, 0.88) : colors.background;
+export function getCameraBarColor({ dark, isNight, colors }: AppTheme): string {
+  return dark ? withOpacity(colors.background, isNight ? 0.88 : 0.76) : colors.background;
 }

@@ -35,6 +35,7 @@ export function createFakeImages(options: FakeImagesOptions = {}): FakeImages {
       if (!isDecodable) throw new Error(`Cannot decode ${sourceUri}`);
       return { uri: addTemporaryImage(), widthPx: 1200, heightPx: 1600 };
     },
+    cropImage: async (_image, { width, height }) => ({ uri: addTemporaryImage(), widthPx: width, heightPx: height }),
     deleteTemporaryImage: (uri) => void temporaryUris.delete(uri),
     deleteAllTemporaryImages: () => temporaryUris.clear(),
     addTemporaryImage,

@@ -17,6 +17,7 @@ function stubDecodedImage(width: number, height: number) {
   const saveAsync = async () => ({ uri: 'file:///cache/ImageManipulator/1.jpg', width, height });
   const context = {
     resize: jest.fn(),
+    crop: jest.fn(),
     release: jest.fn(),
     renderAsync: jest.fn(async () => ({ width, height, saveAsync, release: jest.fn() })),
   };
@@ -46,6 +47,14 @@ describe('image service', () => {
     stubDecodedImage(0, 0).renderAsync.mockRejectedValue(new Error('Loading bitmap failed'));
     await expect(createImageService().importPhoto(SOURCE_URI, 2000)).rejects.toThrow('Loading bitmap failed');
     expect(mockDeletedUris).toEqual([SOURCE_URI]);
+  });
+
+  it('crops a photo without deleting it', async () => {
+    const context = stubDecodedImage(600, 400);
+    const photo = { uri: SOURCE_URI, widthPx: 600, heightPx: 400 };
+    await createImageService().cropImage(photo, { left: 10, top: 20, width: 300, height: 40 });
+    expect(context.crop).toHaveBeenCalledWith({ originX: 10, originY: 20, width: 300, height: 40 });
+    expect(mockDeletedUris).toEqual([]);
   });
 
   it('deletes the cache directories of the camera, the picker and the manipulator', () => {

@@ -20,6 +20,11 @@ export function createBrowserImages(): ImageService {
       context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
       return { uri: await saveTemporaryImage(canvas), widthPx: canvas.width, heightPx: canvas.height };
     },
+    async cropImage({ uri }, { left, top, width, height }) {
+      const { canvas, context } = createCanvas(width, height);
+      context.drawImage(await loadBitmap(uri), -left, -top);
+      return { uri: await saveTemporaryImage(canvas), widthPx: width, heightPx: height };
+    },
     deleteTemporaryImage,
     deleteAllTemporaryImages: () => temporaryUris.forEach(deleteTemporaryImage),
   };

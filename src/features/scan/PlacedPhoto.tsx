@@ -7,7 +7,7 @@ import type { UprightImage } from '../../services/images';
 /** Draws a photo at `placement` about the centre of its parent, which should clip it. */
 export function PlacedPhoto({ image, placement }: { image: UprightImage; placement: Placement }): ReactElement {
   const { center, angleRad } = placeBox(getPhotoBox({ width: image.widthPx, height: image.heightPx }), placement);
-  // Laid out at its own resolution and scaled by a transform, so that every crop asks for the same decoded size.
+  // Laid out at its own resolution and scaled by a transform, so that the platform decodes it without downsampling.
   const pixelRatio = PixelRatio.get();
   const imageStyle = {
     width: image.widthPx / pixelRatio,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinCaption } from '../../i18n/coordinateNames';
-import { getFormatDatum } from '../../lib/coordinates';
+import { getReadingDatum } from '../../lib/conversion';
 import { type Datum, isOutsideDatumArea, WGS84_DATUM } from '../../lib/geodesy';
 import type { CharacterMark } from '../../lib/scan/types';
 import type { DistanceFlags } from '../../lib/scanReview/rowStatus';
@@ -13,6 +13,16 @@ import { useReferencePosition } from '../location/useLocation';
 import { useFormatters } from '../units/useFormatters';
 
 type RowNotesProps = { row: ValidScanRow; flags: DistanceFlags; datum: Datum };
+
+/** O and 0 look alike in the note too, so it says which is the letter. */
+function classifyRepair(
+  original: string,
+  character: string,
+): 'inserted' | 'letterAsDigit' | 'digitAsLetter' | 'repaired' {
+  if (original === '') return 'inserted';
+  if (/^[a-z]\d$/i.test(original + character)) return 'letterAsDigit';
+  return /^\d[a-z]$/i.test(original + character) ? 'digitAsLetter' : 'repaired';
+}
 
 /** A reading's format, precision and range, and then each reason to doubt it. */
 export function RowNotes({ row, flags, datum }: RowNotesProps): ReactElement {
@@ -27,15 +37,15 @@ export function RowNotes({ row, flags, datum }: RowNotesProps): ReactElement {
     if (mark.kind === 'completed') return [];
     if (mark.kind === 'disputed') return mark.others.map((other) => t('note.disputed', { character, other }));
     if (!/[a-z\d]/i.test(character)) return [t(character === '.' ? 'note.decimalPoint' : 'note.symbol')];
-    return [t(mark.original ? 'note.repaired' : 'note.inserted', { original: mark.original, character })];
+    return [t(`note.${classifyRepair(mark.original, character)}`, { original: mark.original, character })];
   }
 
-  const readingDatum = getFormatDatum({ ...reading, datum });
+  const readingDatum = getReadingDatum(reading, datum);
   const range = userPosition && formatters.formatRangeAndBearing(userPosition, reading.position);
   const facts = joinCaption(
     names.getFormatName(reading),
     names.getPrecisionName(reading.precisionDigits),
-    (readingDatum !== WGS84_DATUM || datum !== WGS84_DATUM) && names.describeDatum({ ...reading, datum }),
+    (readingDatum !== WGS84_DATUM || datum !== WGS84_DATUM) && names.describeDatum({ ...reading, datum: readingDatum }),
     range && t('fromUser', { distance: range.distance.text, bearing: range.bearing.text }),
   );
   const assumptions = joinCaption(

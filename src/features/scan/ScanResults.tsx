@@ -137,7 +137,7 @@ export function ScanResults({
           ref={listRef}
           data={listedRows}
           keyExtractor={({ row }) => String(row.id)}
-          // Each mounted row holds the decoded photo.
+          // Each row that mounts crops the photo.
           initialNumToRender={4}
           windowSize={3}
           onScrollToIndexFailed={handleScrollToIndexFailed}

@@ -1,5 +1,5 @@
 import { getBoundingRect, getBoxCorners, getDistanceToBox, rotatePoint, type TextBox } from './quad';
-import type { Point, Size } from './types';
+import type { Point, Rect, Size } from './types';
 
 /** Shows a photo in a view: scaled, rotated clockwise, and with the photo's point `focus` at the view's centre. */
 export type Placement = { focus: Point; scale: number; angleRad: number };
@@ -63,6 +63,19 @@ export function placeCrop(box: TextBox, viewWidth: number, maxTextHeight: number
     viewHeight: box.height * scale * CROP_HEIGHTS,
     textStart,
     textEnd: textStart + box.width * scale,
+  };
+}
+
+/** Returns the whole pixels of the photo that a view shows at `placement`. */
+export function getVisibleRect(photo: Size, view: Size, { focus, scale, angleRad }: Placement): Rect {
+  const visibleBox = { center: focus, width: view.width / scale, height: view.height / scale, angleRad: -angleRad };
+  const bounds = getBoundingRect(getBoxCorners(visibleBox));
+  const [left, top] = [Math.max(0, Math.floor(bounds.left)), Math.max(0, Math.floor(bounds.top))];
+  return {
+    left,
+    top,
+    width: Math.min(photo.width, Math.ceil(bounds.left + bounds.width)) - left,
+    height: Math.min(photo.height, Math.ceil(bounds.top + bounds.height)) - top,
   };
 }
 

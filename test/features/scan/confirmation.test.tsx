@@ -32,7 +32,7 @@ describe('a row', () => {
   it('names a repaired character', async () => {
     await scanPage([['LZ 30U VC 721O 4655']]);
     expect(await screen.findByText('Check 1 digit')).toBeVisible();
-    expect(screen.getByText('“O” read as “0”')).toBeVisible();
+    expect(screen.getByText('Letter O read as digit 0')).toBeVisible();
   });
 
   it('names the part that completes a partial grid', async () => {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {
   findNearestBoxIndex,
   getPhotoBox,
+  getVisibleRect,
   placeBox,
   placeCrop,
   placeOverview,
@@ -104,5 +105,20 @@ describe('findNearestBoxIndex', () => {
 
   it('finds no box beyond the maximum distance', () => {
     expect(findNearestBoxIndex({ x: 80, y: 0 }, boxes, 24)).toBe(-1);
+  });
+});
+
+describe('getVisibleRect', () => {
+  const photo = { width: 1000, height: 800 };
+  const view = { width: 200, height: 20 };
+
+  it('covers the view of text that runs down the photo', () => {
+    const placement = { focus: { x: 500.5, y: 400.5 }, scale: 0.5, angleRad: -Math.PI / 2 };
+    expect(getVisibleRect(photo, view, placement)).toEqual({ left: 480, top: 200, width: 41, height: 401 });
+  });
+
+  it('stays inside the photo', () => {
+    const placement = { focus: { x: 950, y: 5 }, scale: 1, angleRad: 0 };
+    expect(getVisibleRect(photo, view, placement)).toEqual({ left: 850, top: 0, width: 150, height: 15 });
   });
 });
