@@ -7,6 +7,7 @@ import { formatPosition, resolveFormatOptions } from '../../lib/coordinates';
 import { Card, Readout, ReadoutRow, Text } from '../../ui';
 import { IsInSheetContext } from '../../ui/sheetContext';
 import { FormatNotice, GridText, useCoordinateNames } from '../coordinates';
+import { useOldReferenceWarning } from '../location/useOldReferenceWarning';
 import { useFormatters } from '../units/useFormatters';
 import type { FixSnapshot } from './exchange';
 import { FixWarning } from './FixWarning';
@@ -34,6 +35,7 @@ export function ProposalView({ proposal, snapshot, onRefresh }: ProposalViewProp
   const bearing = measurement && formatDisplayBearing(measurement.bearing);
   const isTargetUser = !command.target.mention && !offset;
   const completedPrefix = (offset?.origin ?? target).reading?.completedPrefix;
+  const oldReferenceWarning = useOldReferenceWarning(completedPrefix);
   const accuracyM = isTargetUser ? snapshot?.fix.accuracyM : undefined;
   const originCaption =
     command.intent === 'measure' && command.origin.mention && origin
@@ -54,7 +56,7 @@ export function ProposalView({ proposal, snapshot, onRefresh }: ProposalViewProp
         </Text>
         {completedPrefix !== undefined && (
           <Text variant="captionStrong" color="warning">
-            {t('completedGrid', { prefix: completedPrefix })}
+            {oldReferenceWarning ?? t('completedGrid', { prefix: completedPrefix })}
           </Text>
         )}
       </Card>

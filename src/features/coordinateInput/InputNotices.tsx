@@ -6,24 +6,19 @@ import { usesOldLettering, type CoordinateReading } from '../../lib/coordinates'
 import { isOutsideDatumArea, type Datum } from '../../lib/geodesy';
 import { Banner, OptionSheet } from '../../ui';
 import { useCoordinateNames, useDatumList } from '../coordinates';
-import { useFixAgeMs } from '../location/useFixAge';
-import { useFormatters } from '../units/useFormatters';
+import { useOldReferenceWarning } from '../location/useOldReferenceWarning';
 import type { CoordinateInputState } from './useCoordinateInput';
 import { useParseErrorMessage } from './useParseErrorMessage';
 
 const MAX_SHOWN_REJECTIONS = 3;
-/** In this time a vehicle or an aircraft can move far enough for a partial grid to name another square. */
-const OLD_REFERENCE_AGE_MS = 10 * 60_000;
 
 function CompletionNotice({ reading }: { reading: CoordinateReading }): ReactElement {
   const { t } = useTranslation('coordinateInput');
-  const { formatDuration } = useFormatters();
-  const ageMs = useFixAgeMs(OLD_REFERENCE_AGE_MS);
   const title = `\u2066${reading.text}\u2069`;
   const prefix = reading.completedPrefix;
-  if (ageMs === null) return <Banner icon="crosshairs-gps" title={title} message={t('completed', { prefix })} />;
-  const age = formatDuration(ageMs).text;
-  return <Banner tone="warning" title={title} message={t('completedFromOldFix', { prefix, age })} />;
+  const warning = useOldReferenceWarning(prefix);
+  if (warning !== null) return <Banner tone="warning" title={title} message={warning} />;
+  return <Banner icon="crosshairs-gps" title={title} message={t('completed', { prefix })} />;
 }
 
 function DatumConflictNotice({ input, datumName }: { input: CoordinateInputState; datumName: string }): ReactElement {

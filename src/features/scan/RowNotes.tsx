@@ -10,6 +10,7 @@ import type { ValidScanRow } from '../../lib/scanReview/scanRow';
 import { Text } from '../../ui';
 import { useCoordinateNames } from '../coordinates';
 import { useReferencePosition } from '../location/useLocation';
+import { useOldReferenceWarning } from '../location/useOldReferenceWarning';
 import { useFormatters } from '../units/useFormatters';
 
 type RowNotesProps = { row: ValidScanRow; flags: DistanceFlags; datum: Datum };
@@ -31,6 +32,7 @@ export function RowNotes({ row, flags, datum }: RowNotesProps): ReactElement {
   const formatters = useFormatters();
   const userPosition = useReferencePosition();
   const { reading } = row;
+  const oldReferenceWarning = useOldReferenceWarning(reading.completedPrefix);
 
   function describeMark(mark: CharacterMark): string[] {
     const character = row.text[mark.index];
@@ -56,6 +58,7 @@ export function RowNotes({ row, flags, datum }: RowNotesProps): ReactElement {
   );
   const warnings = joinCaption(
     ...new Set(row.marks.flatMap(describeMark)),
+    oldReferenceWarning,
     flags.isFarFromUser && t('note.farFromUser'),
     flags.isFarFromOthers && t('note.farFromOthers'),
     isOutsideDatumArea(reading.position, readingDatum) &&

@@ -10,6 +10,8 @@ export type LocationStatus = 'notAsked' | 'denied' | 'servicesOff' | 'searching'
 export const STALE_FIX_AGE_MS = 10_000;
 /** A fix older than this is marked with its age wherever it is shown. */
 export const OLD_FIX_AGE_MS = 30_000;
+/** In this time a vehicle or an aircraft can move far enough for a partial grid to name another square. */
+export const OLD_REFERENCE_AGE_MS = 10 * 60_000;
 
 /** Approximate location is a few kilometres off, so it is shown to 1 km at best. */
 const APPROXIMATE_PRECISION_DIGITS = 2;

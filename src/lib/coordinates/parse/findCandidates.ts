@@ -1,4 +1,4 @@
-// Walks the text once and asks each reader, in order of precedence, at every place where a coordinate can start.
+// Walks the text once and asks each reader, in order of precedence, at every index where a coordinate can start.
 import type { Position } from '../../geodesy/types';
 import type { PositionFormat } from '../types';
 import { BARE_FRACTION } from './angle';

@@ -7,7 +7,7 @@ import { judgePair, readAnglePair, type AnglePair } from './anglePair';
 import { addInterpretation, createCandidate, createRefusal, getPrecisionDigits } from './candidate';
 import type { Attempt, Candidate, ReaderContext } from './candidate';
 import { getCertainDirection, isLatitudeDirection, listDirectionPairs, type Direction } from './hemispheres';
-import { compilePattern, matchAt } from './patterns';
+import { findForeignLetterEnd, getOrderHint, readQuadrant } from './pairContext';
 import { isNearAny } from './proximity';
 
 type DirectedAngle = { angle: Angle; direction: Direction };
@@ -18,18 +18,6 @@ type Spelling = 'prefix' | 'suffix' | 'sign';
 const FORMATS: AngleFormat[] = ['dd', 'ddm', 'dms'];
 const MARKS = ['°', '′', '″'];
 const METRES_PER_DEGREE = 111_120;
-
-const LONGITUDE_FIRST_HEADING = /(?:LON|LONG|LNG|LONGITUDE) ?[/,]? ?LAT(?:ITUDE)?/.source;
-/** Well-known text, KML, and a heading such as "Lon/Lat:". */
-const LONGITUDE_FIRST_CONTEXT = new RegExp(
-  `(?:POINT ?[ZM]{0,2} ?\\(|<COORDINATES>|${LONGITUDE_FIRST_HEADING}\\)? ?[:=]? ?\\(?)\\s?$`,
-);
-/** A heading that another number follows belongs to that number. */
-const LONGITUDE_FIRST_NOTE = compilePattern(/\)? ?\(?/, LONGITUDE_FIRST_HEADING, /(?![A-Z]|\W{0,5}\d)/);
-/** GeoJSON arrays have the longitude first, and those of map libraries often the latitude. */
-const ARRAY_CONTEXT = /\[\s?$/;
-const GEOJSON_CONTEXT = /COORDINATES": ?\[\s?$/;
-const CONTEXT_LENGTH = 24;
 
 function isNegative(direction: Direction): boolean {
   return direction === 'S' || direction === 'W';
@@ -105,17 +93,30 @@ function listHemisphereAttempts(pair: AnglePair, context: ReaderContext): Attemp
 
 /** An unlabelled pair has its latitude first; the other order is offered where its context or position suggests it. */
 function listSignedAttempts(pair: AnglePair, context: ReaderContext, start: number): Attempt[] {
-  const before = context.text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
-  const hasNote = matchAt(LONGITUDE_FIRST_NOTE, context.text, pair.second.end) !== null;
-  if (hasNote || LONGITUDE_FIRST_CONTEXT.test(before) || GEOJSON_CONTEXT.test(before))
-    return listAttempts(pair, ['E', 'N'], context);
+  const hint = getOrderHint(context.text, start, pair.second.end);
+  if (hint === 'longitudeFirst') return listAttempts(pair, ['E', 'N'], context);
 
   const isNear = ({ result }: Attempt): boolean => !!result.position && isNearAny(result.position, context.origins);
   const attempts = listAttempts(pair, ['N', 'E'], context);
-  const isArray = ARRAY_CONTEXT.test(before);
-  if (!isArray && (context.origins.length === 0 || attempts.some(isNear))) return attempts;
+  if (hint === 'none' && (context.origins.length === 0 || attempts.some(isNear))) return attempts;
   const swappedAttempts = addInterpretation(listAttempts(pair, ['E', 'N'], context), 'longitudeFirst');
-  return [...attempts, ...(isArray ? swappedAttempts : swappedAttempts.filter(isNear))];
+  if (hint === 'xFirst') return [...swappedAttempts, ...attempts];
+  return [...attempts, ...(hint === 'array' ? swappedAttempts : swappedAttempts.filter(isNear))];
+}
+
+/** Adds the reading of the letters after the pair: "33.8, 70.6 SW" is also 33.8°S 70.6°W. */
+function readTrailingLetters(pair: AnglePair, attempts: Attempt[], context: ReaderContext): Candidate | undefined {
+  const evidence = judgePair(pair);
+  const letterEnd = findForeignLetterEnd(context.text, pair.second.end);
+  if (letterEnd !== undefined) return createRefusal(letterEnd, evidence, { code: 'missingHemisphere', values: {} });
+
+  const quadrant = readQuadrant(context.text, pair.second.end);
+  if (!quadrant) return undefined;
+  const directions = pair.first.axis === 'longitude' ? [...quadrant.directions].reverse() : quadrant.directions;
+  const quadrantAttempts = listAttempts(pair, directions, context).filter(
+    ({ text }) => !attempts.some((attempt) => attempt.text === text),
+  );
+  return createCandidate(quadrant.end, evidence, [...addInterpretation(quadrantAttempts, 'hemisphere'), ...attempts]);
 }
 
 function getWrittenDirection({ hemisphere, axis }: AngleComponent, fallback: Direction): Direction {
@@ -142,5 +143,8 @@ export function readLatitudeLongitude(context: ReaderContext, start: number): Ca
     attempts = hasBothAxes ? listAttempts(pair, directions, context) : [];
   }
   if (attempts.length === 0) return createRefusal(second.end, evidence, { code: 'sameAxisTwice', values: {} });
-  return createCandidate(second.end, evidence, attempts);
+
+  const canHaveLetters = undirected.length === 2 && second.sign === 'none';
+  const letteredCandidate = canHaveLetters ? readTrailingLetters(pair, attempts, context) : undefined;
+  return letteredCandidate ?? createCandidate(second.end, evidence, attempts);
 }
