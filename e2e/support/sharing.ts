@@ -1,3 +1,6 @@
+import decodeQrCode from 'jsqr';
+import { PNG } from 'pngjs';
+
 import type { TeammateAction } from '../../dev/preview/simulator/teammate';
 import type { AppDriver } from './appDriver';
 import { seedSampleWaypoints } from './sampleWaypoints';
@@ -38,6 +41,12 @@ export async function showLargeCode(app: AppDriver, count: number): Promise<void
     return waypoints.map(({ id }) => id);
   }, drafts);
   await app.navigate('QrCode', { waypointIds });
+}
+
+/** Decodes a screenshot of the QR code on the screen. Resolves to an empty string when it is unreadable. */
+export async function decodeShownCode({ page }: AppDriver): Promise<string> {
+  const { data, width, height } = PNG.sync.read(await page.getByRole('img', { name: 'QR code' }).screenshot());
+  return decodeQrCode(new Uint8ClampedArray(data), width, height)?.data ?? '';
 }
 
 /** Opens the scanner on a camera that reports `text` once. */

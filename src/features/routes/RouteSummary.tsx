@@ -1,15 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { NO_FIGURE } from '../../i18n/routeText';
-import { fitCamera } from '../../lib/map/viewport';
 import { estimateDurationMs, SPEED_PROFILES, type Leg, type Route, type RouteMeasurement } from '../../lib/routes';
 import { useStores } from '../../store/StoresContext';
-import { spacing } from '../../theme';
 import { Banner, Card, Loading, Readout, ReadoutRow, SegmentedControl } from '../../ui';
 import { ElevationChart } from '../elevation/ElevationChart';
+import { useOpenRegionPicker } from '../regions/useOpenRegionPicker';
 import { useFormatters } from '../units/useFormatters';
 import { useReportedWrite } from '../waypoints/useReportedWrite';
 
@@ -61,14 +58,7 @@ export function RouteSummary({ route, measurement, isReadingTerrain }: RouteSumm
 
 function FlatGroundNotice({ legs, coverage }: FlatGroundNoticeProps): ReactElement {
   const { t } = useTranslation(['routes', 'regions']);
-  const navigation = useNavigation();
-  const { width } = useWindowDimensions();
-
-  function openRegionPicker(): void {
-    const positions = legs.flatMap((leg) => leg.path);
-    navigation.navigate('RegionPicker', { camera: fitCamera(positions, { width, height: width }, 2 * spacing.xxl) });
-  }
-
-  const action = { label: t('regions:download'), onPress: openRegionPicker };
+  const openRegionPicker = useOpenRegionPicker();
+  const action = { label: t('regions:download'), onPress: () => openRegionPicker(legs.flatMap((leg) => leg.path)) };
   return <Banner tone="warning" icon="terrain" message={t(`terrain.${coverage}`)} action={action} />;
 }
