@@ -14,7 +14,7 @@ import { memo, type ReactElement, useEffect, useEffectEvent, useImperativeHandle
 import { type NativeSyntheticEvent, Platform } from 'react-native';
 
 import type { Position } from '../lib/geodesy/types';
-import { toLongitudeLatitude } from '../lib/map/geoJson';
+import { findNearestFeature, toLongitudeLatitude } from '../lib/map/geoJson';
 import { unwrapLongitude } from '../lib/map/mercator';
 import type { MapCamera } from '../lib/map/types';
 import { MAX_ZOOM, MIN_ZOOM } from '../lib/map/viewport';
@@ -38,6 +38,7 @@ function NativeMap({
   isInteractive,
   accessibilityLabel,
   onCameraChange,
+  onLoadError,
   onPress,
   onLongPress,
   children,
@@ -95,6 +96,7 @@ function NativeMap({
       compass={false}
       scaleBar={false}
       onDidFinishLoadingStyle={handleStyleLoad}
+      onDidFailLoadingMap={onLoadError}
       onRegionIsChanging={createRegionHandler(true)}
       onRegionDidChange={createRegionHandler(false)}
       onPress={({ nativeEvent }) => onPress?.(toPosition(nativeEvent.lngLat))}
@@ -125,7 +127,9 @@ const MapOverlay = memo(function MapOverlay({
           onPressFeature &&
           ((event) => {
             event.stopPropagation();
-            onPressFeature(event.nativeEvent.features[0]?.properties ?? {});
+            // `features` holds everything within the hit box, in drawing order.
+            const { features, lngLat } = event.nativeEvent;
+            onPressFeature(findNearestFeature(features, toPosition(lngLat)).properties ?? {});
           })
         }
       >

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 
-import { NO_FEATURES } from '../../src/lib/map/geoJson';
+import { createPointFeature, NO_FEATURES } from '../../src/lib/map/geoJson';
 import { createMapViewService } from '../../src/platform/mapView';
 import type { FilesService } from '../../src/services/files';
 import type { MapViewHandle } from '../../src/services/mapView';
@@ -118,14 +118,22 @@ it('translates a long press', async () => {
   expect(onLongPress).toHaveBeenCalledWith(CAMERA.center);
 });
 
-it('passes on the properties of a pressed feature', async () => {
+it('passes on the properties of the feature nearest to a press', async () => {
   const { onPressFeature } = renderMap();
   await loadMap();
   const features = [
-    { type: 'Feature', properties: { waypointId: 'a' }, geometry: { type: 'Point', coordinates: [0, 0] } },
+    createPointFeature({ latitude: 47.301, longitude: 11.4 }, { waypointId: 'far' }),
+    createPointFeature({ latitude: 47.3, longitude: 11.4002 }, { waypointId: 'near' }),
   ];
-  fireEvent(screen.getByTestId('source'), 'press', { nativeEvent: { features }, stopPropagation: jest.fn() });
-  expect(onPressFeature).toHaveBeenCalledWith({ waypointId: 'a' });
+  const nativeEvent = { features, lngLat: [11.4, 47.3], point: [10, 20] };
+  fireEvent(screen.getByTestId('source'), 'press', { nativeEvent, stopPropagation: jest.fn() });
+  expect(onPressFeature).toHaveBeenCalledWith({ waypointId: 'near' });
+});
+
+it('reports a style that fails to load', async () => {
+  const { onLoadError } = renderMap();
+  fireEvent(await screen.findByTestId('map'), 'didFailLoadingMap');
+  expect(onLoadError).toHaveBeenCalled();
 });
 
 it('inserts an overlay below its slot', async () => {

@@ -15,7 +15,7 @@ import {
 } from 'react';
 
 import type { Position } from '../../../src/lib/geodesy/types';
-import { toLongitudeLatitude } from '../../../src/lib/map/geoJson';
+import { findNearestFeature, toLongitudeLatitude } from '../../../src/lib/map/geoJson';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../src/lib/map/viewport';
 import { MAP_ASSETS_DIRECTORY, unpackMapAssets } from '../../../src/lib/mapStyle/assets';
 import { getSlotLayerId } from '../../../src/lib/mapStyle/slots';
@@ -73,15 +73,15 @@ function listenForLongPress(map: maplibregl.Map, onLongPress: (position: Positio
 /** Returns false when no overlay has a pressable feature at `point`. */
 function pressFeature({ map, pressHandlers }: LoadedMap, { x, y }: maplibregl.Point): boolean {
   for (const { layerIds, onPressFeature } of pressHandlers) {
-    const [feature] = map.queryRenderedFeatures(
+    const features = map.queryRenderedFeatures(
       [
         [x - PRESS_RADIUS, y - PRESS_RADIUS],
         [x + PRESS_RADIUS, y + PRESS_RADIUS],
       ],
       { layers: layerIds },
     );
-    if (!feature) continue;
-    onPressFeature(feature.properties);
+    if (features.length === 0) continue;
+    onPressFeature(findNearestFeature(features, toPosition(map.unproject([x, y]))).properties ?? {});
     return true;
   }
   return false;

@@ -1,7 +1,7 @@
 import type { Feature, FeatureCollection, GeoJsonProperties, Geometry, LineString, Point } from 'geojson';
 
 import type { Position } from '../geodesy/types';
-import { unwrapLongitude } from './mercator';
+import { projectToWorld, unwrapLongitude } from './mercator';
 
 export type LongitudeLatitude = [longitude: number, latitude: number];
 
@@ -32,4 +32,19 @@ export function createLineFeature(
     return [previousLongitude, latitude];
   });
   return { type: 'Feature', properties, geometry: { type: 'LineString', coordinates } };
+}
+
+function measureWorldDistance({ geometry }: Feature, position: Position): number {
+  if (geometry.type !== 'Point') return Infinity;
+  const [longitude, latitude] = geometry.coordinates;
+  const start = projectToWorld(position);
+  const end = projectToWorld({ latitude, longitude: unwrapLongitude(longitude, position.longitude) });
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+/** Chooses among the features under a press (at least one). A point takes precedence over any other geometry. */
+export function findNearestFeature(features: readonly Feature[], position: Position): Feature {
+  return features.reduce((nearest, feature) =>
+    measureWorldDistance(feature, position) < measureWorldDistance(nearest, position) ? feature : nearest,
+  );
 }
