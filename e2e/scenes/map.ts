@@ -50,6 +50,30 @@ export const scenes: Scene[] = [
   { name: 'map-utm-datum', settings: { format: 'utm', datumId: 'EPSG:1314' }, simulator: { accuracyM: 180 } },
   { name: 'map-location-denied', simulator: { locationPermission: 'denied' } },
   { name: 'map-searching', simulator: { gps: 'searching' } },
+  {
+    name: 'map-stale',
+    async setUp({ evaluate, waitForText }) {
+      await waitForText('69933');
+      await evaluate(({ simulator }) =>
+        simulator.setState(({ clockOffsetMs }) => ({ gps: 'searching', clockOffsetMs: clockOffsetMs + 180_000 })),
+      );
+      await waitForText('This is your last known position.');
+    },
+  },
+  {
+    name: 'map-load-error',
+    async setUp({ evaluate, waitForText }) {
+      await evaluate(({ runtime, services }) => {
+        services.mapView.MapView = ({ onLoadError }) => {
+          queueMicrotask(onLoadError);
+          return null;
+        };
+        // A new style renders the map again.
+        runtime.stores.map.getState().reloadTiles();
+      });
+      await waitForText('The map could not be set up');
+    },
+  },
   { name: 'map-layers', setUp: ({ tap }) => tap('Map layers') },
   {
     name: 'map-go-to',

@@ -14,6 +14,7 @@ export async function dragMap({ page, waitForIdle }: AppDriver, deltaX: number, 
 
 /** Holds until the new-waypoint sheet has opened. */
 export async function longPressMap({ page, waitForText, waitForIdle }: AppDriver): Promise<void> {
+  await page.locator('.maplibregl-map[aria-busy="false"]').waitFor();
   await page.mouse.move(START.x, START.y);
   await page.mouse.down();
   await waitForText('New waypoint');

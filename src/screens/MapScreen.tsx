@@ -8,6 +8,7 @@ import { MAP_PANEL_OVERLAP, MapPanel } from '../features/map/MapPanel';
 import { MapTabOverlays } from '../features/map/MapTabOverlays';
 import { TopoMap } from '../features/map/TopoMap';
 import { useMapFocus } from '../features/map/useMapFocus';
+import { useSaveCamera } from '../features/map/useSaveCamera';
 import { useStartCamera } from '../features/map/useStartCamera';
 import { useNewWaypointSheet } from '../features/waypoints/useNewWaypointSheet';
 import type { Position } from '../lib/geodesy';
@@ -22,14 +23,16 @@ export function MapScreen(): ReactElement {
   const params = useRouteParams<'Map'>();
   const { haptics } = useServices();
   const controller = useMapController(useStartCamera());
+  useSaveCamera(controller);
   const focusControl = useMapFocus(controller);
-  const { pin, showPin, releaseFocus } = focusControl;
+  const { pin, showPin, showBounds, releaseFocus } = focusControl;
   const { openNewWaypoint, newWaypointSheet } = useNewWaypointSheet();
   const [headerHeight, setHeaderHeight] = useState(0);
 
   useEffect(() => {
     if (params?.position) showPin({ ...params, position: params.position });
-  }, [params, showPin]);
+    else if (params?.bounds) showBounds(params.bounds);
+  }, [params, showPin, showBounds]);
 
   function handleLongPress(position: Position): void {
     haptics.playTick();

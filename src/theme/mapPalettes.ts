@@ -79,7 +79,7 @@ function createNightPalette(getShade: (brightness: number) => string): MapPalett
     waterLabel: brightest,
     hillShadow: black,
     hillHighlight: getShade(36),
-    contour: getShade(104),
+    contour: getShade(132),
     contourLabel: getShade(190),
     path: getShade(160),
     minorRoad: getShade(104),

@@ -14,6 +14,7 @@ export type FakeMapView = MapViewService & {
   pan: (camera: MapCamera, options?: { isMoving: boolean }) => void;
   press: (position: Position) => void;
   longPress: (position: Position) => void;
+  failLoading: () => void;
 };
 
 type MountedMap = { props: MapViewProps; camera: MapCamera };
@@ -67,5 +68,6 @@ export function createFakeMapView(): FakeMapView {
     pan: (camera, options) => moveCamera(getCurrentMap(), camera, true, options?.isMoving),
     press: (position) => getCurrentMap().props.onPress?.(position),
     longPress: (position) => getCurrentMap().props.onLongPress?.(position),
+    failLoading: () => getCurrentMap().props.onLoadError(),
   };
 }

@@ -116,6 +116,31 @@ describe('following', () => {
   });
 });
 
+describe('a stale fix', () => {
+  it('is drawn subdued and named as the last known position', async () => {
+    const { mapView, clock } = await renderMap();
+    clock.advanceMs(180_000);
+    expect(await screen.findByText('This is your last known position.')).toBeVisible();
+    expect(getFeatures(mapView, 'own-position').map(({ properties }) => properties?.isStale)).toEqual([true, true]);
+  });
+});
+
+describe('a load error', () => {
+  it('keeps the own grid', async () => {
+    const { mapView } = await renderMap();
+    act(() => mapView.failLoading());
+    expect(screen.getByText('The map could not be set up')).toBeVisible();
+    expect(screen.getByText('30U VC 69933 48228')).toBeVisible();
+  });
+
+  it('is retried', async () => {
+    const { mapView } = await renderMap();
+    act(() => mapView.failLoading());
+    await pressButton('Retry');
+    expect(getFeatures(mapView, 'grid')).not.toEqual([]);
+  });
+});
+
 describe('the crosshair', () => {
   it('shows its grid while the map is panned', async () => {
     const { mapView } = await renderMap();
@@ -199,6 +224,17 @@ describe('with location denied', () => {
   it('offers the settings in place of Mark', async () => {
     await renderDenied();
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeVisible();
+  });
+
+  it('opens where the map was left before the last launch', async () => {
+    const { services } = await renderDenied();
+    act(() => services.mapView.pan({ center: LONDON, zoom: 15 }));
+    await act(async () => services.appState.setInForeground(false));
+    screen.unmount();
+
+    const location = createFakeLocation({ access: 'denied' });
+    const { mapView } = (await renderApp({ services: { location, databaseFile: services.databaseFile } })).services;
+    expect(mapView.getCamera()).toMatchObject({ center: LONDON, zoom: 15 });
   });
 
   it('saves the crosshair as a waypoint', async () => {

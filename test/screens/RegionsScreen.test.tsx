@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
+import { getViewportBounds } from '../../src/lib/map/viewport';
 import { FAKE_POSITION } from '../fakes/location';
 import { openMoreRow, pressButton, renderApp } from '../support/renderApp';
 
@@ -64,6 +66,18 @@ describe('the picker', () => {
     expect(tileSource.requests).toEqual([]);
   });
 
+  it('enlarges the area with the screen-reader action of a corner', async () => {
+    const { stores } = await openPicker();
+    const corner = screen.getByRole('adjustable', { name: 'North-east corner' });
+    fireEvent(corner, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    await pressButton('Download this area');
+    await screen.findByLabelText('Name');
+    await pressButton('Download this area');
+    await screen.findByText('Ready');
+    const [{ bounds }] = stores.regions.getState().regions;
+    expect(bounds.east - FAKE_POSITION.longitude).toBeGreaterThan(FAKE_POSITION.longitude - bounds.west + 0.01);
+  });
+
   it('refuses an area that needs too many parts', async () => {
     const { mapView } = await openPicker();
     act(() => mapView.pan({ center: FAKE_POSITION, zoom: 3 }));
@@ -81,6 +95,15 @@ describe('the list', () => {
     tileSource.setResponder();
     await pressButton('Retry: Search area');
     expect(await screen.findByText('Ready')).toBeVisible();
+  });
+
+  it('fits the map to a region', async () => {
+    const { mapView } = await openList();
+    await pressButton(/^Search area/);
+    await pressButton('Show on map');
+    const { west, east } = getViewportBounds({ ...mapView.getCamera(), ...Dimensions.get('window') });
+    const widthRatio = (east - west) / (DRAFT.bounds.east - DRAFT.bounds.west);
+    expect([west < DRAFT.bounds.west, east > DRAFT.bounds.east, widthRatio < 1.5]).toEqual([true, true, true]);
   });
 
   it('renames a region', async () => {

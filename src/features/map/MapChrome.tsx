@@ -6,7 +6,7 @@ import { leftToRight, spacing } from '../../theme';
 import { useLocationStatus } from '../location/useLocation';
 import { CenterCard } from './CenterCard';
 import { Crosshair } from './Crosshair';
-import type { MapController } from './mapController';
+import { type MapController, useHasLoadError } from './mapController';
 import { MapControls } from './MapControls';
 import { MapHeader } from './MapHeader';
 import { MAP_MARGIN_HEIGHT } from './MapMargin';
@@ -26,10 +26,12 @@ export function MapChrome({
   focusControl,
   onHeaderHeightChange,
   onSavePoint,
-}: MapChromeProps): ReactElement {
+}: MapChromeProps): ReactElement | null {
   const { focus, pin } = focusControl;
   const isOnUser = hasPosition(useLocationStatus()) && focus === 'user';
   const [availableHeight, setAvailableHeight] = useState(0);
+  const hasLoadError = useHasLoadError(controller);
+  if (hasLoadError) return null;
   return (
     <View style={styles.chrome}>
       {!isOnUser && focus !== 'pin' && <Crosshair />}

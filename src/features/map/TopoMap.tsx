@@ -14,7 +14,7 @@ import { useFormatOptions } from '../coordinates';
 import { ContourOverlay } from './ContourOverlay';
 import { GridEdgeLabels, type MapInsets } from './GridEdgeLabels';
 import { GridLineOverlay } from './GridLineOverlay';
-import { type MapController, MapControllerContext, useMapController } from './mapController';
+import { type MapController, MapControllerContext, useHasLoadError, useMapController } from './mapController';
 import { MapMargin } from './MapMargin';
 import { useBaseStyle } from './useBaseStyle';
 import { useMapPalette } from './useMapPalette';
@@ -57,7 +57,7 @@ export function TopoMap({
   const { MapView } = useServices().mapView;
   const ownController = useMapController(initialCamera);
   const controller = sharedController ?? ownController;
-  const { attachView } = controller;
+  const { attachView, setHasLoadError } = controller;
   const baseStyle = useBaseStyle(controller);
   const palette = useMapPalette();
   const isGridVisible = useSetting('isMapGridVisible');
@@ -65,7 +65,7 @@ export function TopoMap({
   const formatOptions = useFormatOptions();
   const getGridOverlay = useMemo(() => createGridOverlayCache(formatOptions), [formatOptions]);
   const [isLaidOut, setIsLaidOut] = useState(false);
-  const [hasLoadError, setHasLoadError] = useState(false);
+  const hasLoadError = useHasLoadError(controller);
 
   // The fit depends on the map's size, so it is repeated once that is known.
   useEffect(() => controller.fitTo(fitPositions ?? []), [controller, fitPositions, isLaidOut]);
@@ -74,6 +74,8 @@ export function TopoMap({
     if (layout.width === 0 || layout.height === 0) return;
     controller.handleResize({ width: layout.width, height: layout.height });
     setIsLaidOut(true);
+    // The user cannot have moved this map, and cannot move it to see what a new size has cropped.
+    if (!isInteractive) controller.fitTo(fitPositions ?? []);
   }
 
   function handleCameraChange(change: CameraChange): void {

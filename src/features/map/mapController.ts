@@ -13,6 +13,7 @@ export type MapControllerState = {
   /** The viewport at the end of the last movement. */
   settledViewport: Viewport;
   isGestureActive: boolean;
+  hasLoadError: boolean;
 };
 
 /** Moves one `TopoMap` and publishes its viewport, so that only the components that read it render per frame. */
@@ -26,6 +27,7 @@ export type MapController = {
   attachView: (view: MapViewHandle | null) => void;
   handleCameraChange: (change: CameraChange) => void;
   handleResize: (size: MapSize) => void;
+  setHasLoadError: (hasLoadError: boolean) => void;
 };
 
 const WORLD_CAMERA: MapCamera = { center: { latitude: 30, longitude: 0 }, zoom: MIN_ZOOM };
@@ -40,6 +42,7 @@ function createMapController(initialCamera: MapCamera): MapController {
     viewport: initialViewport,
     settledViewport: initialViewport,
     isGestureActive: false,
+    hasLoadError: false,
   }));
   let view: MapViewHandle | null = null;
   // A move that interrupts an animation continues from where that was going, not from its current frame.
@@ -83,6 +86,7 @@ function createMapController(initialCamera: MapCamera): MapController {
       updateViewport(camera, !isMoving);
     },
     handleResize: (size) => updateViewport(size, true),
+    setHasLoadError: (hasLoadError) => store.setState({ hasLoadError }),
   };
 }
 
@@ -97,6 +101,10 @@ export function useViewport(controller: MapController): Viewport {
 
 export function useSettledViewport(controller: MapController): Viewport {
   return useStore(controller.store, (state) => state.settledViewport);
+}
+
+export function useHasLoadError(controller: MapController): boolean {
+  return useStore(controller.store, (state) => state.hasLoadError);
 }
 
 export const MapControllerContext = createContext<MapController | null>(null);

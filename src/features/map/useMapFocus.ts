@@ -4,7 +4,9 @@ import { useCallback, useRef, useState } from 'react';
 import type { PrecisionDigits } from '../../lib/coordinates';
 import type { Position } from '../../lib/geodesy';
 import type { Fix } from '../../lib/location/fix';
+import type { MapBounds } from '../../lib/map/types';
 import { DETAIL_ZOOM } from '../../lib/map/viewport';
+import { getBoundsOutline } from '../../lib/regions/selectionFrame';
 import { useStores } from '../../store/StoresContext';
 import type { MapController } from './mapController';
 
@@ -19,6 +21,7 @@ export type MapFocusControl = {
   pin: MapPin | null;
   followUser: () => void;
   showPin: (pin: MapPin) => void;
+  showBounds: (bounds: MapBounds) => void;
   releaseFocus: () => void;
 };
 
@@ -68,6 +71,14 @@ export function useMapFocus(controller: MapController): MapFocusControl {
         changeFocus('pin');
         setPin(nextPin);
         moveToDetail(controller, nextPin.position);
+      },
+      [changeFocus, controller],
+    ),
+    showBounds: useCallback(
+      (bounds) => {
+        changeFocus('free');
+        setPin(null);
+        controller.fitTo(getBoundsOutline(bounds));
       },
       [changeFocus, controller],
     ),

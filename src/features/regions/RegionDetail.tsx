@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getBoundsCenter, getBoundsOutline } from '../../lib/regions/selectionFrame';
+import { getBoundsOutline } from '../../lib/regions/selectionFrame';
 import type { Region } from '../../lib/regions/types';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useStores } from '../../store/StoresContext';
@@ -42,7 +42,7 @@ export function RegionDetail({ region }: { region: Region }): ReactElement {
             variant={action ? 'tonal' : 'primary'}
             icon="map-outline"
             label={t('showOnMap')}
-            onPress={() => openTab('Map', { position: getBoundsCenter(region.bounds), name: region.name })}
+            onPress={() => openTab('Map', { bounds: region.bounds })}
           />
           {action && <Button {...action} />}
         </ButtonRow>
