@@ -31,7 +31,9 @@ export type CoordinateNames = {
 
 /** Joins the items of a caption and omits the absent ones. */
 export function joinCaption(...items: (string | false | null | undefined)[]): string {
-  return items.filter(Boolean).join(' · ');
+  const caption = items.filter(Boolean).join(' · ');
+  // Without a right-to-left mark, a number after a Latin name joins that name and is parted from its Arabic unit.
+  return /[\u0621-\u064A]/.test(caption) ? caption.replaceAll(' · ', ' \u200F· ') : caption;
 }
 
 /** Creates the names for the current language. */
