@@ -57,14 +57,18 @@ async function saveImage(image: ImageRef): Promise<UprightImage> {
   return { uri: saved.uri, widthPx: saved.width, heightPx: saved.height };
 }
 
+function deleteIfPresent(entry: File | Directory): void {
+  try {
+    if (entry.exists) entry.delete();
+  } catch {
+    // Callers run during start-up and unmounting, and the next launch deletes what is left.
+  }
+}
+
 function deleteTemporaryImage(uri: string): void {
-  const file = new File(uri);
-  if (file.exists) file.delete();
+  deleteIfPresent(new File(uri));
 }
 
 function deleteAllTemporaryImages(): void {
-  for (const name of TEMPORARY_DIRECTORY_NAMES) {
-    const directory = new Directory(Paths.cache, name);
-    if (directory.exists) directory.delete();
-  }
+  for (const name of TEMPORARY_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
 }

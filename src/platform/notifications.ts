@@ -7,6 +7,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
+import { ignoreError } from '../lib/concurrency/ignoreError';
 import {
   NOTIFICATION_ACTIONS,
   type NotificationService,
@@ -72,7 +73,7 @@ export function createNotificationService(): NotificationService {
     setActionHandler: (handleAction) => {
       async function handleEvent({ type, detail }: Event): Promise<void> {
         const action = NOTIFICATION_ACTIONS.find((id) => id === detail.pressAction?.id);
-        if (type === EventType.ACTION_PRESS && action) await handleAction(action);
+        if (type === EventType.ACTION_PRESS && action) await handleAction(action).catch(ignoreError);
       }
       notifee.onBackgroundEvent(handleEvent);
       notifee.onForegroundEvent((event) => void handleEvent(event));

@@ -11,6 +11,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Linking, Platform } from 'react-native';
 
+import { ignoreError } from '../lib/concurrency/ignoreError';
 import type { SystemBarsStyle, SystemService } from '../services/system';
 
 function setAppearance(barsStyle: SystemBarsStyle, backgroundColor: string): void {
@@ -22,18 +23,18 @@ function setAppearance(barsStyle: SystemBarsStyle, backgroundColor: string): voi
     NavigationBar.setStyle(contentStyle);
     NavigationBar.setHidden(isHidden);
   }
-  void setBackgroundColorAsync(backgroundColor);
+  setBackgroundColorAsync(backgroundColor).catch(ignoreError);
 }
 
 function keepScreenAwake(): () => void {
   const tag = randomUUID();
-  void activateKeepAwakeAsync(tag);
-  return () => void deactivateKeepAwake(tag);
+  activateKeepAwakeAsync(tag).catch(ignoreError);
+  return () => void deactivateKeepAwake(tag).catch(ignoreError);
 }
 
 /** Also holds the splash screen until `hideSplashScreen` is called. */
 export function createSystemService(): SystemService {
-  void SplashScreen.preventAutoHideAsync();
+  SplashScreen.preventAutoHideAsync().catch(ignoreError);
   return {
     appVersion: Constants.expoConfig?.version ?? '',
     openSettings: () => Linking.openSettings(),

@@ -13,8 +13,8 @@ export type ImageService = {
   importPhoto: (uri: string, maxSidePx: number) => Promise<UprightImage>;
   /** Copies `rect`, in whole pixels within the image, to a new temporary file. */
   cropImage: (image: UprightImage, rect: Rect) => Promise<UprightImage>;
-  /** Does nothing if the file is already gone. */
+  /** Never throws. Does nothing if the file is already gone. */
   deleteTemporaryImage: (uri: string) => void;
-  /** Deletes every temporary image, including those left by a process that was killed. */
+  /** Never throws. Deletes every temporary image, including those left by a process that was killed. */
   deleteAllTemporaryImages: () => void;
 };

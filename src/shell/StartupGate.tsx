@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
+import { ignoreError } from '../lib/concurrency/ignoreError';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import type { Runtime } from './runtime';
 import { StartupFailure } from './StartupFailure';
@@ -9,7 +10,7 @@ type StartupState = { phase: 'loading' | 'welcome' | 'ready' } | { phase: 'faile
 async function startApp({ services, start }: Runtime): Promise<StartupState> {
   try {
     const [hasSeenWelcome] = await Promise.all([
-      services.flags.isSet('hasSeenWelcome'),
+      services.flags.isSet('hasSeenWelcome').catch(() => false),
       services.system.loadFonts(),
       start(),
     ]);
@@ -32,10 +33,11 @@ export function StartupGate({ runtime, children }: { runtime: Runtime; children:
   }, [state.phase, system]);
 
   // A process that was killed during a scan leaves its photos behind.
-  useEffect(() => void images.deleteAllTemporaryImages(), [images]);
+  useEffect(() => images.deleteAllTemporaryImages(), [images]);
 
   function leaveWelcome(): void {
-    void flags.set('hasSeenWelcome');
+    // If the flag cannot be written, the next launch shows the welcome page again.
+    flags.set('hasSeenWelcome').catch(ignoreError);
     setState({ phase: 'ready' });
   }
 

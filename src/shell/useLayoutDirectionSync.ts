@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ignoreError } from '../lib/concurrency/ignoreError';
 import { isRightToLeftLanguage, type Language } from '../lib/settings';
 import { useServices } from '../services/ServicesContext';
 import { useConfirm } from '../ui';
@@ -14,7 +15,8 @@ export function useLayoutDirectionSync(): void {
 
   const offerRestart = useEffectEvent(async () => {
     const options = { title: t('restart.title'), message: t('restart.message'), confirmLabel: t('restart.confirm') };
-    if (await confirm(options)) await locale.restartApp();
+    // If the restart fails, the next launch applies the stored direction.
+    if (await confirm(options)) await locale.restartApp().catch(ignoreError);
   });
 
   useEffect(() => {

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getSeaLevelAltitudeM } from '../lib/altitude/altitudes';
+import { ignoreError } from '../lib/concurrency/ignoreError';
+import { createTaskQueue } from '../lib/concurrency/taskQueue';
 import type { Fix } from '../lib/location/fix';
 import { getLocationStatus, isAccessGranted } from '../lib/location/locationStatus';
 import { getNextWaypointName, type Waypoint } from '../lib/waypoints';
@@ -9,7 +11,6 @@ import { startAnnouncements } from './background/announcements';
 import type { BackgroundDependencies } from './background/dependencies';
 import { createNotificationUpdater } from './background/ongoingNotification';
 import { isGuiding } from './guidanceStore';
-import { createTaskQueue } from '../lib/concurrency/taskQueue';
 import { isRecording } from './trackStore';
 
 /** What guidance and recording need with the screen off: the receiver, the notification and the announcements. */
@@ -116,7 +117,7 @@ export function createBackgroundStore(dependencies: BackgroundDependencies): Bac
       const title = await runAction(action).catch(() => i18n.t('common:saveFailed'));
       await synchronize();
       const channelName = i18n.t('guidance:notification.alertChannel');
-      if (title !== null) await notifications.showAlert({ title, body: '', channelName });
+      if (title !== null) await notifications.showAlert({ title, body: '', channelName }).catch(ignoreError);
     }
 
     async function load(): Promise<void> {

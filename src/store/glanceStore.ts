@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { buildSnapshot } from '../i18n/glanceSnapshot';
+import { ignoreError } from '../lib/concurrency/ignoreError';
+import { createTaskQueue } from '../lib/concurrency/taskQueue';
 import { type GlanceSnapshot, type LastFix, parseLastFix, type StoredGlance } from '../lib/glance/snapshot';
 import { isPublicationDue, type Publication } from '../lib/glance/throttle';
 import type { GlanceSurface, WatchMessageHandler } from '../services/glance';
@@ -8,7 +10,6 @@ import { type BackgroundDependencies, getCurrentFormatters } from './background/
 import type { StoreDependencies } from './dependencies';
 import { createWatchMessageHandler, type WatchMarkDependencies } from './glance/watchMarks';
 import { getFormatOptions } from './referenceSystemStore';
-import { createTaskQueue } from '../lib/concurrency/taskQueue';
 import { getRecordingTimeMs, isRecording } from './trackStore';
 
 /** Keeps the widgets, the Live Activity, Siri and the watch up to date, with or without a screen. */
@@ -99,11 +100,11 @@ export function createGlanceStore(dependencies: Dependencies): GlanceStore {
 
     for (const surface of dueSurfaces) publications.set(surface, publication);
     const snapshot = getSnapshot();
-    await Promise.allSettled(dueSurfaces.map((surface) => surface.show(snapshot)));
+    await Promise.allSettled(dueSurfaces.map(async (surface) => surface.show(snapshot)));
   }
 
   function publish(): Promise<void> {
-    return enqueueTask(updateSurfaces);
+    return enqueueTask(updateSurfaces).catch(ignoreError);
   }
 
   async function load(): Promise<void> {

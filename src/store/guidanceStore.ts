@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { deleteGuidance, readGuidance, writeGuidance, writeGuidanceProgress } from '../db/guidanceRepository';
+import { ignoreError } from '../lib/concurrency/ignoreError';
 import { applyWaypointEdits, isSamePosition } from '../lib/guidance/plans';
 import { advanceProgress, createInitialProgress, createProgress } from '../lib/guidance/progress';
 import { computeReading } from '../lib/guidance/reading';
@@ -85,7 +86,7 @@ export function createGuidanceStore({ database, clock, locationStore, waypoints 
         reading: fix && computeReading(plan, change.progress, fix),
         alert: change.alert ? { kind: change.alert, pointIndex: previous.pointIndex } : alert,
       });
-      enqueueTask(storeProgress).catch(() => undefined);
+      enqueueTask(storeProgress).catch(ignoreError);
     }
 
     async function replaceGuidance(plan: GuidancePlan, progress: GuidanceProgress): Promise<void> {
@@ -113,7 +114,7 @@ export function createGuidanceStore({ database, clock, locationStore, waypoints 
       followFix(plan, hasMoved ? createProgress(pointIndex, pointIndex === 0 ? null : startPosition) : previous);
       enqueueTask(async () => {
         if (get().plan === plan) await writeGuidance(database, { plan, progress: get().progress });
-      }).catch(() => undefined);
+      }).catch(ignoreError);
     }
 
     async function load(): Promise<void> {

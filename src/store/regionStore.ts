@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import * as repository from '../db/regionRepository';
+import { ignoreError } from '../lib/concurrency/ignoreError';
 import { listAreaTiles, listExclusiveTiles } from '../lib/regions/areaTiles';
 import { getTileUrlTemplates } from '../lib/regions/tileServers';
 import type { Region, RegionDraft, StoredTiles } from '../lib/regions/types';
@@ -43,9 +44,6 @@ type Dependencies = Pick<StoreDependencies, 'clock' | 'database' | 'files' | 'id
 type Download = { controller: AbortController; completion: Promise<void> };
 
 const TILES_PER_CHECKPOINT = 25;
-
-/** For writes whose loss costs nothing, because the next download or launch repeats them. */
-function ignoreError(): void {}
 
 export function createRegionStore(dependencies: Dependencies): RegionStore {
   const { clock, database, files, ids, system, tileSource, map, settings } = dependencies;

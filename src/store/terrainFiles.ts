@@ -1,4 +1,5 @@
 // Decoding a terrain PNG is slow without a JIT compiler, so its elevations are kept in the cache directory.
+import { ignoreError } from '../lib/concurrency/ignoreError';
 import { runInSlices } from '../lib/map/slicedTask';
 import { getTilePath } from '../lib/map/tiles';
 import type { TileAddress } from '../lib/map/types';
@@ -27,7 +28,7 @@ export async function decodeAndCacheTerrain(
 ): Promise<TerrainTile | null> {
   const tile = await runInSlices(decodeTerrarium(pngBytes), signal).catch(() => null);
   // After a failed write, the next read decodes the tile again.
-  if (tile) await files.write(getElevationsUri(files, address), serializeElevations(tile)).catch(() => undefined);
+  if (tile) await files.write(getElevationsUri(files, address), serializeElevations(tile)).catch(ignoreError);
   return tile;
 }
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { useServices } from '../../services/ServicesContext';
 import { Banner, IconButton, TextField } from '../../ui';
+import { useSystemSettingsAction } from '../settings/useSystemSettingsAction';
 import type { VoiceInput } from './useVoiceInput';
 
 type CommandBarProps = { text: string; voice: VoiceInput; onChangeText: (text: string) => void; onSubmit: () => void };
@@ -13,9 +13,8 @@ const MAX_PLACEHOLDER_FONT_SCALE = 1.5;
 
 export function CommandBar({ text, voice, onChangeText, onSubmit }: CommandBarProps): ReactElement {
   const { t } = useTranslation(['assistant', 'common']);
-  const { system } = useServices();
   const { fontScale } = useWindowDimensions();
-  const settingsAction = { label: t('common:openSettings'), onPress: () => void system.openSettings() };
+  const settingsAction = useSystemSettingsAction();
   const sendButton = (
     <IconButton icon="arrow-up" label={t('send')} color="primary" isDisabled={text.trim() === ''} onPress={onSubmit} />
   );

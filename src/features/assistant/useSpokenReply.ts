@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createSpokenText } from '../../i18n/spokenText';
 import type { Proposal } from '../../lib/assistant';
+import { ignoreError } from '../../lib/concurrency/ignoreError';
 import { formatPosition, resolveFormatOptions } from '../../lib/coordinates';
 import { hasPosition } from '../../lib/location/locationStatus';
 import { useServices } from '../../services/ServicesContext';
@@ -42,7 +43,7 @@ export function useSpokenReply(exchange: Exchange | null): void {
       ...(proposal ? listProposalSentences(proposal) : []),
       replyText.getMessage(reply),
     ];
-    void speech.speak(sentences.filter(Boolean).join(' '), i18n.language);
+    speech.speak(sentences.filter(Boolean).join(' '), i18n.language).catch(ignoreError);
   });
 
   useEffect(() => {

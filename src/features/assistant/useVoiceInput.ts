@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
+import { ignoreError } from '../../lib/concurrency/ignoreError';
 import { useServices } from '../../services/ServicesContext';
 import type { VoiceFailure } from '../../services/voiceInput';
 import { useStores } from '../../store/StoresContext';
@@ -47,7 +48,7 @@ export function useVoiceInput(handlers: VoiceHandlers): VoiceInput {
     setFailure(null);
     setIsListening(true);
     // The recognizer would hear the previous answer.
-    void speech.stop();
+    speech.stop().catch(ignoreError);
     const result = await voiceInput.listen({
       language,
       hints: waypoints

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { useServices } from '../../services/ServicesContext';
 import { createStyles } from '../../theme';
 import { EmptyState } from '../../ui';
+import { useSystemSettingsAction } from '../settings/useSystemSettingsAction';
 import type { CameraAccess } from './useCameraAccess';
 
 type CameraGateProps = {
@@ -20,7 +20,7 @@ type CameraGateProps = {
 export function CameraGate({ access, reason, fallback, children }: CameraGateProps): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation(['camera', 'common']);
-  const { system } = useServices();
+  const settingsAction = useSystemSettingsAction();
 
   if (access.status === 'checking') return null;
   if (access.status === 'granted') return <>{children}</>;
@@ -37,7 +37,7 @@ export function CameraGate({ access, reason, fallback, children }: CameraGatePro
       icon: 'camera-off-outline',
       title: t('deniedTitle'),
       message: t('deniedMessage'),
-      action: { label: t('common:openSettings'), onPress: () => void system.openSettings() },
+      action: settingsAction,
     },
     unavailable: {
       kind: 'error',

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { ignoreError } from '../../lib/concurrency/ignoreError';
 import { getFileNameFromUri } from '../../lib/interchange/fileNames';
 import type { ExternalDocument } from '../../services/documents';
 import { useServices } from '../../services/ServicesContext';
@@ -29,7 +30,7 @@ export function useIncomingDocuments(): void {
   });
 
   useEffect(() => {
-    void links.getLaunchUrl().then((url) => handleUrl(url));
+    links.getLaunchUrl().then((url) => handleUrl(url), ignoreError);
     return links.subscribe((url) => handleUrl(url));
   }, [links]);
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ignoreError } from '../../lib/concurrency/ignoreError';
 import { createAppLink, type LinkDestination, parseAppLink } from '../../lib/glance/appLinks';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useServices } from '../../services/ServicesContext';
@@ -18,7 +19,7 @@ function useShortcutMenu(): void {
       { id: 'scan', title: t('scan') },
     ] as const;
     // A launcher without shortcuts rejects, and the app works without them.
-    shortcuts.setShortcuts(items.map((item) => ({ ...item, url: createAppLink(item.id) }))).catch(() => undefined);
+    shortcuts.setShortcuts(items.map((item) => ({ ...item, url: createAppLink(item.id) }))).catch(ignoreError);
   }, [shortcuts, t]);
 }
 
@@ -45,7 +46,7 @@ export function useAppLinks(): void {
 
   useEffect(() => {
     const unsubscribeFunctions = [links, shortcuts].map((source) => {
-      void source.getLaunchUrl().then((url) => handleUrl(url));
+      source.getLaunchUrl().then((url) => handleUrl(url), ignoreError);
       return source.subscribe((url) => handleUrl(url));
     });
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

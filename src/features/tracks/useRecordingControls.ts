@@ -6,6 +6,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../../store/StoresContext';
 import { useSnackbar } from '../../ui';
 import { useBackgroundPermissions } from '../guidance/useBackgroundPermissions';
+import { useSystemSettingsAction } from '../settings/useSystemSettingsAction';
 import { useReportedWrite } from '../waypoints/useReportedWrite';
 
 /** Each tells the user about a failure itself. */
@@ -19,7 +20,8 @@ export type RecordingControls = {
 
 export function useRecordingControls(): RecordingControls {
   const { t } = useTranslation(['tracks', 'common']);
-  const { haptics, system } = useServices();
+  const { haptics } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const { tracks } = useStores();
   const showSnackbar = useSnackbar();
   const reportWrite = useReportedWrite();
@@ -28,8 +30,7 @@ export function useRecordingControls(): RecordingControls {
   async function ensurePreciseAccess(): Promise<boolean> {
     const access = await requestPermissions();
     if (access === 'precise') return true;
-    const action = { label: t('common:openSettings'), onPress: () => void system.openSettings() };
-    showSnackbar({ message: t('needsLocation'), action });
+    showSnackbar({ message: t('needsLocation'), action: settingsAction });
     return false;
   }
 

@@ -1,6 +1,7 @@
 import { describeAlert, getPointName } from '../../i18n/activityText';
 import { createSpokenText } from '../../i18n/spokenText';
 import { toDisplayBearing } from '../../lib/bearing';
+import { ignoreError } from '../../lib/concurrency/ignoreError';
 import { formatPosition, resolveFormatOptions } from '../../lib/coordinates';
 import { isCalloutDue } from '../../lib/guidance/callouts';
 import type { GuidancePlan, GuidancePoint, GuidanceReading } from '../../lib/guidance/types';
@@ -38,7 +39,7 @@ export function startAnnouncements(dependencies: BackgroundDependencies): void {
   function signalAlert(text: string): void {
     if (appState.isInForeground()) return haptics.playAlert();
     const channelName = i18n.t('guidance:notification.alertChannel');
-    notifications.showAlert({ title: text, body: '', channelName }).catch(() => undefined);
+    notifications.showAlert({ title: text, body: '', channelName }).catch(ignoreError);
   }
 
   function listDueSentences(state: GuidanceState, hasAlert: boolean): string[] {
@@ -58,11 +59,11 @@ export function startAnnouncements(dependencies: BackgroundDependencies): void {
   function speakProgress(state: GuidanceState, alertText: string | null): void {
     if (!settings.getState().settings.isVoiceEnabled) return;
     const sentences = [...(alertText ? [`${alertText}.`] : []), ...listDueSentences(state, alertText !== null)];
-    if (sentences.length > 0) speech.speak(sentences.join(' '), i18n.language).catch(() => undefined);
+    if (sentences.length > 0) speech.speak(sentences.join(' '), i18n.language).catch(ignoreError);
   }
 
   function stopSpeaking(): void {
-    if (spokenPoint !== null) speech.stop().catch(() => undefined);
+    if (spokenPoint !== null) speech.stop().catch(ignoreError);
     spokenPoint = spokenReading = null;
   }
 
