@@ -1,7 +1,9 @@
 import { MAX_NAME_LENGTH } from '../waypoints';
+import { isAmbiguousReading } from './ambiguities';
 import { splitNewName } from './newName';
 import { splitOffset } from './offset';
 import {
+  findNeighbour,
   getPhraseText,
   hasPhrase,
   isFollowedBy,
@@ -10,7 +12,7 @@ import {
   type PhraseKind,
   type Sentence,
 } from './phrase';
-import { hasDanglingAdposition, hasUserInRole, listMarkedMentions } from './roles';
+import { hasDanglingAdposition, hasDetachedNoun, hasUserInRole, listMarkedMentions } from './roles';
 import type { Interpretation, Offset, Place, Refusal } from './types';
 
 const UNCLEAR: Refusal = { problem: { code: 'unclear' } };
@@ -117,7 +119,8 @@ function readPlaceCommand(phrases: Phrase[], offset: Offset | null, name: string
   if (hasPhrase(phrases, 'navigate')) {
     // "Move the waypoint 50 m east" is about the waypoint, not the user.
     const hasDirectObject = offset && hasPhrase(phrases, 'waypoint') && !hasPhrase(phrases, 'to');
-    if (hasDirectObject || !fitsIntent(phrases, 'navigate')) return UNCLEAR;
+    if (hasDirectObject || (target.mention && hasDetachedNoun(phrases)) || !fitsIntent(phrases, 'navigate'))
+      return UNCLEAR;
     return isUser ? MISSING_PLACE : { command: { intent: 'navigate', target } };
   }
 
@@ -145,22 +148,19 @@ function findUnknownWords(sentence: Sentence, phrases: Phrase[]): Refusal | unde
   return { problem: { code: isOnlyGap && needsPlace ? 'unknownPlace' : 'unknownWords', text } };
 }
 
-/** In "waypoint point five km" the second noun is a decimal point without its zero. */
-function hasRepeatedNoun(phrases: Phrase[]): boolean {
-  return phrases.some(({ kind }, index) => kind === 'waypoint' && phrases[index + 1]?.kind === 'waypoint');
-}
-
-/** In "bearing to grid 712 479", "grid" labels the coordinate and names no north. */
-function hasNorthAsLabel(phrases: Phrase[]): boolean {
-  const coordinates = selectPhrases(phrases, 'mention').filter(({ mention }) => mention.candidates[0].reading);
-  return selectPhrases(phrases, 'north').some(
-    ({ north, endIndex }) => north === 'grid' && coordinates.some(({ startIndex }) => startIndex === endIndex),
-  );
+/** In "go 300 m north and mark it", the first verb only introduces the offset of the new waypoint. */
+function omitOffsetVerb(phrases: Phrase[]): Phrase[] {
+  const isOffsetVerb = (phrase: Phrase): boolean =>
+    phrase.kind === 'navigate' &&
+    findNeighbour(phrases, phrase, 1, ['filler'])?.kind === 'length' &&
+    selectPhrases(phrases, 'create').some(({ startIndex }) => startIndex > phrase.startIndex);
+  return phrases.filter((phrase) => !isOffsetVerb(phrase));
 }
 
 /** Builds the command that uses every one of `allPhrases`, in which adpositions precede their nouns. */
 export function interpretPhrases(sentence: Sentence, allPhrases: Phrase[]): Interpretation {
   if (hasPhrase(allPhrases, 'negation')) return { problem: { code: 'negated' } };
+  if (hasPhrase(allPhrases, 'unsupported')) return UNCLEAR;
   const { name, phrases } = splitNewName(sentence, allPhrases);
   const [invalidCoordinate] = selectPhrases(phrases, 'invalidCoordinate');
   if (invalidCoordinate) return { problem: { code: 'invalidCoordinate', error: invalidCoordinate.error } };
@@ -168,10 +168,10 @@ export function interpretPhrases(sentence: Sentence, allPhrases: Phrase[]): Inte
   if (unknownWords) return unknownWords;
   if (hasPhrase(phrases, 'track', 'startTrack', 'stopTrack'))
     return name === null ? readTrackCommand(phrases) : UNCLEAR;
-  if (hasRepeatedNoun(phrases) || hasNorthAsLabel(phrases)) return UNCLEAR;
+  if (isAmbiguousReading(sentence, phrases)) return UNCLEAR;
 
   const split = splitOffset(sentence, phrases);
   if ('problem' in split) return split;
   if (hasDanglingAdposition(split.phrases)) return MISSING_PLACE;
-  return readPlaceCommand(split.phrases, split.offset, name);
+  return readPlaceCommand(omitOffsetVerb(split.phrases), split.offset, name);
 }

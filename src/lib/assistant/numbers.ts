@@ -105,7 +105,8 @@ function matchDigitGroups(tokens: Token[], index: number): NumberMatch | undefin
     if (!group || group.digits.includes('.')) break;
     const isShort =
       (first.digits.length <= 2 && group.digits.length <= 2) || next.repeatCount || tokens[index].repeatCount;
-    if (!isShort && group.digits.length !== first.digits.length) break;
+    // "Zero eight hundred" is 0800.
+    if (!isShort && digits !== '0' && group.digits.length !== first.digits.length) break;
     digits += group.digits;
     endIndex = group.endIndex;
   }

@@ -24,7 +24,9 @@ function readQuantity(sentence: Sentence, startIndex: number): Phrase | undefine
   if (unit.angleUnit) return { kind: 'angle', value, unit: unit.angleUnit, ...span };
   const precisionDigits = hasConcept(unit, 'figures') && PRECISIONS.find((digits) => digits * 2 === value);
   if (precisionDigits) return { kind: 'precision', precisionDigits, ...span };
-  if (!unit.distanceUnit) return undefined;
+  // "060 M" is a magnetic bearing, not 60 metres.
+  const isBearing = unit.north !== undefined && /^0\d/.test(first.figure?.digits ?? '');
+  if (!unit.distanceUnit || isBearing) return undefined;
 
   // "A mile and a half".
   const halfIndex = span.endIndex + (hasConcept(tokens[span.endIndex], 'and') ? 1 : 0);

@@ -26,7 +26,7 @@ export type Proposal = {
 
 export type Resolution = { proposal: Proposal } | { ambiguousMention: Mention } | { needsFix: true } | Refusal;
 
-export const MAX_OFFSET_M = 1_000_000;
+const MAX_OFFSET_M = 1_000_000;
 const METRES_PER_YARD = 0.9144;
 
 export function getMetresPerUnit(unit: DistanceUnit, paceCountPer100m: number): number {

@@ -28,6 +28,17 @@ export function hasUserInRole(phrases: Phrase[], ...roles: Role[]): boolean {
   return selectPhrases(phrases, 'me', 'here').some((phrase) => roles.some((role) => role === getRole(phrases, phrase)));
 }
 
+/** Whether a word for "waypoint" has neither an adposition nor a name beside it, as "mark" in "mark here and go to Cairn". */
+export function hasDetachedNoun(phrases: Phrase[]): boolean {
+  return selectPhrases(phrases, 'waypoint').some((noun) => {
+    const neighbours = [findNeighbour(phrases, noun, -1, []), findNeighbour(phrases, noun, 1, [])];
+    const isAfterAdposition = findNeighbour(phrases, noun, -1, [...DETERMINER_KINDS, 'me'])?.kind === 'to';
+    return (
+      !isAfterAdposition && getRole(phrases, noun) === null && !neighbours.some((phrase) => phrase?.kind === 'mention')
+    );
+  });
+}
+
 /** Whether an adposition has lost its noun, as in speech that was cut off after "100 m north of". */
 export function hasDanglingAdposition(phrases: Phrase[]): boolean {
   return selectPhrases(phrases, ...ROLES).some((adposition) => {

@@ -25,6 +25,17 @@ function canBePartialName(tokens: Token[], next: Token | undefined): boolean {
   return isDistinctive && tokens[tokens.length - 1].end - tokens[0].start > 1 && (!next?.figure || next.isAfterPause);
 }
 
+/** In "100 m North Gate", "north" belongs to the name and gives no direction from "Gate". */
+function isInsideWholeName(sentence: Sentence, startIndex: number, endIndex: number): boolean {
+  const { tokens, nameIndex } = sentence;
+  const isWholeName = (firstIndex: number, lastEndIndex: number): boolean =>
+    nameIndex.findByName(listWordKeys(getSourceText(sentence, firstIndex, lastEndIndex))).length > 0;
+  return (
+    (tokens[startIndex - 1]?.compassPoint !== undefined && isWholeName(startIndex - 1, endIndex)) ||
+    (tokens[endIndex]?.compassPoint !== undefined && isWholeName(startIndex, endIndex + 1))
+  );
+}
+
 /** Returns a phrase for each run of tokens from `startIndex` that names waypoints. */
 export function listWaypointPhrases(sentence: Sentence, startIndex: number): Phrase[] {
   const { tokens, nameIndex } = sentence;
@@ -39,7 +50,7 @@ export function listWaypointPhrases(sentence: Sentence, startIndex: number): Phr
     let waypoints = findWaypoints(nameIndex.findByName);
     const isPartial = waypoints.length === 0;
     if (isPartial && canBePartialName(nameTokens, tokens[endIndex])) waypoints = findWaypoints(nameIndex.findByPart);
-    if (waypoints.length === 0) continue;
+    if (waypoints.length === 0 || (isPartial && isInsideWholeName(sentence, startIndex, endIndex))) continue;
     const candidates = waypoints.map((waypoint) => {
       const { position, precisionDigits } = waypoint;
       return { position, precisionDigits, waypoint };

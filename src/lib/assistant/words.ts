@@ -28,6 +28,8 @@ export function normalizeCommand(text: string): string {
   return (
     text
       .replace(/[º˚]/g, '°')
+      // NFKC alone would turn "1½" into "11⁄2".
+      .replace(/(\d)([¼½¾])/g, '$1 $2')
       .normalize('NFKC')
       .replace(DIRECTION_MARKS, '')
       // Both ranges of digits start at a multiple of 16.

@@ -6,7 +6,7 @@ import { createCommandContext, describeCommand, readCommandCases } from '../../s
 
 const context = createCommandContext();
 
-describe.each(['development.txt', 'held-out.txt', 'second-held-out.txt'])('%s', (fileName) => {
+describe.each(['development.txt', 'held-out.txt', 'second-held-out.txt', 'blind.txt'])('%s', (fileName) => {
   it.each(readCommandCases(fileName))('reads "%s" as %s', (text, expected) => {
     expect(describeCommand(text, context)).toBe(expected);
   });
@@ -78,6 +78,19 @@ describe('safety', () => {
     'set my position to grid 712 479',
     'drop a point 100 m north of my target',
     'drop a point named Cache 100 north',
+    'mark for hundred metres north',
+    'drop a point to hundred metres north',
+    'mark point five km north',
+    'drop a point 100 m North Gate',
+    'drop a point 100 m from OP North',
+    'end of the track',
+    'start from the track',
+    "I'm close to the trail",
+    'go to Cairn and mark it',
+    'mark here and go to Cairn',
+    'drop a pin and go 100 m north',
+    'move the pin 200 m east and save it',
+    'mark my target',
   ])('proposes nothing for "%s"', (text) => {
     expect(describeCommand(text, context)).toBe('none');
   });
@@ -93,8 +106,21 @@ describe('numbers', () => {
     ['two thousand and five metres', '2005 m'],
     ['zero point zero five km', '0.05 km'],
     ['3 hundred yards', '300 yd'],
+    ['1½ miles', '1.5 mi'],
+    ['two and three quarter miles', '2.75 mi'],
   ])('reads "%s" as %s', (distance, expected) => {
     expect(describeCommand(`drop a pin ${distance} north`, context)).toBe(`create ${expected} 0 deg from me`);
+  });
+});
+
+describe('offsets', () => {
+  it.each([
+    ['mark 100 m at zero eight hundred mils', 'create 100 m 800 mil from me'],
+    ['mark 400 m 060 M', 'create 400 m 60 default magnetic from me'],
+    ['mark a point five km north', 'create 5 km 0 deg from me'],
+    ['walk 200 m east and drop a pin', 'create 200 m 90 deg from me'],
+  ])('reads "%s" as %s', (text, expected) => {
+    expect(describeCommand(text, context)).toBe(expected);
   });
 });
 

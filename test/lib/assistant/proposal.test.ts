@@ -23,7 +23,7 @@ it.each([
   ['1000 feet at 30 degrees magnetic', 304.8, 40],
   ['2 miles bearing 1600', 3218.688, 92],
   ['125 paces at 800 mils true', 200, 45],
-])('places "%s" %d m away on a true bearing of %d°', (offset, distanceM, bearingDeg) => {
+])('projects "%s" %d m away on a true bearing of %d°', (offset, distanceM, bearingDeg) => {
   const interpretation = parseCommand(`drop a point ${offset}`, { ...commandContext, angleUnit: 'mil' });
   const resolution = resolveCommand((interpretation as { command: PlaceCommand }).command, context);
   const { lat2, lon2 } = Geodesic.WGS84.Direct(USER_POSITION.latitude, USER_POSITION.longitude, bearingDeg, distanceM);

@@ -4,7 +4,7 @@ export const vocabulary: Vocabulary = {
   concepts: {
     create: `drop, mark, create, add, put, (put|set|note|write|mark) down, place, plot, set, set up, save, store, make,
       new, pin, record, log, stick, throw, pop, lay, plant, project, offset, flag, tag, enter, insert, register, remember, note, bookmark,
-      capture, designate, establish, another`,
+      capture, designate, establish, another, (mark|pin|flag) it`,
     navigate: `navigate, navigation, nav, guidance, directions, go, goto, head, walk, hike, drive, travel, move, proceed,
       return, continue, make for, aim for, (get|route|steer) to, (take|guide|lead|bring|get|route|direct|steer|send|point) (me|us), guide,
       (set|plot) (|a) course, how (do|can) (i|we) get, (show|lead|find) (|me|us) (the|a) (way|route), set (|my) destination`,
@@ -37,6 +37,9 @@ export const vocabulary: Vocabulary = {
     article: 'a, an',
     negation: `no, not, don't, dont, never, never mind, nevermind, cancel, can't, cannot, won't, shouldn't, didn't, without, avoid,
       forget, abort, disregard, belay, negative`,
+    // Speech recognition can write "two hundred" as "to hundred", which must not become 100.
+    unsupported: `(to|for) (hundred|thousand), (my|our) target, trail (start|end),
+      (start|stop|end|finish|halt|close|new|log) (of|at|on|from|to) (|the|a|this) (track|trail)`,
     filler: `the, please, now, right now, (can|could|would|will) you, (i|we) (want|need|would like), i'd like, let (|us),
       lets, hey, ok, okay, romer, thanks, thank you, just, due, about, exactly, roughly, it, away, approximately,
       straight, directly, exact, gps, um, uh, right away, for me, go ahead and, with`,
@@ -76,7 +79,7 @@ export const vocabulary: Vocabulary = {
   otherNumbers: {
     0.25: '(|a|one) quarter (|of a)',
     0.5: '(|a|one) half (|a|of a)',
-    0.75: 'three quarters (|of a)',
+    0.75: 'three quarter(|s) (|of a)',
   },
   multipliers: { 100: 'hundred', 1000: 'thousand' },
   repeaters: { 2: 'double', 3: 'triple|treble' },

@@ -39,6 +39,8 @@ export type Concept =
   // As in "six figure grid".
   | 'figures'
   | 'negation'
+  // Expressions that consist of command words but are refused, such as "end of the track".
+  | 'unsupported'
   | 'filler';
 
 export type ExampleKey = 'offset' | 'bearingOffset' | 'grid' | 'position' | 'measure' | 'navigate' | 'startTrack';
