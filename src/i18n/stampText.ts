@@ -2,7 +2,7 @@ import type { i18n } from 'i18next';
 
 import { toDisplayBearing } from '../lib/bearing';
 import { type FormatOptions, formatPosition, resolveFormatOptions } from '../lib/coordinates';
-import { type Capture, getStampedFix, getTrueHeadingDeg } from '../lib/gridCamera/capture';
+import { type Capture, getStampedFix, getTrueHeadingDeg, isInBlackoutZone } from '../lib/gridCamera/capture';
 import type { StampLine, StampRole } from '../lib/gridCamera/stampLayout';
 import { getFixAgeMs, limitFixPrecision } from '../lib/location/locationStatus';
 import type { AngleUnit } from '../lib/settings';
@@ -12,8 +12,12 @@ import type { Formatters } from './formatters';
 
 export type StampContext = { i18n: i18n; formatters: Formatters; formatOptions: FormatOptions; angleUnit: AngleUnit };
 
+function hasHeading(capture: Capture): capture is Capture & { magneticHeadingDeg: number } {
+  return capture.magneticHeadingDeg !== null && !isInBlackoutZone(capture);
+}
+
 function describeHeading(capture: Capture, { i18n, formatters, angleUnit }: StampContext): string {
-  if (capture.magneticHeadingDeg === null) return i18n.t('gridCamera:stamp.noHeading');
+  if (!hasHeading(capture)) return i18n.t('gridCamera:stamp.noHeading');
   const fix = getStampedFix(capture);
   const trueHeadingDeg = getTrueHeadingDeg(capture);
   if (fix && trueHeadingDeg !== null) return formatters.formatBearing(trueHeadingDeg, fix.position).text;
@@ -49,7 +53,7 @@ export function createStampLines(capture: Capture, context: StampContext): Stamp
     role: 'detail',
     text: joinCaption(formatDateTimeGroup(capture.takenAt), describeHeading(capture, context)),
   });
-  if (capture.magneticHeadingDeg !== null && !capture.isCompassCalibrated) {
+  if (hasHeading(capture) && !capture.isCompassCalibrated) {
     lines.push({ role: 'warning', text: context.i18n.t('gridCamera:stamp.uncalibrated') });
   }
   return lines;

@@ -46,6 +46,14 @@ it('stamps a missing fix', async () => {
   expect(services.stamper.getStampedText()).toEqual(['NO GPS FIX', '141530ZJUN27 · 104° M']);
 });
 
+it('records no heading near a magnetic pole', async () => {
+  const location = createFakeLocation({ fix: { position: { latitude: -64, longitude: 135 } } });
+  const { services, stores } = await openGridCamera({ services: { location } });
+  await pressButton('Take photo');
+  expect(services.stamper.getStampedText().at(-1)).toBe('141530ZJUN27 · No heading');
+  expect(stores.photos.getState().photos).toMatchObject([{ headingDeg: null }]);
+});
+
 it('keeps a photo that could not be stored, and stores it on Retry', async () => {
   const { services, stores } = await openGridCamera();
   services.databaseFile.setReadOnly(true);

@@ -7,6 +7,7 @@ import { joinCaption } from '../../i18n/coordinateNames';
 import { LABEL_SIZE } from '../../lib/finder/frame';
 import type { FinderPoint } from '../../lib/finder/sightings';
 import { computeDistanceM, type Position } from '../../lib/geodesy';
+import { useOpenTab } from '../../navigation/useOpenTab';
 import { createStyles, iconSizes, radii, spacing, withOpacity } from '../../theme';
 import { Icon, Text, Touchable } from '../../ui';
 import { WaypointSymbol } from '../symbols/WaypointSymbol';
@@ -54,6 +55,7 @@ export function FinderStem({ frame, point: { id }, isTarget }: MarkerProps): Rea
 export function FinderLabel({ frame, point, isTarget, origin }: MarkerProps & { origin: Position }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { id, name, symbolCode, waypointId } = point;
   const distance = useFormatters().formatDistance(computeDistanceM(origin, point.position)).text;
   const placementStyle = useAnimatedStyle(() => {
@@ -66,7 +68,7 @@ export function FinderLabel({ frame, point, isTarget, origin }: MarkerProps & { 
       <Touchable
         accessibilityLabel={joinCaption(name, distance)}
         onPress={() =>
-          waypointId === null ? navigation.goBack() : navigation.navigate('WaypointDetail', { waypointId })
+          waypointId === null ? openTab('Compass') : navigation.navigate('WaypointDetail', { waypointId })
         }
         style={[styles.label, isTarget && styles.targetLabel]}
       >

@@ -45,6 +45,12 @@ function isOccupied(x: number, y: number, corners: readonly Point[]): boolean {
   return false;
 }
 
+function isUnderArrow(x: number, y: number, arrow: Point | null): boolean {
+  if (arrow === null) return false;
+  const isSameRow = Math.abs(y + LABEL_SIZE.height / 2 - arrow.y) < (LABEL_SIZE.height + ARROW_SIZE) / 2;
+  return isSameRow && Math.abs(x + LABEL_SIZE.width / 2 - arrow.x) < (LABEL_SIZE.width + ARROW_SIZE) / 2;
+}
+
 /** Whether the stem of `stemOwner` passes behind `label`, where it would look like that label's own. */
 function isStemCovered(stemOwner: Placement, label: Placement): boolean {
   const { anchor } = stemOwner;
@@ -53,10 +59,11 @@ function isStemCovered(stemOwner: Placement, label: Placement): boolean {
 }
 
 /** Takes the first free row in which no stem is covered, or else the first free row. */
-function placeLabel(anchor: Point, labels: readonly Placement[], lens: Lens): Placement | null {
+function placeLabel(anchor: Point, labels: readonly Placement[], arrow: Point | null, lens: Lens): Placement | null {
   const x = Math.max(GAP, Math.min(anchor.x - LABEL_SIZE.width / 2, lens.width - LABEL_SIZE.width - GAP));
   const candidates = ROW_OFFSETS.map((offset) => ({ anchor, x, y: anchor.y + offset })).filter(
-    ({ y }) => y >= 0 && y + LABEL_SIZE.height <= lens.height && !isOccupied(x, y, labels),
+    ({ y }) =>
+      y >= 0 && y + LABEL_SIZE.height <= lens.height && !isOccupied(x, y, labels) && !isUnderArrow(x, y, arrow),
   );
   const hasClearStems = (candidate: Placement): boolean =>
     labels.every((label) => !isStemCovered(candidate, label) && !isStemCovered(label, candidate));
@@ -65,22 +72,21 @@ function placeLabel(anchor: Point, labels: readonly Placement[], lens: Lens): Pl
 
 /** `attitude` is relative to true north. The target is labelled first. */
 export function computeFrame({ sightings, target, lens }: FinderScene, attitude: Attitude): FinderFrame {
+  const isTargetOutside = target !== null && projectDirection(target.direction, attitude, lens) === null;
+  const arrow = isTargetOutside ? placeEdgeArrow(target.direction, attitude, lens, ARROW_SIZE / 2 + GAP) : null;
   const labels: LabelPlacement[] = [];
   let unlabelledCount = 0;
 
-  /** Returns whether the sighting is in view. */
-  function addSighting({ point, direction }: Sighting): boolean {
+  function addSighting({ point, direction }: Sighting): void {
     const anchor = projectDirection(direction, attitude, lens);
-    if (anchor === null) return false;
+    if (anchor === null) return;
     const hasRoom = labels.length < MAX_LABEL_COUNT && unlabelledCount < MAX_FAILED_PLACEMENTS;
-    const placement = hasRoom ? placeLabel(anchor, labels, lens) : null;
+    const placement = hasRoom ? placeLabel(anchor, labels, arrow, lens) : null;
     if (placement) labels.push({ ...placement, id: point.id });
     else unlabelledCount += 1;
-    return true;
   }
 
-  const isTargetOutside = target !== null && !addSighting(target);
+  if (target) addSighting(target);
   sightings.forEach(addSighting);
-  const arrow = isTargetOutside ? placeEdgeArrow(target.direction, attitude, lens, ARROW_SIZE / 2 + GAP) : null;
   return { labels, unlabelledCount, arrow, horizon: placeHorizon(attitude, lens) };
 }

@@ -28,11 +28,17 @@ export function getTrueHeadingDeg(capture: Capture): number | null {
   return normalizeBearingDeg(capture.magneticHeadingDeg + declinationDeg);
 }
 
+/** Whether the photo was taken so near a magnetic pole that a compass is of no use. */
+export function isInBlackoutZone(capture: Capture): boolean {
+  const fix = getStampedFix(capture);
+  return fix !== null && getMagneticField(fix.position, capture.takenAt).compassZone === 'blackout';
+}
+
 /** Programs that read metadata show it without a warning, so a doubtful position or heading is left out. */
 export function getPhotoMetadata(capture: Capture): PhotoMetadata {
   return {
     takenAt: capture.takenAt,
     fix: capture.locationStatus === 'fresh' ? capture.fix : null,
-    trueHeadingDeg: capture.isCompassCalibrated ? getTrueHeadingDeg(capture) : null,
+    trueHeadingDeg: capture.isCompassCalibrated && !isInBlackoutZone(capture) ? getTrueHeadingDeg(capture) : null,
   };
 }

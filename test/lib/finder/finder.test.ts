@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { smoothAttitude } from '../../../src/lib/finder/attitudeFilter';
-import { computeFrame, LABEL_SIZE } from '../../../src/lib/finder/frame';
+import { ARROW_SIZE, computeFrame, LABEL_SIZE } from '../../../src/lib/finder/frame';
 import { createLens, isPhoneUpright, placeHorizon, projectDirection } from '../../../src/lib/finder/projection';
 import { computeSightings, type FinderPoint } from '../../../src/lib/finder/sightings';
 import { computeAngleDifferenceDeg, computeDestination, toRadians } from '../../../src/lib/geodesy';
@@ -142,6 +142,13 @@ describe('computeFrame', () => {
     const sightings = computeSightings(VIEWPOINT, [createPoint('near', 0, 500), createPoint('far', 10, 900)]);
     const { labels } = computeFrame({ sightings, target: null, lens: LENS }, holdUpright(0));
     expect(labels.map(({ y, anchor }) => y > anchor.y)).toEqual([false, true]);
+  });
+
+  it('keeps a label clear of the arrow', () => {
+    const sightings = computeSightings(VIEWPOINT, [createPoint('edge', 40, 500)]);
+    const [target] = computeSightings(VIEWPOINT, [createPoint('target', 120, 500)]);
+    const { labels, arrow } = computeFrame({ sightings, target, lens: LENS }, holdUpright(0));
+    expect(labels[0].y + LABEL_SIZE.height).toBeLessThanOrEqual(arrow!.y - ARROW_SIZE / 2);
   });
 
   it('never overlaps two labels', () => {
