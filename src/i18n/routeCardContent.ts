@@ -2,6 +2,7 @@ import type { i18n } from 'i18next';
 
 import { getMagneticField } from '../lib/bearing';
 import { formatPosition, resolveFormatOptions, type FormatOptions } from '../lib/coordinates';
+import { convertToPaces } from '../lib/deadReckoning/reckoning';
 import type { RouteCardContent } from '../lib/routeCard';
 import { estimateDurationMs, hasShape, type MeasuredLeg, type Route, type RouteMeasurement } from '../lib/routes';
 import { isRightToLeftLanguage, type Language, type Settings } from '../lib/settings';
@@ -23,7 +24,7 @@ type RouteCardOptions = {
 type Column = { heading: string; formatFigure: (leg: MeasuredLeg) => string };
 
 function formatPaces(distanceM: number, { paceCountPer100m }: Settings): string {
-  return String(Math.round((distanceM * paceCountPer100m) / 100));
+  return String(convertToPaces(distanceM, paceCountPer100m));
 }
 
 function formatClimb({ climbM, coverage }: Pick<MeasuredLeg, 'climbM' | 'coverage'>, formatters: Formatters): string {
