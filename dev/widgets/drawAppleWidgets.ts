@@ -32,7 +32,7 @@ function drawActivity(snapshot: GlanceSnapshot): string {
   const islandStyle = 'width:290px;height:36px;padding:0 12px;border-radius:18px;background:#000;display:flex';
   return `<aside>${drawFrame('width:360px;border-radius:22px', nodes.banner)}
     ${drawFrame(`${islandStyle};align-items:center;justify-content:space-between`, nodes.compactLeading, nodes.compactTrailing)}</aside>
-    ${drawFrame('width:176px;height:80px;border-radius:14px', nodes.bannerSmall)}`;
+    ${drawFrame('width:176px;align-self:start;border-radius:14px', nodes.bannerSmall)}`;
 }
 
 function drawSnapshot(snapshot: GlanceSnapshot): string {

@@ -51,8 +51,10 @@ export function createSampleInput(
 export function createSampleSnapshots(): Record<string, GlanceSnapshot> {
   const input = createSampleInput(3_000);
   const recording = { distanceM: 4210, durationMs: 4_980_000 };
+  const { plan, progress, reading } = input.guidance!;
   return {
     guidance: buildSnapshot(input),
+    bend: buildSnapshot({ ...input, guidance: { plan, progress, reading: { ...reading!, aimRangeM: 120 } } }),
     stale: buildSnapshot(createSampleInput(754_000)),
     recording: buildSnapshot({
       ...createSampleInput(3_000, { format: 'dms', precisionDigits: 5 }),

@@ -75,6 +75,11 @@ describe('the Live Activity layout', () => {
     expect(Buffer.byteLength(JSON.stringify({ props: JSON.stringify(props) }))).toBeLessThan(4_096 / 2);
   });
 
+  it('names the bend that the bearing points to', () => {
+    const bendProps = createCardProps(snapshots.bend, snapshots.bend.activity!, SAMPLE_TIME_MS);
+    expect(JSON.stringify(renderActivity(bendProps, {}).banner)).toContain('Next bend in 120 m');
+  });
+
   it('marks its figures as last known when the app stops updating it', () => {
     const { banner, compactLeading } = renderActivity(props, { isStale: true });
 

@@ -135,6 +135,6 @@ describe('the Android widget', () => {
   });
 
   it('separates range and bearing on one line', () => {
-    expect(fitFigures(['1.36 km', '104° G'], { width: 320, height: 110 }).lines).toEqual(['1.36 km · 104° G']);
+    expect(fitFigures(['1.36 km', '104° G'], { width: 320, height: 110 }).lines).toEqual(['1.36 km · \u200e104° G']);
   });
 });

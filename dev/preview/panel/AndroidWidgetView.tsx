@@ -9,7 +9,11 @@ function renderElement(node: ReactNode): ReactNode {
     const { text, style, maxLines } = node.props as TextWidgetProps;
     const font = style?.fontFamily ? { fontFamily: 'monospace', fontWeight: 'bold' } : { fontFamily: 'system-ui' };
     const whiteSpace = maxLines === 1 ? 'pre' : 'pre-wrap';
-    return <div style={{ ...(style as CSSProperties), ...font, whiteSpace, lineHeight: 1.32 }}>{text}</div>;
+    return (
+      <div dir="auto" style={{ ...(style as CSSProperties), ...font, whiteSpace, lineHeight: 1.32 }}>
+        {text}
+      </div>
+    );
   }
   const { style, children } = node.props as FlexWidgetProps;
   const [width, height] = [style?.width, style?.height].map((size) => (size === 'match_parent' ? '100%' : size));

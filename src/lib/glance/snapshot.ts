@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { NightMode } from '../settings';
 import { parseJson } from '../text/json';
 import { positionSchema } from '../waypoints/validation';
+import { createAppLink } from './appLinks';
 
 /** Increase it when a field is renamed or removed: the watch app can be older than the phone app. */
 export const SNAPSHOT_VERSION = 1;
@@ -87,5 +88,13 @@ export function isCardStale({ reading }: GlanceCard, nowMs: number): boolean {
 
 /** Puts the figures on one line. A space cannot separate those that hold spaces, such as "1.36 km" and "104° G". */
 export function joinFigures(figures: string[]): string {
-  return figures.join(figures.some((figure) => figure.includes(' ')) ? ' · ' : ' ');
+  // The left-to-right mark keeps the digits of a bearing with its unit after an Arabic distance.
+  return figures.join(figures.some((figure) => figure.includes(' ')) ? ' · \u200e' : ' ');
+}
+
+/** An accuracy fits beside the title or the age. A sentence, such as "Next bend in 120 m", needs a line of its own. */
+export function splitCaption({ url, reading }: GlanceCard): { accuracyText: string; captionLine: string } {
+  const caption = reading?.caption ?? '';
+  const isGrid = url === createAppLink('position');
+  return { accuracyText: isGrid ? caption : '', captionLine: isGrid ? '' : caption };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, type HexColor, TextWidget } from 'react-native-android-widget';
 
-import { type CardReading, type GlanceCard, isCardStale, joinFigures } from '../../lib/glance/snapshot';
+import { type CardReading, type GlanceCard, isCardStale, joinFigures, splitCaption } from '../../lib/glance/snapshot';
 import { type GlanceColors, WIDGET_FONT_SIZES } from '../../theme/glanceTheme';
 import { radii, spacing } from '../../theme/metrics';
 import { fontFamilies } from '../../theme/typography';
@@ -21,6 +21,11 @@ const LINE_HEIGHT_EM = 1.32;
 const RESERVED_HEIGHT_DP = 80;
 /** Some launchers report a height below the widget's minimum. */
 const MIN_FIGURES_HEIGHT_DP = 24;
+const CAPTION_HEIGHT_DP = WIDGET_FONT_SIZES.caption * LINE_HEIGHT_EM;
+/** A lower widget drops the caption below the figures. */
+const MIN_CAPTION_WIDGET_HEIGHT_DP = 140;
+/** From this width, the age and the time of the fix share a line. */
+const WIDE_WIDGET_WIDTH_DP = 280;
 
 /** Puts the figures on one line or on two, whichever draws them larger. A figure is never cut. */
 export function fitFigures(figures: string[], size: AndroidWidgetProps['size']): { lines: string[]; fontSize: number } {
@@ -41,16 +46,25 @@ function renderLine(text: string, color: string, fontSize: number, fontWeight: '
 }
 
 function renderFigures({ card, colors, size, nowMs }: AndroidWidgetProps, reading: CardReading): ReactElement {
-  const { lines, fontSize } = fitFigures(reading.figures, size);
+  const captionLine = size.height >= MIN_CAPTION_WIDGET_HEIGHT_DP ? splitCaption(card).captionLine : '';
+  const extraLineCount = (captionLine === '' ? 0 : 1) - (size.width >= WIDE_WIDGET_WIDTH_DP ? 1 : 0);
+  const height = size.height - extraLineCount * CAPTION_HEIGHT_DP;
+  const { lines, fontSize } = fitFigures(reading.figures, { width: size.width, height });
   const color = (isCardStale(card, nowMs) ? colors.textSecondary : colors.text) as HexColor;
   const style = { color, fontSize, fontFamily: fontFamilies.monoBold };
-  return <TextWidget text={lines.join('\n')} allowFontScaling={false} style={style} />;
+  return (
+    <FlexWidget>
+      <TextWidget text={lines.join('\n')} allowFontScaling={false} style={style} />
+      {captionLine !== '' && renderLine(captionLine, colors.textSecondary, WIDGET_FONT_SIZES.caption, '500')}
+    </FlexWidget>
+  );
 }
 
 /** The widget is an image that stays until the next update, so it calls every fix the last known one. */
-function renderAge({ lastKnownLabel, colors }: AndroidWidgetProps, reading: CardReading): ReactElement {
+function renderAge({ lastKnownLabel, colors, size }: AndroidWidgetProps, reading: CardReading): ReactElement {
+  const rowStyle = { width: 'match_parent', flexDirection: 'row', justifyContent: 'space-between' } as const;
   return (
-    <FlexWidget>
+    <FlexWidget style={size.width >= WIDE_WIDGET_WIDTH_DP ? rowStyle : {}}>
       {renderLine(reading.minimumAgeText || lastKnownLabel, colors.warning, WIDGET_FONT_SIZES.caption, 'bold')}
       {renderLine(reading.fixTimeText, colors.textSecondary, WIDGET_FONT_SIZES.caption, '500')}
     </FlexWidget>
@@ -58,11 +72,14 @@ function renderAge({ lastKnownLabel, colors }: AndroidWidgetProps, reading: Card
 }
 
 /** A long title is truncated, and never the accuracy. */
-function renderHeader({ card: { title, reading }, colors }: AndroidWidgetProps): ReactElement {
+function renderHeader({ card, colors }: AndroidWidgetProps): ReactElement {
+  const { accuracyText } = splitCaption(card);
   return (
     <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center' }}>
-      <FlexWidget style={{ flex: 1 }}>{renderLine(title, colors.primary, WIDGET_FONT_SIZES.title, 'bold')}</FlexWidget>
-      {reading && renderLine(reading.caption, colors.textSecondary, WIDGET_FONT_SIZES.caption, '500')}
+      <FlexWidget style={{ flex: 1 }}>
+        {renderLine(card.title, colors.primary, WIDGET_FONT_SIZES.title, 'bold')}
+      </FlexWidget>
+      {accuracyText !== '' && renderLine(accuracyText, colors.textSecondary, WIDGET_FONT_SIZES.caption, '500')}
     </FlexWidget>
   );
 }

@@ -60,6 +60,10 @@ export function AppleLiveActivity(props: AppleCardProps, environment: LiveActivi
           <HStack spacing={4} modifiers={[font({ textStyle: 'caption' }), ageStyle]}>
             {isStale && !isSmall ? <Text>{props.lastKnownLabel + ' ·'}</Text> : <Image systemName="clock" size={11} />}
             <Text date={new Date(reading.fixTimeMs)} dateStyle="relative" />
+            <Spacer minLength={0} />
+            {props.captionLine && !isSmall && !isStale ? (
+              <Text modifiers={[lineLimit(1)]}>{props.captionLine}</Text>
+            ) : null}
           </HStack>
         ) : null}
       </VStack>

@@ -34,7 +34,7 @@ export function AppleWidget(
   const isVibrant = isLockScreen || environment.widgetRenderingMode === 'vibrant';
   const colors = isVibrant ? props.colors.vibrant : homeScreenColors;
   const ageColor = props.isStale ? colors.warning : colors.textSecondary;
-  const homeScreenFigureSize = isSmall ? 32 : 46;
+  const homeScreenFigureSize = isSmall ? 30 : 46;
   const figureModifiers = [
     font({ size: isLockScreen ? 22 : homeScreenFigureSize, weight: 'bold', design: 'monospaced' }),
     foregroundStyle(props.isStale ? colors.textSecondary : colors.text),
@@ -72,6 +72,9 @@ export function AppleWidget(
           {props.message}
         </Text>
       )}
+      {props.captionLine && !isLockScreen ? (
+        <Text modifiers={captionModifiers.concat(foregroundStyle(colors.textSecondary))}>{props.captionLine}</Text>
+      ) : null}
       <Spacer minLength={0} />
       {reading ? (
         <HStack spacing={4} modifiers={captionModifiers.concat(foregroundStyle(ageColor))}>
@@ -79,7 +82,7 @@ export function AppleWidget(
           {props.isStale && !isSmall && !isLockScreen ? <Text>{props.lastKnownLabel + ' ·'}</Text> : null}
           <Text date={new Date(reading.fixTimeMs)} dateStyle="relative" />
           <Spacer minLength={0} />
-          {reading.caption ? <Text>{reading.caption}</Text> : null}
+          {props.accuracyText ? <Text>{props.accuracyText}</Text> : null}
         </HStack>
       ) : null}
     </VStack>

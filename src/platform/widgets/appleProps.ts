@@ -4,6 +4,7 @@ import {
   type GlanceSnapshot,
   isCardStale,
   joinFigures,
+  splitCaption,
 } from '../../lib/glance/snapshot';
 import { getGlanceColorSchemes, type GlanceColorSchemes } from '../../theme/glanceTheme';
 
@@ -13,6 +14,8 @@ export type AppleCardProps = Omit<GlanceCard, 'reading'> & {
   /** One figure per line, with non-breaking spaces inside a figure. */
   stackedFigures: string;
   inlineFigures: string;
+  accuracyText: string;
+  captionLine: string;
   symbolName: 'scope' | 'flag.fill' | 'figure.walk';
   isStale: boolean;
   lastKnownLabel: string;
@@ -38,6 +41,7 @@ export function createCardProps(snapshot: GlanceSnapshot, card: GlanceCard, time
     ...(reading && { reading }),
     stackedFigures: figures.map((figure) => figure.replaceAll(' ', '\u00a0')).join('\n'),
     inlineFigures: joinFigures(figures),
+    ...splitCaption(card),
     symbolName: getSymbolName(snapshot, card),
     isStale: isCardStale(card, timeMs),
     lastKnownLabel: snapshot.labels.lastKnown,
