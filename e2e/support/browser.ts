@@ -11,6 +11,8 @@ const BROWSER_ARGUMENTS = [
   '--disable-quic',
   // Subpixel antialiasing would put other colours into red and green text.
   '--disable-lcd-text',
+  // A partial repaint misses antialiased pixels outside a box's bounds, which then keep the previous theme's colour.
+  '--disable-partial-raster',
   '--font-render-hinting=none',
   // Only WebGL needs the emulated GPU; compositing is faster without it.
   '--disable-gpu-compositing',
