@@ -26,6 +26,17 @@ export function describeAlert(
   return i18n.t(`guidance:alert.${alert.kind}`, { name: getPointName(i18n, plan, alert.pointIndex) });
 }
 
+/** On a shaped leg the bearing holds only for part of the range, and this says for how far. Otherwise it is empty. */
+export function describeAim(
+  i18n: i18n,
+  { formatDistance }: Formatters,
+  { aimRangeM, rangeM }: GuidanceReading,
+  isOffRoute: boolean,
+): string {
+  if (Math.round(aimRangeM) >= Math.round(rangeM)) return '';
+  return i18n.t(isOffRoute ? 'guidance:toPath' : 'guidance:nextBend', { distance: formatDistance(aimRangeM).text });
+}
+
 function describeGuidance(
   i18n: i18n,
   formatters: Formatters,
@@ -38,6 +49,7 @@ function describeGuidance(
   const body = joinCaption(
     formatters.formatDistance(reading.rangeM).text,
     formatters.formatBearing(reading.trueBearingDeg, reading.origin).text,
+    describeAim(i18n, formatters, reading, progress.isOffRoute),
     formatters.formatDuration(reading.timeMs).text,
   );
   return { title, body };

@@ -22,7 +22,7 @@ import {
 import { MAX_USABLE_ACCURACY_M } from '../lib/location/fix';
 import { limitFixPrecision, OLD_FIX_AGE_MS, STALE_FIX_AGE_MS } from '../lib/location/locationStatus';
 import type { Settings } from '../lib/settings';
-import { type Activity, getPointName } from './activityText';
+import { type Activity, describeAim, getPointName } from './activityText';
 import { joinCaption } from './coordinateNames';
 import type { Formatters } from './formatters';
 import { createSpokenText } from './spokenText';
@@ -117,7 +117,8 @@ function describeTarget(input: SnapshotInput): GlanceCard {
     formatters.formatDistance(reading.rangeM).text,
     formatters.formatBearing(reading.trueBearingDeg, reading.origin).text,
   ];
-  return { title, url, reading: createReading(input, figures, '', reading.fixTimeMs), message: '' };
+  const caption = describeAim(i18n, formatters, reading, progress.isOffRoute);
+  return { title, url, reading: createReading(input, figures, caption, reading.fixTimeMs), message: '' };
 }
 
 function describeRecording(input: SnapshotInput): Omit<GlanceCard, 'url'> {

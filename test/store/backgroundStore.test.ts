@@ -1,5 +1,5 @@
 import { computeDestination } from '../../src/lib/geodesy';
-import { createCoordinatePlan } from '../../src/lib/guidance/plans';
+import { createCoordinatePlan, createRoutePlan } from '../../src/lib/guidance/plans';
 import { createFakeBackgroundLocation } from '../fakes/backgroundLocation';
 import { createFakeLocation } from '../fakes/location';
 import { walkInBackground } from '../support/backgroundWalk';
@@ -85,6 +85,21 @@ describe('the ongoing notification', () => {
   it('shows the range, bearing and time', async () => {
     const { services } = await startGuidance();
     expect(services.notifications.getOngoing()).toMatchObject({ title: 'CP 1', body: '250 m · 090° T · 3 min' });
+  });
+
+  it('says how far the bearing holds on a shaped leg', async () => {
+    const { services, stores, synchronize } = await startIdle();
+    const bend = computeDestination(WALK_START, 0, 200);
+    const points = [
+      { name: 'Start', position: WALK_START },
+      { name: 'CP 1', position: computeDestination(bend, 90, 300), shape: [bend] },
+    ];
+    await stores.guidance
+      .getState()
+      .start(createRoutePlan({ id: 'route', name: 'Path', speedProfile: 'foot', points }));
+    await synchronize();
+    await walkInBackground(services, [{ restS: 3 }]);
+    expect(services.notifications.getOngoing()?.body).toBe('500 m · 000° T · Next bend in 200 m · 6 min');
   });
 
   it('shows the distance and time of a recording', async () => {

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getPointName } from '../../i18n/activityText';
+import { describeAim, getPointName } from '../../i18n/activityText';
+import { joinCaption } from '../../i18n/coordinateNames';
 import type { GuidancePlan } from '../../lib/guidance/types';
 import { limitPrecision } from '../../lib/waypoints';
 import { useAppStore } from '../../store/StoresContext';
@@ -22,21 +23,19 @@ type PlanProps = { plan: GuidancePlan; pointIndex: number };
 
 /** What lies beyond the arrow: the next bend of a shaped leg, and the rest of a route. */
 function useOutlook(): string[] {
-  const { t } = useTranslation('guidance');
-  const { formatDistance, formatDuration } = useFormatters();
+  const { t, i18n } = useTranslation('guidance');
+  const formatters = useFormatters();
   const reading = useAppStore('guidance', (state) => (state.progress.hasArrived ? null : state.reading));
   const isOffRoute = useAppStore('guidance', (state) => state.progress.isOffRoute);
   if (reading === null) return [];
 
-  const { aimRangeM, rangeM, totalRangeM, totalTimeMs } = reading;
-  const outlook: string[] = [];
-  if (Math.round(aimRangeM) < Math.round(rangeM)) {
-    outlook.push(t(isOffRoute ? 'toPath' : 'nextBend', { distance: formatDistance(aimRangeM).text }));
-  }
+  const { formatDistance, formatDuration } = formatters;
+  const { rangeM, totalRangeM, totalTimeMs } = reading;
+  const outlook = [describeAim(i18n, formatters, reading, isOffRoute)];
   if (totalRangeM > rangeM) {
     outlook.push(t('toFinish', { distance: formatDistance(totalRangeM).text, time: formatDuration(totalTimeMs).text }));
   }
-  return outlook;
+  return outlook.filter(Boolean);
 }
 
 function GuidanceReadout(): ReactElement {
@@ -67,13 +66,18 @@ function GuidanceReadout(): ReactElement {
 }
 
 function PlanCaption({ plan, pointIndex }: PlanProps): ReactElement | null {
-  const { t } = useTranslation('guidance');
+  const { t } = useTranslation(['guidance', 'routes']);
   if (plan.kind === 'point') return null;
+
+  // Points are numbered as in the leg table and on the route card, from 0 at the start.
+  function describePlan({ kind, name, points }: GuidancePlan): string {
+    if (kind === 'backtrack') return t('backtrackOf', { name });
+    if (pointIndex === 0) return joinCaption(name, t('routes:table.start'));
+    return t('routePoint', { name, number: pointIndex, total: points.length - 1 });
+  }
   return (
     <Text variant="caption" color="textSecondary" numberOfLines={2}>
-      {plan.kind === 'route'
-        ? t('routePoint', { name: plan.name, number: pointIndex + 1, total: plan.points.length })
-        : t('backtrackOf', { name: plan.name })}
+      {describePlan(plan)}
     </Text>
   );
 }
