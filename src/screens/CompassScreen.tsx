@@ -10,6 +10,7 @@ import { useBearingLock } from '../features/compass/useBearingLock';
 import { useCompassFrame } from '../features/compass/useCompassFrame';
 import { GuidanceCard } from '../features/guidance/GuidanceCard';
 import { GuidedCompassDial } from '../features/guidance/GuidedCompassDial';
+import { useIsCompact } from '../features/guidance/useIsCompact';
 import { LocationNotice } from '../features/location/LocationNotice';
 import { useOrientationStatus } from '../features/orientation/useHeading';
 import { EmptyState, Screen } from '../ui';
@@ -20,6 +21,8 @@ export function CompassScreen(): ReactElement {
   const frame = useCompassFrame();
   const lock = useBearingLock(frame);
   const hasSensor = useOrientationStatus() !== 'unavailable';
+  // Where both do not fit, the card comes first: it has its own arrow, and warns of an old position.
+  const isGuidanceFirst = useIsCompact() || !hasSensor;
 
   return (
     <Screen
@@ -28,17 +31,15 @@ export function CompassScreen(): ReactElement {
     >
       <CompassControls frame={frame} />
       <CompassNotices />
+      {isGuidanceFirst && <GuidanceCard />}
       {hasSensor ? (
         <>
           <GuidedCompassDial frame={frame} lockedTrueBearingDeg={lock.trueBearingDeg} />
-          <GuidanceCard />
+          {!isGuidanceFirst && <GuidanceCard />}
           <BearingLockControls frame={frame} lock={lock} />
         </>
       ) : (
-        <>
-          <GuidanceCard />
-          <EmptyState icon="compass-off-outline" title={t('noSensor.title')} message={t('noSensor.message')} />
-        </>
+        <EmptyState icon="compass-off-outline" title={t('noSensor.title')} message={t('noSensor.message')} />
       )}
       {frame.hasPosition && <NorthAngles offsets={frame} />}
       {!frame.hasPosition && !hasSensor && <LocationNotice />}

@@ -64,7 +64,8 @@ it('explains why it cannot record without location', async () => {
 
 it('lists a track with its distance, duration and climb', async () => {
   await openTrackList();
-  expect(await screen.findByText('1.50 km · 21 min · 100 m climb')).toBeVisible();
+  expect(await screen.findByText('1.50 km · 21 min')).toBeVisible();
+  expect(screen.getByText('100 m climb')).toBeVisible();
 });
 
 it('shows the gaps of a track', async () => {

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getPointName } from '../../i18n/activityText';
 import type { GuidancePlan } from '../../lib/guidance/types';
-import { useStores } from '../../store/StoresContext';
-import { ListRow, RowGroup, Sheet, type SheetVisibilityProps } from '../../ui';
+import { useAppStore, useStores } from '../../store/StoresContext';
+import { ListRow, RowGroup, Sheet, type SheetVisibilityProps, useSnackbar } from '../../ui';
+import { useRecordingControls } from '../tracks/useRecordingControls';
 import { useReportedWrite } from '../waypoints/useReportedWrite';
 import { GuidanceSettings } from './GuidanceSettings';
 
@@ -16,9 +17,12 @@ export function GuidanceOptionsSheet({
   isVisible,
   onClose,
 }: GuidanceOptionsSheetProps): ReactElement {
-  const { t, i18n } = useTranslation('guidance');
+  const { t, i18n } = useTranslation(['guidance', 'tracks']);
   const { guidance } = useStores();
   const reportWrite = useReportedWrite();
+  const showSnackbar = useSnackbar();
+  const recordingControls = useRecordingControls();
+  const canStartRecording = useAppStore('tracks', (state) => state.activeTrack === null);
 
   const neighbours = (
     [
@@ -32,9 +36,14 @@ export function GuidanceOptionsSheet({
     void reportWrite(guidance.getState().selectPoint(index));
   }
 
+  async function startRecording(): Promise<void> {
+    onClose();
+    if (await recordingControls.start()) showSnackbar({ message: t('tracks:recording') });
+  }
+
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={t('options')}>
-      {neighbours.length > 0 && (
+      {(neighbours.length > 0 || canStartRecording) && (
         <RowGroup>
           {neighbours.map(({ index, labelKey, icon }) => (
             <ListRow
@@ -44,6 +53,14 @@ export function GuidanceOptionsSheet({
               onPress={() => selectPoint(index)}
             />
           ))}
+          {canStartRecording && (
+            <ListRow
+              icon="record-circle-outline"
+              title={t('tracks:start')}
+              subtitle={t('tracks:empty.message')}
+              onPress={startRecording}
+            />
+          )}
         </RowGroup>
       )}
       <GuidanceSettings />

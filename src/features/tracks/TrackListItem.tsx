@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { joinCaption } from '../../i18n/coordinateNames';
 import type { Position } from '../../lib/geodesy';
 import { buildTrackLines } from '../../lib/tracks/outline';
 import type { Track } from '../../lib/tracks/types';
 import { useStores } from '../../store/StoresContext';
-import { ListRow, Text } from '../../ui';
+import { ListRow, Row, Text } from '../../ui';
 import { PathThumbnail } from '../routes/PathThumbnail';
 import { useFormatters } from '../units/useFormatters';
 
@@ -36,8 +37,8 @@ export function TrackListItem({ track }: { track: Track }): ReactElement {
   const figures = joinCaption(
     formatDistance(track.distanceM).text,
     track.durationMs > 0 && formatDuration(track.durationMs).text,
-    t('climbValue', { climb: formatAltitude(track.climbM).text }),
   );
+  const climb = t('climbValue', { climb: formatAltitude(track.climbM).text });
   const date = new Date(track.startedAt).toLocaleDateString(i18n.language, {
     day: 'numeric',
     month: 'short',
@@ -50,7 +51,12 @@ export function TrackListItem({ track }: { track: Track }): ReactElement {
       leading={<TrackThumbnail key={track.id} track={track} />}
       subtitle={
         <>
-          <Text variant="captionStrong">{figures}</Text>
+          <Row isWrapping style={styles.figures}>
+            <Text variant="captionStrong">{figures}</Text>
+            <Text variant="caption" color="textSecondary">
+              {climb}
+            </Text>
+          </Row>
           <Text variant="caption" color="textSecondary">
             {date}
           </Text>
@@ -60,3 +66,5 @@ export function TrackListItem({ track }: { track: Track }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ figures: { rowGap: 0 } });
