@@ -7,8 +7,8 @@ export type GroundPoint = { x: number; y: number };
 /** A curve that leads away from the summit. `angleDeg` is counter-clockwise from east. */
 export type Ray = { angleDeg: number; startM: number; endM: number };
 
-export const SUMMIT = { latitude: 51.8840165, longitude: -3.4368374 };
-export const SUMMIT_ELEVATION_M = 886;
+const SUMMIT = { latitude: 51.8840165, longitude: -3.4368374 };
+const SUMMIT_ELEVATION_M = 886;
 export const SUMMIT_WORLD = projectToWorld(SUMMIT);
 export const WORLD_SIZE_M = EQUATOR_LENGTH_M * Math.cos((SUMMIT.latitude * Math.PI) / 180);
 export const MASSIF_RADIUS_M = 9000;

@@ -1,10 +1,10 @@
+import { DAY_MS } from '../../src/lib/time/durations';
 import type { AppDriver } from '../support/appDriver';
 import { showLandscape } from '../support/landscapeCamera';
 import { seedSampleWaypoints } from '../support/sampleWaypoints';
 import type { Scene } from '../support/scene';
 
 const UPRIGHT = { pitchDeg: 90, headingDeg: 108 };
-const DAY_MS = 86_400_000;
 
 const openSunAndMoon: Scene['setUp'] = ({ navigate }) => navigate('SunAndMoon');
 

@@ -8,7 +8,7 @@ import { PREVIEW_PAGE_URL } from './server';
 import { waitForIdle } from './waitForIdle';
 
 /** The simulated time at which each test and scene starts. */
-export const START_TIME_MS = Date.UTC(2027, 5, 14, 15, 30);
+const START_TIME_MS = Date.UTC(2027, 5, 14, 15, 30);
 
 const ACTION_TIMEOUT_MS = 20_000;
 const LOAD_TIMEOUT_MS = 90_000;

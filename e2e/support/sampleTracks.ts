@@ -1,9 +1,9 @@
 import type { Fix } from '../../src/lib/location/fix';
+import { DAY_MS } from '../../src/lib/time/durations';
 import { NOISE_MODELS, simulateWalk, type WalkStage } from '../../test/support/simulatedWalk';
 import type { AppDriver } from './appDriver';
 
 const FIX_INTERVAL_S = 10;
-const MS_PER_DAY = 86_400_000;
 
 /** Stages of 120 m that wind around each bearing in turn. */
 function createWindingStages(...legs: [bearingDeg: number, stageCount: number, riseM: number][]): WalkStage[] {
@@ -66,6 +66,6 @@ export async function recordSampleTrack(
       });
       return trackId;
     },
-    { name, fixes, isStopped, ageMs: daysAgo * MS_PER_DAY },
+    { name, fixes, isStopped, ageMs: daysAgo * DAY_MS },
   );
 }

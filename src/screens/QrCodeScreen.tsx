@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingRecord } from '../features/errors/MissingRecord';
 import { useExportAction } from '../features/interchange/useExportAction';
 import { WaypointCode } from '../features/qr/WaypointCode';
-import { MissingWaypoint } from '../features/waypoints/MissingWaypoint';
 import { MAX_QR_WAYPOINT_COUNT } from '../lib/qr/waypointPayload';
 import { resolveWaypoints } from '../lib/waypoints';
 import { useRouteParams } from '../navigation/useRouteParams';
@@ -18,7 +18,7 @@ export function QrCodeScreen(): ReactElement {
   const { exportAction, exportSheet } = useExportAction({ waypoints }, t('waypoints:title'));
   const fileExportAction = { ...exportAction, label: t('useFileExport') };
 
-  if (waypoints.length === 0) return <MissingWaypoint />;
+  if (waypoints.length === 0) return <MissingRecord kind="waypoint" />;
   return (
     <Screen title={t('title')}>
       {waypoints.length > MAX_QR_WAYPOINT_COUNT ? (

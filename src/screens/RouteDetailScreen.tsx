@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingRoute } from '../features/routes/MissingRoute';
+import { MissingRecord } from '../features/errors/MissingRecord';
 import { RouteButtons } from '../features/routes/RouteButtons';
 import { RouteLegs } from '../features/routes/RouteLegs';
 import { useFlatMeasurement, useResolvedStops, useTerrainMeasurement } from '../features/routes/useRoute';
@@ -15,7 +15,7 @@ import { ActionSheet, EmptyState, Screen } from '../ui';
 export function RouteDetailScreen(): ReactElement {
   const { routeId } = useRouteParams<'RouteDetail'>();
   const route = useAppStore('routes', (state) => state.routes.find(({ id }) => id === routeId));
-  return route ? <RouteDetail route={route} /> : <MissingRoute />;
+  return route ? <RouteDetail route={route} /> : <MissingRecord kind="route" />;
 }
 
 function RouteDetail({ route }: { route: Route }): ReactElement {

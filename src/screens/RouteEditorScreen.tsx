@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingRecord } from '../features/errors/MissingRecord';
 import { AddStopButtons } from '../features/routes/AddStopButtons';
-import { MissingRoute } from '../features/routes/MissingRoute';
 import { StopListView } from '../features/routes/StopListView';
 import { StopMapPicker } from '../features/routes/StopMapPicker';
 import { useRouteEditor } from '../features/routes/useRouteEditor';
@@ -21,7 +21,7 @@ export function RouteEditorScreen(): ReactElement {
   const [picker, setPicker] = useState<'list' | 'map' | null>(null);
   const closePicker = (): void => setPicker(null);
 
-  if (routeId && !route) return <MissingRoute />;
+  if (routeId && !route) return <MissingRecord kind="route" />;
   if (picker === 'map') return <StopMapPicker stopList={editor} onClose={closePicker} />;
   return (
     <Screen

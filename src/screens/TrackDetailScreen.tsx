@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingRecord } from '../features/errors/MissingRecord';
 import { GapNotice } from '../features/tracks/GapNotice';
-import { MissingTrack } from '../features/tracks/MissingTrack';
 import { RecordingButtons } from '../features/tracks/RecordingButtons';
 import { RecordingNotices } from '../features/tracks/RecordingNotices';
 import { TrackMenu } from '../features/tracks/TrackMenu';
@@ -20,7 +20,7 @@ import { Button, Screen } from '../ui';
 export function TrackDetailScreen(): ReactElement {
   const { trackId } = useRouteParams<'TrackDetail'>();
   const track = useAppStore('tracks', (state) => findTrack(state, trackId));
-  return track ? <TrackDetail key={track.id} track={track} /> : <MissingTrack />;
+  return track ? <TrackDetail key={track.id} track={track} /> : <MissingRecord kind="track" />;
 }
 
 function TrackDetail({ track }: { track: Track }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingRecord } from '../features/errors/MissingRecord';
 import { OwnPositionOverlay } from '../features/map/OwnPositionOverlay';
-import { MissingTrack } from '../features/tracks/MissingTrack';
 import { TrackMap } from '../features/tracks/TrackMap';
 import { useTrackOutline } from '../features/tracks/useTrackOutline';
 import type { Track } from '../lib/tracks/types';
@@ -14,7 +14,7 @@ import { EmptyState, Loading, Screen } from '../ui';
 export function TrackMapScreen(): ReactElement {
   const { trackId } = useRouteParams<'TrackMap'>();
   const track = useAppStore('tracks', (state) => findTrack(state, trackId));
-  if (!track) return <MissingTrack />;
+  if (!track) return <MissingRecord kind="track" />;
   return (
     <Screen title={track.name} isScrollable={false} isPadded={false}>
       <FullTrackMap key={track.id} track={track} />

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingRecord } from '../features/errors/MissingRecord';
 import { useStartGuidance } from '../features/guidance/useStartGuidance';
 import { LocationNotice } from '../features/location/LocationNotice';
 import { PhotoThumbnails } from '../features/photos/PhotoThumbnails';
 import { useWaypointPhotos } from '../features/photos/useWaypointPhotos';
-import { MissingWaypoint } from '../features/waypoints/MissingWaypoint';
 import { RangeReadouts } from '../features/waypoints/RangeReadouts';
 import { useWaypointActions } from '../features/waypoints/useWaypointActions';
 import { WaypointGridCard } from '../features/waypoints/WaypointGridCard';
@@ -22,7 +22,7 @@ import { ActionSheet, Button, ButtonRow, Card, Screen, Text } from '../ui';
 export function WaypointDetailScreen(): ReactElement {
   const { waypointId } = useRouteParams<'WaypointDetail'>();
   const waypoint = useAppStore('waypoints', (state) => state.waypointsById.get(waypointId));
-  return waypoint ? <WaypointDetail waypoint={waypoint} /> : <MissingWaypoint />;
+  return waypoint ? <WaypointDetail waypoint={waypoint} /> : <MissingRecord kind="waypoint" />;
 }
 
 function WaypointDetail({ waypoint }: { waypoint: Waypoint }): ReactElement {

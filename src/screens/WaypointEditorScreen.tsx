@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingRecord } from '../features/errors/MissingRecord';
 import { PhotoCapture } from '../features/photos/PhotoCapture';
 import { PhotoField } from '../features/photos/PhotoField';
 import { ClassificationFields } from '../features/waypoints/ClassificationFields';
-import { MissingWaypoint } from '../features/waypoints/MissingWaypoint';
 import { NameField } from '../features/waypoints/NameField';
 import { PositionFields } from '../features/waypoints/PositionFields';
 import { useWaypointEditor } from '../features/waypoints/useWaypointEditor';
@@ -21,7 +21,7 @@ export function WaypointEditorScreen(): ReactElement {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const { values, errors, changeValues } = form;
 
-  if (waypointId && !waypoint) return <MissingWaypoint />;
+  if (waypointId && !waypoint) return <MissingRecord kind="waypoint" />;
   if (isCameraOpen) return <PhotoCapture onCapture={photoEditor.addCapture} onClose={() => setIsCameraOpen(false)} />;
   return (
     <Screen

@@ -11,7 +11,7 @@ export type GlanceSurface = {
 /** Resolves to null when the watch must keep the mark and send it again. */
 export type WatchMessageHandler = (message: unknown) => Promise<MarkAcknowledgement | null>;
 
-/** The places outside the app that show the grid and the target. */
+/** The surfaces outside the app that show the grid and the target. */
 export type GlanceService = {
   surfaces: GlanceSurface[];
   /** Returns the JSON of a StoredGlance, or null before the first write. */

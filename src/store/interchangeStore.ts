@@ -5,7 +5,7 @@ import { writeRoutes } from '../db/routeRepository';
 import { insertTrack } from '../db/trackImport';
 import { readTrackPoints } from '../db/trackPointRepository';
 import { writeWaypoints } from '../db/waypointRepository';
-import { toFileName } from '../lib/interchange/fileNames';
+import { toFileName } from '../lib/files/fileName';
 import { planImport, type ImportPlan, type PlannedTrack } from '../lib/interchange/planImport';
 import { runTask, throwIfAborted, yieldToEventLoop, type TaskOptions } from '../lib/interchange/runTask';
 import type { FileContent, FileTrack } from '../lib/interchange/types';

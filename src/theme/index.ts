@@ -1,7 +1,7 @@
 export { toThemeColor, withOpacity } from './color';
 export { createStyles } from './createStyles';
 export { DISABLED_OPACITY, iconSizes, leftToRight, radii, spacing, TOUCH_TARGET } from './metrics';
-export { PALETTES, type Palette, type ThemeName } from './palettes';
+export type { Palette, ThemeName } from './palettes';
 export { DarkThemeScope, ThemeProvider, useAppTheme } from './ThemeProvider';
 export { THEMES, type AppTheme, type ColorName, type ThemeColors } from './themes';
 export {

@@ -7,7 +7,6 @@ export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { Columns, Columns as ButtonRow, Columns as ReadoutRow } from './Columns';
 export { useConfirm, type ConfirmOptions } from './ConfirmProvider';
-export { isRightToLeft } from './direction';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { FieldMessage } from './FieldMessage';

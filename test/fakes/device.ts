@@ -1,6 +1,6 @@
 import type { FlagName } from '../../src/services/flags';
 
-export function createEmitter<Value>() {
+function createEmitter<Value>() {
   const listeners = new Set<(value: Value) => void>();
   return {
     subscribe: (listener: (value: Value) => void) => {

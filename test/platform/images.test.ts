@@ -1,3 +1,4 @@
+import { Directory } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { createImageService } from '../../src/platform/images';
@@ -55,6 +56,15 @@ describe('image service', () => {
     await createImageService().cropImage(photo, { left: 10, top: 20, width: 300, height: 40 });
     expect(context.crop).toHaveBeenCalledWith({ originX: 10, originY: 20, width: 300, height: 40 });
     expect(mockDeletedUris).toEqual([]);
+  });
+
+  it('deletes the other cache directories when one cannot be deleted', () => {
+    const throwError = () => {
+      throw new Error('Permission denied.');
+    };
+    (Directory as unknown as jest.Mock).mockReturnValueOnce({ exists: true, delete: throwError });
+    createImageService().deleteAllTemporaryImages();
+    expect(mockDeletedUris).toHaveLength(2);
   });
 
   it('deletes the cache directories of the camera, the picker and the manipulator', () => {

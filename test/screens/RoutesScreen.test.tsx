@@ -60,7 +60,7 @@ it('acceptance check 6: a route of 3 waypoints shows 2 legs with bearings and ti
   await pressButton('Route card');
   expect(services.print.documents[0].html).toContain('30U VC 69385 49402');
   expect(services.share.sharedFiles).toEqual([
-    { uri: expect.stringMatching(/\/Route-001\.pdf$/), mimeType: 'application/pdf' },
+    { uri: expect.stringMatching(/\/Route 001\.pdf$/), mimeType: 'application/pdf' },
   ]);
 });
 

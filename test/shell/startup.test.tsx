@@ -21,6 +21,13 @@ describe('start-up', () => {
     expect(await services.flags.isSet('hasSeenWelcome')).toBe(true);
   });
 
+  it('opens the app when the welcome flag can be neither read nor written', async () => {
+    const rejectCall = () => Promise.reject(new Error('Disk full.'));
+    render(<App services={{ ...createFakeServices(), flags: { isSet: rejectCall, set: rejectCall } }} />);
+    await pressButton('Get started');
+    expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+  });
+
   it('opens the app when a retry opens the database', async () => {
     renderWithBrokenDatabase();
     await pressButton(/Retry|Try again/);

@@ -13,7 +13,7 @@ export type NoiseModel = {
   spikeRate: number;
 };
 
-export const NO_NOISE: NoiseModel = { jitterM: 0, driftM: 0, driftTimeS: 60, spikeRate: 0 };
+const NO_NOISE: NoiseModel = { jitterM: 0, driftM: 0, driftTimeS: 60, spikeRate: 0 };
 
 export const NOISE_MODELS: Record<string, NoiseModel> = {
   'white, 3 m': { ...NO_NOISE, jitterM: 3 },
@@ -24,7 +24,7 @@ export const NOISE_MODELS: Record<string, NoiseModel> = {
 };
 
 export const WALK_START = { latitude: 51.8840165, longitude: -3.4368374 };
-export const WALK_START_TIME_MS = Date.UTC(2027, 5, 14, 15, 30);
+const WALK_START_TIME_MS = Date.UTC(2027, 5, 14, 15, 30);
 
 const WALKING_SPEED_MPS = 1.3;
 const START_ALTITUDE_M = 500;

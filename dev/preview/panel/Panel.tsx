@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { LANGUAGE_NAMES } from '../../../src/lib/settings';
+import { HOUR_MS } from '../../../src/lib/time/durations';
 import { restartPreview } from '../restartPreview';
 import { simulator, type SimulatedPermission } from '../simulator/simulator';
 import { EventLog } from './EventLog';
@@ -10,7 +11,6 @@ import { GlanceControls } from './GlanceControls';
 import { TeammateControls } from './TeammateControls';
 import { WalkControls } from './WalkControls';
 
-const HOUR_MS = 3_600_000;
 const PERMISSIONS: SimulatedPermission[] = ['granted', 'undetermined', 'denied', 'blocked'];
 const CLOCK_OFFSETS = [0, 1, 6, 12, 24, 24 * 180].map((hours): [number, string] => [hours * HOUR_MS, `+${hours} h`]);
 const TEXT_SCALES = [1, 1.3, 1.6, 2].map((scale): [number, string] => [scale, `${scale * 100}%`]);

@@ -22,7 +22,7 @@ function getSimulatedAccess(): LocationAccess {
 }
 
 /** The fix that the simulated receiver reports now, or null without reception or permission. */
-export function getSimulatedFix(): Fix | null {
+function getSimulatedFix(): Fix | null {
   const { gps, locationPermission, position, accuracyM, altitudeM, speedMps, courseDeg } = simulator.getState();
   if (gps !== 'on') return null;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Almanac } from '../../lib/astronomy/almanac';
-import { MINUTE_MS } from '../../lib/astronomy/calendar';
+import { MINUTE_MS } from '../../lib/time/durations';
 import { formatHoursAndMinutes } from '../../lib/units';
 import { createStyles, leftToRight, spacing, useAppTheme } from '../../theme';
 import { SKY_COLORS } from '../../theme/skyColors';

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, ClipPath, Defs, G, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg';
 
 import type { Almanac } from '../../lib/astronomy/almanac';
-import { getTimeOfHourMs, MINUTE_MS, type TimeSpan } from '../../lib/astronomy/calendar';
+import { getTimeOfHourMs, type TimeSpan } from '../../lib/astronomy/calendar';
 import { listSpansAbove } from '../../lib/astronomy/events';
+import { MINUTE_MS } from '../../lib/time/durations';
 import { fontFamilies, radii, typography, useAppTheme, withOpacity } from '../../theme';
 import { SKY_COLORS } from '../../theme/skyColors';
 import { useClockValue } from '../time/useClockValue';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getFormatLocale } from '../../lib/units/number';
 import type { BackupSummary } from '../../store/backup/restoreBackup';
 import { useAppStore } from '../../store/StoresContext';
 import { spacing } from '../../theme';
@@ -35,7 +36,7 @@ export function CountComparison({ counts }: Pick<BackupSummary, 'counts'>): Reac
             {t(`interchange:records.${kind}`)}
           </Text>
           <Text variant="row" color="textSecondary" align="end" style={styles.count}>
-            {storedCounts[kind].toLocaleString(i18n.language)}
+            {storedCounts[kind].toLocaleString(getFormatLocale(i18n.language))}
           </Text>
           <Text
             variant="rowTitle"
@@ -43,7 +44,7 @@ export function CountComparison({ counts }: Pick<BackupSummary, 'counts'>): Reac
             align="end"
             style={styles.count}
           >
-            {counts[kind].toLocaleString(i18n.language)}
+            {counts[kind].toLocaleString(getFormatLocale(i18n.language))}
           </Text>
         </Row>
       ))}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { joinCaption } from '../../i18n/coordinateNames';
 import { BackupError } from '../../lib/backup/format';
 import type { TaskOptions } from '../../lib/interchange/runTask';
+import { getFormatLocale } from '../../lib/units/number';
 import type { ExternalDocument } from '../../services/documents';
 import { loadStores } from '../../store/createStores';
 import { useAppStore, useStores } from '../../store/StoresContext';
@@ -77,7 +78,7 @@ export function RestoreView({ document }: { document: ExternalDocument }): React
     );
   }
 
-  const dateFormat = new Intl.DateTimeFormat(i18n.language, {
+  const dateFormat = new Intl.DateTimeFormat(getFormatLocale(i18n.language), {
     dateStyle: 'medium',
     timeStyle: 'short',
     hourCycle: 'h23',

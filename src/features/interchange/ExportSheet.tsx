@@ -3,14 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { joinCaption } from '../../i18n/coordinateNames';
 import { getFormatDatum, hasFixedDatum, type FormatOptions } from '../../lib/coordinates';
+import { toFileName } from '../../lib/files/fileName';
 import type { Position } from '../../lib/geodesy';
-import {
-  EXPORT_FORMATS,
-  RECORD_KINDS,
-  toFileName,
-  type ExportFormat,
-  type ExportSelection,
-} from '../../lib/interchange';
+import { EXPORT_FORMATS, RECORD_KINDS, type ExportFormat, type ExportSelection } from '../../lib/interchange';
 import { useStores } from '../../store/StoresContext';
 import { Banner, Button, ChipRow, OptionChip, SegmentedControl, Sheet, Text } from '../../ui';
 import { DatumChip, PrecisionChip, useFormatList, useFormatOptions } from '../coordinates';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countPlannedRecords, RECORD_KINDS, type ImportPlan, type ImportResult } from '../../lib/interchange';
+import { getFormatLocale } from '../../lib/units/number';
 import { Banner, Readout, ReadoutRow } from '../../ui';
 import { ImportMap } from './ImportMap';
 
@@ -13,7 +14,11 @@ export function ImportSummary({ result, plan }: { result: ImportResult; plan: Im
     <>
       <ReadoutRow>
         {RECORD_KINDS.map((kind) => (
-          <Readout key={kind} label={t(`records.${kind}`)} value={plan[kind].length.toLocaleString(i18n.language)} />
+          <Readout
+            key={kind}
+            label={t(`records.${kind}`)}
+            value={plan[kind].length.toLocaleString(getFormatLocale(i18n.language))}
+          />
         ))}
       </ReadoutRow>
       {countPlannedRecords(plan) === 0 && hasDuplicates && <Banner message={t('import.nothingNew')} />}

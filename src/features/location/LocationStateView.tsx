@@ -7,7 +7,7 @@ import { LOCATION_ICONS } from './locationAppearance';
 import { useLocationStatus } from './useLocation';
 import { useLocationAction } from './useLocationAction';
 
-/** Takes the place of content that needs a position. `reason` says why, before permission is requested. */
+/** Replaces content that needs a position. `reason` says why, before permission is requested. */
 export function LocationStateView({ reason }: { reason?: string }): ReactElement | null {
   const { t } = useTranslation('position');
   const status = useLocationStatus();

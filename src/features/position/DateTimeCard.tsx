@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinCaption } from '../../i18n/coordinateNames';
 import { formatUtcOffset, getDateTimeGroup, getDeviceUtcOffsetMinutes } from '../../lib/time/dateTimeGroup';
+import { MINUTE_MS } from '../../lib/time/durations';
 import { spacing, TOUCH_TARGET } from '../../theme';
 import { Card, Divider, Text } from '../../ui';
 import { useClockValue } from '../time/useClockValue';
-
-const MINUTE_MS = 60_000;
 
 type DateTimeRowProps = { label: string; timeMs: number; utcOffsetMinutes: number };
 

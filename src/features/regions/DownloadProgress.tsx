@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Region } from '../../lib/regions/types';
+import { getFormatLocale } from '../../lib/units/number';
 import { useAppStore } from '../../store/StoresContext';
 import { spacing } from '../../theme';
 import { ProgressBar, Text } from '../../ui';
@@ -23,7 +24,7 @@ function useDownloadNote({ region, download: { status } }: DownloadProgressProps
 
   if (status === 'queued') return null;
   if (isRateLimited && (status === 'downloading' || region.failure === 'rateLimited')) {
-    const format = new Intl.DateTimeFormat(i18n.language, { timeStyle: 'medium', hourCycle: 'h23' });
+    const format = new Intl.DateTimeFormat(getFormatLocale(i18n.language), { timeStyle: 'medium', hourCycle: 'h23' });
     return t('retryAt', { time: format.format(retryAtMs) });
   }
   if (status === 'downloading') return isSlow ? t('slow') : t('keepOpen');

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { clamp } from '../../lib/math/clamp';
 import type { CameraHandle } from '../../services/camera';
 import { createStyles, spacing } from '../../theme';
 import { getCameraBarColor } from '../../theme/scanColors';
@@ -37,7 +38,7 @@ export function Viewfinder({ access, headerHeight, isTorchOn, hasControls, onCap
   const handleReady = useCallback(() => setIsReady(true), []);
   if (!useIsCameraActive() && isReady) setIsReady(false);
 
-  const changeZoom = (change: number): void => setZoom((current) => Math.min(1, Math.max(0, current + change)));
+  const changeZoom = (change: number): void => setZoom((current) => clamp(current + change, 0, 1));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange }) => changeZoom(Math.log(scaleChange) / Math.log(PINCH_RANGE)));

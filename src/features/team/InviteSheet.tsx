@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toFileName } from '../../lib/interchange/fileNames';
+import { toFileName } from '../../lib/files/fileName';
 import { buildInvitation, serializeInvitation, TEAM_MIME_TYPE, type Team } from '../../lib/team';
 import { useServices } from '../../services/ServicesContext';
 import { shareNewFile } from '../../store/shareNewFile';

@@ -8,12 +8,10 @@ import {
   type TeamFileError,
 } from '../../lib/team';
 import { formatDateTimeGroup, getDeviceUtcOffsetMinutes } from '../../lib/time/dateTimeGroup';
+import { DAY_MS, MINUTE_MS } from '../../lib/time/durations';
 import type { SyncFailure } from '../../store/teams/teamSync';
 import { useClockValue } from '../time/useClockValue';
 import { useFormatters } from '../units/useFormatters';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 type TeamMessages = {
   describeFileError: (error: TeamFileError) => string;

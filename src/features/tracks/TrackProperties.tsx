@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTimeGroup, getDeviceUtcOffsetMinutes } from '../../lib/time/dateTimeGroup';
+import { HOUR_MS } from '../../lib/time/durations';
 import type { Track } from '../../lib/tracks/types';
 import { LENGTH_UNITS, METRES_PER_UNIT } from '../../lib/units';
 import { useSetting } from '../../store/StoresContext';
 import { ListRow, RowGroup } from '../../ui';
 import { useFormatters } from '../units/useFormatters';
-
-const MS_PER_HOUR = 3_600_000;
 
 const formatLocalTime = (timeMs: number): string => formatDateTimeGroup(timeMs, getDeviceUtcOffsetMinutes(timeMs));
 
@@ -17,7 +16,7 @@ export function TrackProperties({ track }: { track: Track }): ReactElement {
   const { formatNumber } = useFormatters();
   const unitSystem = useSetting('unitSystem');
   const { startedAt, endedAt, distanceM, durationMs, pointCount } = track;
-  const speed = distanceM / METRES_PER_UNIT[LENGTH_UNITS[unitSystem].long] / (durationMs / MS_PER_HOUR);
+  const speed = distanceM / METRES_PER_UNIT[LENGTH_UNITS[unitSystem].long] / (durationMs / HOUR_MS);
   return (
     <RowGroup>
       <ListRow title={t('started')} value={formatLocalTime(startedAt)} />

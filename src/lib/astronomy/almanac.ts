@@ -1,5 +1,6 @@
 import type { Position } from '../geodesy';
-import { type DayNumber, getDaySpan, MINUTE_MS, type TimeSpan, type TimeZone } from './calendar';
+import { MINUTE_MS } from '../time/durations';
+import { type DayNumber, getDaySpan, type TimeSpan, type TimeZone } from './calendar';
 import { computeSkyDirection } from './engine';
 import { computeDayCrossings, type DayCrossings, listSpansAbove } from './events';
 import {
@@ -19,7 +20,7 @@ export type MoonAppearance = MoonOrientation & {
   viewTimeMs: number;
 };
 
-/** Everything about the sun and the moon for one day and place. */
+/** Everything about the sun and the moon for one day and position. */
 export type Almanac = {
   day: DayNumber;
   zone: TimeZone;

@@ -1,9 +1,6 @@
 import type { Position } from '../geodesy';
 import { getDeviceUtcOffsetMinutes } from '../time/dateTimeGroup';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
 
 /** A calendar date, as the number of days since 1 January 1970. */
 export type DayNumber = number;

@@ -1,6 +1,7 @@
 /** Rise, set and twilight by the definitions of the US Naval Observatory, for an observer at sea level. */
 import type { Position } from '../geodesy';
-import { DAY_MS, type TimeSpan } from './calendar';
+import { DAY_MS } from '../time/durations';
+import { type TimeSpan } from './calendar';
 import { computeSkyDirection, createObserver, loadEngine } from './engine';
 
 export type SunThreshold = 'sun' | 'civil' | 'nautical';

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { photoSchema } from '../waypoints';
 
-export const BACKUP_FORMAT = 'romer-backup';
-export const BACKUP_VERSION = 1;
+const BACKUP_FORMAT = 'romer-backup';
+const BACKUP_VERSION = 1;
 export const BACKUP_EXTENSION = 'romer';
 /** The text that every version of the format starts with. */
 export const BACKUP_SIGNATURE = `{"format":"${BACKUP_FORMAT}"`;

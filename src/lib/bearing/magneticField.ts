@@ -18,7 +18,7 @@ export type MagneticField = {
 const CAUTION_ZONE_INTENSITY_NT = 6_000;
 const BLACKOUT_ZONE_INTENSITY_NT = 2_000;
 
-export function getDecimalYear(timeMs: number): number {
+function getDecimalYear(timeMs: number): number {
   const year = new Date(timeMs).getUTCFullYear();
   const yearStartMs = Date.UTC(year, 0);
   return year + (timeMs - yearStartMs) / (Date.UTC(year + 1, 0) - yearStartMs);

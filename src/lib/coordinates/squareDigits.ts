@@ -2,7 +2,7 @@
 import type { DecodeRefusal, PrecisionDigits, SquareDigits } from './types';
 
 export const SQUARE_SIZE_M = 100_000;
-export const MAXIMUM_AXIS_DIGITS = 5;
+const MAXIMUM_AXIS_DIGITS = 5;
 
 /** Indexed by the number of digits per axis. */
 const CELL_SIZES_M = [SQUARE_SIZE_M, 10_000, 1000, 100, 10, 1];

@@ -1,5 +1,6 @@
 import { type NorthOffsets, toTrueBearingDeg } from '../bearing';
 import { computeDestination, type Position } from '../geodesy';
+import { clamp } from '../math/clamp';
 import type { Place } from '../places/place';
 import type { AngleUnit, NorthReference } from '../settings';
 
@@ -88,9 +89,7 @@ export function moveStart(reckoning: Reckoning, start: Place, getOffsets: GetNor
 /** Changes the tally of the last leg, which stays between 0 and `MAX_PACES`. */
 export function addPaces(reckoning: Reckoning, paceChange: number): Reckoning {
   const legs = reckoning.legs.map((leg, index) =>
-    index === reckoning.legs.length - 1
-      ? { ...leg, paces: Math.min(MAX_PACES, Math.max(0, leg.paces + paceChange)) }
-      : leg,
+    index === reckoning.legs.length - 1 ? { ...leg, paces: clamp(leg.paces + paceChange, 0, MAX_PACES) } : leg,
   );
   return { ...reckoning, legs };
 }

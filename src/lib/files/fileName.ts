@@ -1,9 +1,8 @@
-/** 60 code points take at most 240 of the 255 bytes that a file name may have. */
-const MAX_STEM_LENGTH = 60;
+/** At four UTF-8 bytes a code point, the name stays under the 255-byte limit of both platforms. */
+const MAX_TITLE_LENGTH = 60;
 
-/** Turns a record's name into a file name that is valid on every system. */
-export function toFileName(name: string, extension: string): string {
-  const words = name.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ').trim();
-  const stem = Array.from(words).slice(0, MAX_STEM_LENGTH).join('').trim().replace(/ /g, '-');
-  return `${stem || 'Romer'}.${extension}`;
+/** Keeps only the characters that are safe in a file name and in a URI on every platform. */
+export function toFileName(title: string, extension: string): string {
+  const words = title.replace(/[^\p{L}\p{M}\p{N}_-]+/gu, ' ').trim();
+  return `${Array.from(words).slice(0, MAX_TITLE_LENGTH).join('').trim() || 'Romer'}.${extension}`;
 }

@@ -1,4 +1,5 @@
 // UTM zones and latitude bands (NGA.STND.0037). Each includes its western and its southern edge.
+import { clamp } from '../math/clamp';
 import { normalizeLongitudeDeg } from './angles';
 import type { Position, UtmZone } from './types';
 
@@ -35,7 +36,7 @@ const IRREGULAR_ZONES = new Map<string, Record<number, LongitudeRange | null>>([
 /** Latitudes beyond the UTM limits give the nearest band, C or X. */
 export function getLatitudeBand(latitude: number): string {
   const index = Math.floor(latitude / BAND_HEIGHT_DEG) - UTM_SOUTH_LIMIT_DEG / BAND_HEIGHT_DEG;
-  return LATITUDE_BANDS[Math.max(0, Math.min(index, LATITUDE_BANDS.length - 1))];
+  return LATITUDE_BANDS[clamp(index, 0, LATITUDE_BANDS.length - 1)];
 }
 
 /** `band` is a letter of `LATITUDE_BANDS`. */

@@ -7,7 +7,7 @@ import type { Ellipsoid, GridPoint, Hemisphere, Position } from './types';
 const UPS_SCALE = 0.994;
 
 /** The easting and the northing of each pole. */
-export const UPS_POLE_M = 2_000_000;
+const UPS_POLE_M = 2_000_000;
 
 /** Returns the distance from the pole divided by the tangent of half the conformal colatitude. */
 function computeRadiusFactorM(ellipsoid: Ellipsoid): number {

@@ -7,6 +7,7 @@ import { MAX_LATITUDE_DEG, unprojectFromWorld, unwrapLongitude } from '../map/me
 import { runAtOnce } from '../map/slicedTask';
 import type { MapBounds, Point, Viewport } from '../map/types';
 import { containsBounds, getMetersPerPoint, getViewportBounds, intersectBounds } from '../map/viewport';
+import { clamp } from '../math/clamp';
 import { labelSquares } from './squareLabels';
 import type { GridAreaLabel, GridDefinition, GridInterval, GridLine, GridOverlay, GridZone } from './types';
 import { sampleZone, type ZoneLattice } from './zoneLattice';
@@ -29,7 +30,7 @@ const MAX_ZOOM_DRIFT = 0.5;
 /** Returns the finest interval whose lines stay apart over the whole viewport. */
 export function selectGridInterval(viewport: Viewport): GridInterval {
   const { south, north } = getViewportBounds(viewport);
-  const latitudeNearestEquator = Math.max(south, Math.min(0, north));
+  const latitudeNearestEquator = clamp(0, south, north);
   const metersPerPoint = getMetersPerPoint({
     center: { latitude: latitudeNearestEquator, longitude: 0 },
     zoom: viewport.zoom,

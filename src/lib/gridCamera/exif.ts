@@ -4,6 +4,7 @@ import { type Directory, dump, ExifIFD, GPSIFD, ImageIFD, type Rational } from '
 import { getSeaLevelAltitudeM } from '../altitude/altitudes';
 import type { Fix } from '../location/fix';
 import { getDeviceUtcOffsetMinutes } from '../time/dateTimeGroup';
+import { MINUTE_MS } from '../time/durations';
 import type { PhotoMetadata } from './capture';
 
 const START_OF_IMAGE = [0xff, 0xd8];
@@ -66,7 +67,7 @@ function createGpsTags({ fix, trueHeadingDeg }: PhotoMetadata): Directory {
 }
 
 function createExifSegment(metadata: PhotoMetadata): number[] {
-  const localTime = formatExifTime(metadata.takenAt + getDeviceUtcOffsetMinutes(metadata.takenAt) * 60_000);
+  const localTime = formatExifTime(metadata.takenAt + getDeviceUtcOffsetMinutes(metadata.takenAt) * MINUTE_MS);
   const content = dump({
     '0th': { [ImageIFD.Software]: 'Romer', [ImageIFD.Orientation]: UPRIGHT_ORIENTATION },
     Exif: { [ExifIFD.ExifVersion]: '0231', [ExifIFD.DateTimeOriginal]: `${localTime.date} ${localTime.time}` },

@@ -1,3 +1,4 @@
+import { waitForEventLoop } from '../concurrency/waitForEventLoop';
 import { runInSlices, type SlicedTask } from '../map/slicedTask';
 
 export type { SlicedTask };
@@ -18,8 +19,8 @@ export async function runTask<Result>(task: SlicedTask<Result>, signal?: AbortSi
   return result as Result;
 }
 
-/** Lets the screen draw and the Cancel button respond, which awaiting a resolved promise does not. */
+/** Lets the Cancel button respond. Rejects with an AbortError when `signal` is aborted. */
 export async function yieldToEventLoop(signal: AbortSignal | undefined): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await waitForEventLoop();
   throwIfAborted(signal);
 }

@@ -1,12 +1,13 @@
 /** Web Mercator (EPSG:3857). World coordinates run from 0 to 1, eastwards and southwards. */
 import type { Position } from '../geodesy/types';
+import { clamp } from '../math/clamp';
 import type { Point } from './types';
 
 export const MAX_LATITUDE_DEG = 85.051129;
 export const EQUATOR_LENGTH_M = 40_075_016.686;
 
 export function projectToWorld({ latitude, longitude }: Position): Point {
-  const clampedLatitude = Math.max(-MAX_LATITUDE_DEG, Math.min(MAX_LATITUDE_DEG, latitude));
+  const clampedLatitude = clamp(latitude, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG);
   return {
     x: longitude / 360 + 0.5,
     y: 0.5 - Math.asinh(Math.tan((clampedLatitude * Math.PI) / 180)) / (2 * Math.PI),

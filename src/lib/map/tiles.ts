@@ -1,4 +1,5 @@
 import type { Position } from '../geodesy/types';
+import { clamp } from '../math/clamp';
 import { projectToWorld } from './mercator';
 import type { MapBounds, TileAddress, TileKind } from './types';
 
@@ -24,7 +25,7 @@ export function getTileUrlTemplate(kind: TileKind, directoryUri: string): string
 /** Wraps `x` around the antimeridian and clamps `y` to the map. */
 export function normalizeTile({ z, x, y }: TileAddress): TileAddress {
   const tileCount = 2 ** z;
-  return { z, x: ((x % tileCount) + tileCount) % tileCount, y: Math.max(0, Math.min(tileCount - 1, y)) };
+  return { z, x: ((x % tileCount) + tileCount) % tileCount, y: clamp(y, 0, tileCount - 1) };
 }
 
 export function getTileAt(position: Position, z: number): TileAddress {

@@ -1,4 +1,5 @@
 import type { Position } from '../geodesy/types';
+import { clamp } from '../math/clamp';
 import { EQUATOR_LENGTH_M, projectToWorld, unprojectFromWorld, unwrapLongitude } from './mercator';
 import type { MapBounds, MapCamera, MapSize, Point, Viewport } from './types';
 
@@ -36,7 +37,7 @@ export function unprojectFromScreen(point: Point, viewport: Viewport): Position 
   const worldSize = getWorldSize(viewport.zoom);
   return unprojectFromWorld({
     x: center.x + (point.x - viewport.width / 2) / worldSize,
-    y: Math.max(0, Math.min(1, center.y + (point.y - viewport.height / 2) / worldSize)),
+    y: clamp(center.y + (point.y - viewport.height / 2) / worldSize, 0, 1),
   });
 }
 
@@ -80,12 +81,12 @@ export function fitCamera(positions: readonly Position[], size: MapSize, padding
   const center = unprojectFromWorld({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 });
   return {
     center: { latitude: center.latitude, longitude: unwrapLongitude(center.longitude, 0) },
-    zoom: Math.max(MIN_ZOOM, Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0))),
+    zoom: clamp(Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0), MIN_ZOOM, MAX_FIT_ZOOM),
   };
 }
 
 export function clampZoom(zoom: number): number {
-  return Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom));
+  return clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 }
 
 /** Whether the eye could follow an animation from `viewport` to `camera`. */

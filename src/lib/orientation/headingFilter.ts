@@ -1,4 +1,5 @@
 import { computeAngleDifferenceDeg, normalizeBearingDeg } from '../geodesy';
+import { clamp } from '../math/clamp';
 
 const FULL_RESPONSE_TURN_DEG = 5;
 const MIN_RESPONSE = 0.12;
@@ -7,7 +8,7 @@ const MIN_RESPONSE = 0.12;
 export function smoothHeadingDeg(previousDeg: number | null, measuredDeg: number): number {
   if (previousDeg === null) return measuredDeg;
   const turnDeg = computeAngleDifferenceDeg(previousDeg, measuredDeg);
-  const response = Math.min(1, Math.max(MIN_RESPONSE, Math.abs(turnDeg) / FULL_RESPONSE_TURN_DEG));
+  const response = clamp(Math.abs(turnDeg) / FULL_RESPONSE_TURN_DEG, MIN_RESPONSE, 1);
   return normalizeBearingDeg(previousDeg + response * turnDeg);
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '../math/clamp';
 import { getBoundingRect, getBoxCorners, getDistanceToBox, rotatePoint, type TextBox } from './quad';
 import type { Point, Rect, Size } from './types';
 
@@ -82,7 +83,7 @@ export function getVisibleRect(photo: Size, view: Size, { focus, scale, angleRad
 /** Keeps the visible span inside the photo, or centres a photo that is smaller than the span. */
 function clampFocus(focus: number, photoLength: number, visibleLength: number): number {
   if (visibleLength >= photoLength) return photoLength / 2;
-  return Math.min(Math.max(focus, visibleLength / 2), photoLength - visibleLength / 2);
+  return clamp(focus, visibleLength / 2, photoLength - visibleLength / 2);
 }
 
 /** Returns the index of the box nearest to `point`, or -1 if none is within `maxDistance`. */

@@ -4,7 +4,7 @@ import { GENERIC_SYMBOL_CODE, getSymbol } from '../symbols/catalog';
 import { nameSchema, positionSchema, waypointSchema, type Waypoint } from '../waypoints';
 
 export const MAX_QR_WAYPOINT_COUNT = 20;
-export const QR_PAYLOAD_VERSION = 1;
+const QR_PAYLOAD_VERSION = 1;
 
 export type QrWaypoint = Pick<Waypoint, 'name' | 'position' | 'precisionDigits' | 'symbolCode' | 'altitudeM' | 'note'>;
 

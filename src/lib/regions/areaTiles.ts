@@ -1,6 +1,7 @@
 import type { TileArea } from '../map/tileCoverage';
 import { getTileRange, listTiles, MAX_TILE_ZOOMS } from '../map/tiles';
 import type { TileKind } from '../map/types';
+import { clamp } from '../math/clamp';
 import type { Tile } from './types';
 
 type TileLevel = { kind: TileKind; z: number };
@@ -16,7 +17,7 @@ const TERRAIN_TILE_KILOBYTES = 100;
 
 /** Coarsest first. At one map zoom, contours read the terrain one level below it and hillshade one level above. */
 function listLevels({ minZoom, maxZoom }: TileArea): TileLevel[] {
-  const minTerrainZoom = Math.min(Math.max(minZoom - 1, MIN_TERRAIN_ZOOM), MAX_TILE_ZOOMS.terrain);
+  const minTerrainZoom = clamp(minZoom - 1, MIN_TERRAIN_ZOOM, MAX_TILE_ZOOMS.terrain);
   const maxTerrainZoom = Math.min(maxZoom + 1, MAX_TILE_ZOOMS.terrain);
   const levels: TileLevel[] = [];
   for (let z = 0; z <= MAX_TILE_ZOOMS.base; z++) {

@@ -1,3 +1,5 @@
+import { clamp } from '../math/clamp';
+
 /** Keeps a wrong header, or a wrong clock, from blocking downloads for good. */
 const MAX_DELAY_MS = 24 * 60 * 60 * 1000;
 
@@ -5,5 +7,5 @@ const MAX_DELAY_MS = 24 * 60 * 60 * 1000;
 export function parseRetryAfterMs(header: string | null, nowMs: number): number | null {
   const text = header?.trim() ?? '';
   const delayMs = /^\d+(\.\d+)?$/.test(text) ? Number(text) * 1000 : Date.parse(text) - nowMs;
-  return Number.isNaN(delayMs) ? null : Math.max(0, Math.min(MAX_DELAY_MS, delayMs));
+  return Number.isNaN(delayMs) ? null : clamp(delayMs, 0, MAX_DELAY_MS);
 }

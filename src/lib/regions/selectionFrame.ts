@@ -2,6 +2,7 @@ import type { Position } from '../geodesy/types';
 import { EQUATOR_LENGTH_M, projectToWorld, unprojectFromWorld, unwrapLongitude } from '../map/mercator';
 import type { MapBounds, MapSize, Point, Viewport } from '../map/types';
 import { unprojectFromScreen } from '../map/viewport';
+import { clamp } from '../math/clamp';
 
 /** The rectangle that the user draws over the map, in fractions of the map's width and height. */
 export type SelectionFrame = { left: number; top: number; right: number; bottom: number };
@@ -17,7 +18,7 @@ const MIN_FRAME_MARGIN = 24;
 function moveEdge(edge: number, oppositeEdge: number, delta: number, length: number): number {
   const [gap, margin] = [MIN_FRAME_SIDE / length, MIN_FRAME_MARGIN / length];
   const [min, max] = edge < oppositeEdge ? [margin, oppositeEdge - gap] : [oppositeEdge + gap, 1 - margin];
-  return Math.max(min, Math.min(max, edge + delta / length));
+  return clamp(edge + delta / length, min, max);
 }
 
 /** `delta` is in screen points. */

@@ -1,7 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import type { SpeedProfile } from './types';
-
-const MS_PER_MINUTE = 60_000;
-const MS_PER_HOUR = 3_600_000;
 
 /** Naismith's rule adds one minute per 10 m of climb to a walk, with or without a load. */
 export const TRAVEL_RATES: Record<SpeedProfile, { speedMetersPerHour: number; climbMetersPerMinute: number | null }> = {
@@ -16,9 +14,9 @@ export function estimateDurationMs(
 ): number {
   const { speedMetersPerHour, climbMetersPerMinute } = TRAVEL_RATES[speedProfile];
   const climbMinutes = climbMetersPerMinute === null ? 0 : climbM / climbMetersPerMinute;
-  return (distanceM / speedMetersPerHour) * MS_PER_HOUR + climbMinutes * MS_PER_MINUTE;
+  return (distanceM / speedMetersPerHour) * HOUR_MS + climbMinutes * MINUTE_MS;
 }
 
 export function toWholeMinutes(durationMs: number): number {
-  return Math.round(durationMs / MS_PER_MINUTE);
+  return Math.round(durationMs / MINUTE_MS);
 }

@@ -1,3 +1,5 @@
+import { clamp } from '../math/clamp';
+
 /** Text with a selection; `start` equals `end` for a cursor. */
 export type EditState = { text: string; start: number; end: number };
 
@@ -22,6 +24,6 @@ export function applyTextEdit(state: EditState, edit: TextEdit): EditState {
       return replaceRange(hasSelection ? state : { ...state, start: Math.max(0, start - 1) }, '');
     case 'moveCursor':
       if (hasSelection) return createEditState(text, edit.step < 0 ? start : end);
-      return createEditState(text, Math.min(text.length, Math.max(0, start + edit.step)));
+      return createEditState(text, clamp(start + edit.step, 0, text.length));
   }
 }

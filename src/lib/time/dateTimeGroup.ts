@@ -1,3 +1,6 @@
+import { padTwoDigits } from '../text/padTwoDigits';
+import { MINUTE_MS } from './durations';
+
 /** A military date-time group, DDHHMM Z MON YY, in the three parts that screens style separately. */
 export type DateTimeGroup = { dayAndTime: string; zoneLetter: string; monthAndYear: string };
 
@@ -6,8 +9,6 @@ const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', '
 const ZONE_LETTERS = 'YXWVUTSRQPONZABCDEFGHIKLM';
 /** J stands for the observer's local time, whatever its offset. */
 const LOCAL_TIME_LETTER = 'J';
-
-const padTwoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /**
  * Only the whole hours from UTC−12 to UTC+12 have a letter. The nearest letter would misstate the time in India,
@@ -21,7 +22,7 @@ export function getZoneLetter(utcOffsetMinutes: number): string {
 
 /** `utcOffsetMinutes` is positive east of Greenwich and includes daylight saving. The default is Zulu time. */
 export function getDateTimeGroup(timeMs: number, utcOffsetMinutes = 0): DateTimeGroup {
-  const date = new Date(timeMs + utcOffsetMinutes * 60_000);
+  const date = new Date(timeMs + utcOffsetMinutes * MINUTE_MS);
   return {
     dayAndTime: [date.getUTCDate(), date.getUTCHours(), date.getUTCMinutes()].map(padTwoDigits).join(''),
     zoneLetter: getZoneLetter(utcOffsetMinutes),

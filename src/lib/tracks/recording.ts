@@ -31,7 +31,7 @@ export function createRecording(id: string, name: string, nowMs: number): Record
   return { track, meter: EMPTY_METER, segmentIndex: 0 };
 }
 
-export function getLastPointTimeMs({ meter }: Recording): number | null {
+function getLastPointTimeMs({ meter }: Recording): number | null {
   return meter.segment?.lastPoint.timeMs ?? null;
 }
 

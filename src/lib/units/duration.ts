@@ -1,9 +1,9 @@
+import { padTwoDigits } from '../text/padTwoDigits';
+
 export type DisplayDuration =
   { unit: 's' | 'min' | 'd'; value: number } | { unit: 'h'; hours: number; minutes: number };
 
 const MAX_HOURS = 100;
-
-const padTwoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** Seconds below a minute, minutes below an hour, hours with minutes below 100 hours, and days from there. */
 export function toDisplayDuration(durationMs: number): DisplayDuration {

@@ -1,3 +1,4 @@
+import { waitForEventLoop } from '../../lib/concurrency/waitForEventLoop';
 import { getTilePath } from '../../lib/map/tiles';
 import type { StoredTiles, Tile } from '../../lib/regions/types';
 import type { FilesService } from '../../services/files';
@@ -12,7 +13,7 @@ export function getTileUri(files: FilesService, tile: Tile): string {
 
 async function visitInBatches(tiles: readonly Tile[], visitTile: (tile: Tile) => Promise<void>): Promise<void> {
   for (let startIndex = 0; startIndex < tiles.length; startIndex += FILES_PER_BATCH) {
-    if (startIndex > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (startIndex > 0) await waitForEventLoop();
     await Promise.all(tiles.slice(startIndex, startIndex + FILES_PER_BATCH).map(visitTile));
   }
 }

@@ -1,6 +1,5 @@
 import {
   addMonths,
-  DAY_MS,
   formatClockTime,
   getDayNumber,
   getDaySpan,
@@ -8,6 +7,7 @@ import {
   isOffsetPlausible,
   roundToMinute,
 } from '../../../src/lib/astronomy/calendar';
+import { DAY_MS } from '../../../src/lib/time/durations';
 
 const toDay = (date: string) => Date.parse(date) / DAY_MS;
 

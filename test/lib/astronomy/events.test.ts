@@ -2,9 +2,9 @@
 import { readFileSync } from 'node:fs';
 
 import { computeAlmanac } from '../../../src/lib/astronomy/almanac';
-import { DAY_MS } from '../../../src/lib/astronomy/calendar';
 import { getCrossingState, listSpansAbove, type Threshold } from '../../../src/lib/astronomy/events';
 import { listMoonNotes, listSunNotes } from '../../../src/lib/astronomy/notes';
+import { DAY_MS } from '../../../src/lib/time/durations';
 import { computeMaximumError } from '../../support/referenceVectors';
 
 type VectorCrossings = { rise: string[]; set: string[]; state: keyof typeof STATES };

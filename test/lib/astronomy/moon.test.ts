@@ -1,6 +1,7 @@
-import { DAY_MS, getDaySpan } from '../../../src/lib/astronomy/calendar';
+import { getDaySpan } from '../../../src/lib/astronomy/calendar';
 import { computeMoonOrientation, getMoonPhaseName } from '../../../src/lib/astronomy/moon';
 import { computeAngleDifferenceDeg } from '../../../src/lib/geodesy';
+import { DAY_MS } from '../../../src/lib/time/durations';
 
 // New moon was at the solar eclipse of 29 March 2025, and full moon at the lunar eclipse of 14 March.
 it.each([

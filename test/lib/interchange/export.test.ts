@@ -4,11 +4,11 @@ import { spawnSync } from 'node:child_process';
 import Papa from 'papaparse';
 
 import type { FormatOptions } from '../../../src/lib/coordinates';
+import { toFileName } from '../../../src/lib/files/fileName';
 import { computeDistanceM, getBuiltInDatum } from '../../../src/lib/geodesy';
 import {
   EXPORT_FORMATS,
   getFileNameFromUri,
-  toFileName,
   writeExportFile,
   type ExportFormat,
   type FileContent,

@@ -143,7 +143,7 @@ describe('voting', () => {
     expect(scanCaptures([page, page]).map(({ confidence }) => confidence)).toEqual(['high', 'high']);
   });
 
-  it('places a coordinate that the first capture missed in page order', () => {
+  it('inserts a coordinate that the first capture missed in page order', () => {
     const matches = scanCaptures([`smudge\n${CLEAN}`, `18S UJ 1111 2222\n${CLEAN}`]);
     expect(matches.map(({ text }) => text)).toEqual(['18S UJ 1111 2222', CLEAN]);
   });

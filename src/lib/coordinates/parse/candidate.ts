@@ -1,4 +1,5 @@
 import type { Datum, LocalGrid, Position } from '../../geodesy/types';
+import { clamp } from '../../math/clamp';
 import type { DecodeResult, PositionFormat, PrecisionDigits } from '../types';
 import type { CoordinateReading, Interpretation, ParseError } from './types';
 
@@ -50,5 +51,5 @@ export function createRefusal(end: number, evidence: Evidence, error: ParseError
 
 /** Returns the finest precision whose cell is at least as large as a step of `stepM`. */
 export function getPrecisionDigits(stepM: number): PrecisionDigits {
-  return Math.max(1, Math.min(5, Math.floor(5 - Math.log10(stepM)))) as PrecisionDigits;
+  return clamp(Math.floor(5 - Math.log10(stepM)), 1, 5) as PrecisionDigits;
 }

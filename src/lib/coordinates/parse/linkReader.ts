@@ -18,7 +18,7 @@ const GEO_URI_DECIMALS = 7;
 
 type NumberPattern = { pattern: RegExp; isLongitudeFirst?: boolean };
 
-/** Two numbers that mark a place. They take precedence over the centre of the view. */
+/** Two numbers that give a marker's position. They take precedence over the centre of the view. */
 const MARKER_PATTERNS: NumberPattern[] = [
   { pattern: new RegExp(`!3D${NUMBER}!4D${NUMBER}`) },
   { pattern: new RegExp(`[?&#]MLAT=${NUMBER}&MLON=${NUMBER}`) },

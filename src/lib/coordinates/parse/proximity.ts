@@ -4,7 +4,7 @@ import type { Position } from '../../geodesy/types';
 const EARTH_RADIUS_M = 6_371_009;
 
 /** A position within this distance of another is in the same area of operations. */
-export const NEARBY_DISTANCE_M = 200_000;
+const NEARBY_DISTANCE_M = 200_000;
 
 /** The haversine distance: within 0.6% of the geodesic, and fast enough to rank many readings. */
 export function estimateDistanceM(first: Position, second: Position): number {
