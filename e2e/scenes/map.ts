@@ -64,7 +64,7 @@ export const scenes: Scene[] = [
     name: 'map-load-error',
     async setUp({ evaluate, waitForText }) {
       await evaluate(({ runtime, services }) => {
-        services.mapView.MapView = ({ onLoadError }) => {
+        services.mapView.MapView = function FailingMapView({ onLoadError }) {
           queueMicrotask(onLoadError);
           return null;
         };

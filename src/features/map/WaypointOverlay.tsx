@@ -1,8 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { createFeatureCollection, createPointFeature } from '../../lib/map/geoJson';
+import { buildWaypointFeatures, type DrawableWaypoint } from '../../lib/map/waypointFeatures';
 import { createWaypointLayers } from '../../lib/mapStyle/overlayLayers';
-import { DEFAULT_LAYER_ID, type Waypoint } from '../../lib/waypoints';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/StoresContext';
 import { useAppTheme } from '../../theme';
@@ -11,9 +10,7 @@ import { getSymbolImageName, getSymbolImages, SYMBOL_ICON_SIZE } from '../symbol
 import { useMapPalette } from './useMapPalette';
 
 type WaypointOverlayProps = {
-  /** Unsaved waypoints, such as those of an import, need no `id` or `layerId`. */
-  waypoints: readonly (Pick<Waypoint, 'name' | 'position' | 'symbolCode'> &
-    Partial<Pick<Waypoint, 'id' | 'layerId'>>)[];
+  waypoints: readonly DrawableWaypoint[];
   /** Memoise it: a new function sends all waypoints to the map again. */
   onPressWaypoint?: (waypointId: string) => void;
 };
@@ -36,16 +33,10 @@ export function WaypointOverlay({ waypoints, onPressWaypoint }: WaypointOverlayP
 
   const data = useMemo(() => {
     const colorsByLayerId = new Map(waypointLayers.map(({ id, color }) => [id, getLayerColor(color, themeName)]));
-    return createFeatureCollection(
-      waypoints.map(({ id, name, position, symbolCode, layerId = DEFAULT_LAYER_ID }) =>
-        createPointFeature(position, {
-          waypointId: id,
-          label: name,
-          image: getSymbolImageName(symbolCode, themeName),
-          color: colorsByLayerId.get(layerId) ?? palette.label,
-        }),
-      ),
-    );
+    return buildWaypointFeatures(waypoints, {
+      getImageName: (symbolCode) => getSymbolImageName(symbolCode, themeName),
+      getColor: (layerId) => colorsByLayerId.get(layerId) ?? palette.label,
+    });
   }, [waypoints, waypointLayers, themeName, palette]);
 
   const handlePressFeature = useMemo(

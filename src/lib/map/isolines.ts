@@ -93,13 +93,20 @@ export function* traceIsolines(field: Field, interval: number, offset = 0): Slic
   }
 
   const isolines: Isoline[] = [];
+  // By edge, the last level whose isoline leaves a cell through it. An open line starts on any other edge.
+  const exitLevels = new Float64Array(2 * field.values.length).fill(NaN);
   for (const [level, segments] of segmentsByLevel) {
-    const exitEdges = new Set(segments.values());
-    const openStarts = [...segments.keys()].filter((edge) => !exitEdges.has(edge));
-    for (const edge of openStarts) isolines.push(followSegments(field, level, segments, edge));
+    for (const edge of segments.values()) exitLevels[edge] = level;
+    for (const edge of segments.keys()) {
+      if (exitLevels[edge] === level) continue;
+      isolines.push(followSegments(field, level, segments, edge));
+      yield;
+    }
     // Only loops remain.
-    for (const edge of segments.keys()) isolines.push(followSegments(field, level, segments, edge));
-    yield;
+    for (const edge of segments.keys()) {
+      isolines.push(followSegments(field, level, segments, edge));
+      yield;
+    }
   }
   return isolines;
 }

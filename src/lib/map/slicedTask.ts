@@ -1,7 +1,7 @@
 /** A computation that yields wherever it can be paused, and returns a `Result`. */
 export type SlicedTask<Result> = Generator<void, Result, void>;
 
-const SLICE_DURATION_MS = 5;
+export const SLICE_DURATION_MS = 5;
 
 export function runAtOnce<Result>(task: SlicedTask<Result>): Result {
   for (;;) {
