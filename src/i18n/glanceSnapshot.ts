@@ -22,6 +22,8 @@ import {
 import { MAX_USABLE_ACCURACY_M } from '../lib/location/fix';
 import { limitFixPrecision, OLD_FIX_AGE_MS, STALE_FIX_AGE_MS } from '../lib/location/locationStatus';
 import type { Settings } from '../lib/settings';
+import { MINUTE_MS } from '../lib/time/durations';
+import { getFormatLocale } from '../lib/units/number';
 import { type Activity, describeAim, getPointName } from './activityText';
 import { joinCaption } from './coordinateNames';
 import type { Formatters } from './formatters';
@@ -48,8 +50,6 @@ const FIX_TIME_FORMAT: Intl.DateTimeFormatOptions = {
   hourCycle: 'h23',
 };
 
-const MINUTE_MS = 60_000;
-
 /** Without it, a right-to-left system draws the northing to the left of the easting. */
 const LEFT_TO_RIGHT_MARK = '\u200e';
 
@@ -62,7 +62,7 @@ function createReading(input: SnapshotInput, figures: string[], caption: string,
     caption,
     accessibilityLabel: joinCaption(...figures, caption),
     fixTimeMs,
-    fixTimeText: new Date(fixTimeMs).toLocaleString(i18n.language, FIX_TIME_FORMAT),
+    fixTimeText: new Date(fixTimeMs).toLocaleString(getFormatLocale(i18n.language), FIX_TIME_FORMAT),
     minimumAgeText: ageMinutes < 1 ? '' : i18n.t('glance:minimumAge', { age }),
     staleAtMs: fixTimeMs + OLD_FIX_AGE_MS,
   };

@@ -6,6 +6,7 @@ import { convertToPaces } from '../lib/deadReckoning/reckoning';
 import type { RouteCardContent } from '../lib/routeCard';
 import { estimateDurationMs, hasShape, type MeasuredLeg, type Route, type RouteMeasurement } from '../lib/routes';
 import { isRightToLeftLanguage, type Language, type Settings } from '../lib/settings';
+import { getFormatLocale } from '../lib/units/number';
 import { limitPrecision, type Waypoint } from '../lib/waypoints';
 import { createCoordinateNames, joinCaption } from './coordinateNames';
 import { createFormatters, type Formatters } from './formatters';
@@ -62,7 +63,11 @@ function listNotes({ route, measurement, i18n, settings, nowMs }: RouteCardOptio
   const { declinationDeg, convergenceDeg } = formatters.getBearingFrame(measurement.legs[0].from.position);
   const notes = [
     i18n.t('routes:card.norths', {
-      date: new Date(nowMs).toLocaleDateString(i18n.language, { day: 'numeric', month: 'long', year: 'numeric' }),
+      date: new Date(nowMs).toLocaleDateString(getFormatLocale(i18n.language), {
+        day: 'numeric',
+        month: 'long',
+        year: 'numeric',
+      }),
       declination: formatters.formatEastWestAngle(declinationDeg).text,
       convergence: formatters.formatEastWestAngle(convergenceDeg).text,
     }),

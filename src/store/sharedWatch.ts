@@ -8,7 +8,7 @@ export function createSharedWatch(appState: AppStateService, start: () => () => 
   const users = new Set<symbol>();
   let stop: (() => void) | null = null;
 
-  function synchronize(): void {
+  function updateSensor(): void {
     if (users.size > 0 && appState.isInForeground()) {
       stop ??= start();
     } else {
@@ -16,16 +16,16 @@ export function createSharedWatch(appState: AppStateService, start: () => () => 
       stop = null;
     }
   }
-  appState.subscribe(synchronize);
+  appState.subscribe(updateSensor);
 
   return () => {
     const user = Symbol();
     users.add(user);
-    synchronize();
+    updateSensor();
     return () => {
       users.delete(user);
       // When one screen hands over to the next, the sensor keeps running.
-      void Promise.resolve().then(synchronize);
+      void Promise.resolve().then(updateSensor);
     };
   };
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { clamp } from '../lib/math/clamp';
 import { createStyles, radii, spacing } from '../theme';
 
 /** `fraction` runs from 0 to 1. `label` is for screen readers. */
 export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactElement {
   const styles = useStyles();
-  const percent = Math.round(clamp(fraction || 0, 0, 1) * 100);
+  const percent = Math.round(Math.min(1, Math.max(0, fraction || 0)) * 100);
   return (
     <View
       accessible

@@ -42,7 +42,7 @@ export function useVoiceInput(handlers: VoiceHandlers): VoiceInput {
   }, []);
   useFocusEffect(useCallback(() => cancel, [cancel]));
 
-  async function listen(): Promise<void> {
+  async function listenForCommand(): Promise<void> {
     const controller = new AbortController();
     controllerRef.current = controller;
     setFailure(null);
@@ -63,5 +63,5 @@ export function useVoiceInput(handlers: VoiceHandlers): VoiceInput {
     else if (result.failure !== 'cancelled') setFailure(result.failure);
   }
 
-  return { isSupported, isListening, failure, start: () => void listen(), finish: voiceInput.finish, cancel };
+  return { isSupported, isListening, failure, start: () => void listenForCommand(), finish: voiceInput.finish, cancel };
 }

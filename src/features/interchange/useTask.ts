@@ -20,12 +20,12 @@ export function useTaskOutcome<Value>(
 
   useEffect(() => {
     const controller = new AbortController();
-    function settle(outcome: TaskOutcome<Value>): void {
+    function reportOutcome(outcome: TaskOutcome<Value>): void {
       if (!controller.signal.aborted) setSettled({ task, outcome });
     }
     task({ signal: controller.signal, onProgress: (value) => setFraction(roundFraction(value)) }).then(
-      (value) => settle({ value }),
-      (error: unknown) => settle({ error }),
+      (value) => reportOutcome({ value }),
+      (error: unknown) => reportOutcome({ error }),
     );
     return () => controller.abort();
   }, [task]);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { findNearestBoxIndex, placeBox, placeOverview } from '../../lib/photoGeometry/placement';
+import { findNearestBoxIndex, transformBox, computeOverviewPlacement } from '../../lib/photoGeometry/placement';
 import type { TextBox } from '../../lib/photoGeometry/quad';
 import type { Point } from '../../lib/photoGeometry/types';
 import type { UprightImage } from '../../services/images';
@@ -46,8 +46,9 @@ export function PhotoOverview({
   const { t } = useTranslation('scan');
   const [size, handleLayout] = useViewSize();
   const boxes = rowBoxes.map(({ box }) => box);
-  const placement = size && placeOverview({ width: image.widthPx, height: image.heightPx }, size, focusBoxes ?? boxes);
-  const placedBoxes = placement ? boxes.map((box) => placeBox(box, placement)) : [];
+  const placement =
+    size && computeOverviewPlacement({ width: image.widthPx, height: image.heightPx }, size, focusBoxes ?? boxes);
+  const placedBoxes = placement ? boxes.map((box) => transformBox(box, placement)) : [];
 
   // Lines can be closer together than a fingertip, so one target picks the nearest box.
   function handleTap({ x, y }: Point): void {

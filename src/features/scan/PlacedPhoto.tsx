@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 
-import { getPhotoBox, placeBox, type Placement } from '../../lib/photoGeometry/placement';
+import { getPhotoBox, transformBox, type Placement } from '../../lib/photoGeometry/placement';
 import type { UprightImage } from '../../services/images';
 
 /** Draws a photo at `placement` about the centre of its parent, which should clip it. */
 export function PlacedPhoto({ image, placement }: { image: UprightImage; placement: Placement }): ReactElement {
-  const { center, angleRad } = placeBox(getPhotoBox({ width: image.widthPx, height: image.heightPx }), placement);
+  const { center, angleRad } = transformBox(getPhotoBox({ width: image.widthPx, height: image.heightPx }), placement);
   // Laid out at its own resolution and scaled by a transform, so that the platform decodes it without downsampling.
   const pixelRatio = PixelRatio.get();
   const imageStyle = {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { getVisibleRect, placeCrop } from '../../lib/photoGeometry/placement';
+import { getVisibleRect, computeCrop } from '../../lib/photoGeometry/placement';
 import type { TextBox } from '../../lib/photoGeometry/quad';
 import { locateRow } from '../../lib/scanReview/locateRows';
 import type { ScanRow } from '../../lib/scanReview/scanRow';
@@ -48,7 +48,7 @@ export function RowCrop({
 function CropStrip({ photo, box, width }: { photo: UprightImage; box: TextBox; width: number }): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const { placement, viewHeight, textStart, textEnd } = placeCrop(box, width, TEXT_HEIGHT * fontScale);
+  const { placement, viewHeight, textStart, textEnd } = computeCrop(box, width, TEXT_HEIGHT * fontScale);
   const photoSize = { width: photo.widthPx, height: photo.heightPx };
   const crop = useCroppedImage(photo, getVisibleRect(photoSize, { width, height: viewHeight }, placement));
   const focus = crop && { x: placement.focus.x - crop.origin.x, y: placement.focus.y - crop.origin.y };

@@ -1,6 +1,7 @@
+import { clamp } from '../math/clamp';
 import type { Attitude } from '../orientation/attitude';
 import type { Point } from '../photoGeometry/types';
-import { type Lens, placeEdgeArrow, placeHorizon, projectDirection, type ScreenPose } from './projection';
+import { type Lens, computeEdgeArrowPose, computeHorizonPose, projectDirection, type ScreenPose } from './projection';
 import type { Sighting } from './sightings';
 
 /** `anchor` is where the point is in the picture; `x` and `y` are the top left corner of its label. */
@@ -59,8 +60,13 @@ function isStemCovered(stemOwner: Placement, label: Placement): boolean {
 }
 
 /** Takes the first free row in which no stem is covered, or else the first free row. */
-function placeLabel(anchor: Point, labels: readonly Placement[], arrow: Point | null, lens: Lens): Placement | null {
-  const x = Math.max(GAP, Math.min(anchor.x - LABEL_SIZE.width / 2, lens.width - LABEL_SIZE.width - GAP));
+function findLabelPlacement(
+  anchor: Point,
+  labels: readonly Placement[],
+  arrow: Point | null,
+  lens: Lens,
+): Placement | null {
+  const x = clamp(anchor.x - LABEL_SIZE.width / 2, GAP, lens.width - LABEL_SIZE.width - GAP);
   const candidates = ROW_OFFSETS.map((offset) => ({ anchor, x, y: anchor.y + offset })).filter(
     ({ y }) =>
       y >= 0 && y + LABEL_SIZE.height <= lens.height && !isOccupied(x, y, labels) && !isUnderArrow(x, y, arrow),
@@ -73,7 +79,7 @@ function placeLabel(anchor: Point, labels: readonly Placement[], arrow: Point | 
 /** `attitude` is relative to true north. The target is labelled first. */
 export function computeFrame({ sightings, target, lens }: FinderScene, attitude: Attitude): FinderFrame {
   const isTargetOutside = target !== null && projectDirection(target.direction, attitude, lens) === null;
-  const arrow = isTargetOutside ? placeEdgeArrow(target.direction, attitude, lens, ARROW_SIZE / 2 + GAP) : null;
+  const arrow = isTargetOutside ? computeEdgeArrowPose(target.direction, attitude, lens, ARROW_SIZE / 2 + GAP) : null;
   const labels: LabelPlacement[] = [];
   let unlabelledCount = 0;
 
@@ -81,12 +87,12 @@ export function computeFrame({ sightings, target, lens }: FinderScene, attitude:
     const anchor = projectDirection(direction, attitude, lens);
     if (anchor === null) return;
     const hasRoom = labels.length < MAX_LABEL_COUNT && unlabelledCount < MAX_FAILED_PLACEMENTS;
-    const placement = hasRoom ? placeLabel(anchor, labels, arrow, lens) : null;
+    const placement = hasRoom ? findLabelPlacement(anchor, labels, arrow, lens) : null;
     if (placement) labels.push({ ...placement, id: point.id });
     else unlabelledCount += 1;
   }
 
   if (target) addSighting(target);
   sightings.forEach(addSighting);
-  return { labels, unlabelledCount, arrow, horizon: placeHorizon(attitude, lens) };
+  return { labels, unlabelledCount, arrow, horizon: computeHorizonPose(attitude, lens) };
 }

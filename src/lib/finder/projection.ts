@@ -39,7 +39,12 @@ export function projectDirection({ east, north, up }: WorldVector, attitude: Att
 }
 
 /** An arrow `inset` from the view's edge that points to `direction`. For a point behind, it shows the shorter turn. */
-export function placeEdgeArrow(direction: WorldVector, attitude: Attitude, lens: Lens, inset: number): ScreenPose {
+export function computeEdgeArrowPose(
+  direction: WorldVector,
+  attitude: Attitude,
+  lens: Lens,
+  inset: number,
+): ScreenPose {
   const { x, y, z } = toDeviceVector(attitude, direction);
   const sideAngle = (x < 0 ? -Math.PI : Math.PI) / 2;
   const angle = z >= 0 ? sideAngle : Math.atan2(x, y);
@@ -55,7 +60,7 @@ export function placeEdgeArrow(direction: WorldVector, attitude: Attitude, lens:
 }
 
 /** The horizon's slope, and its point nearest to the view's centre. The camera must not look straight up or down. */
-export function placeHorizon({ x, y, z }: Attitude, lens: Lens): ScreenPose {
+export function computeHorizonPose({ x, y, z }: Attitude, lens: Lens): ScreenPose {
   const scale = (lens.focalLength * z.up) / (x.up * x.up + y.up * y.up);
   return {
     x: lens.width / 2 + scale * x.up,

@@ -21,7 +21,7 @@ const OVERVIEW_MARGIN_HEIGHTS = 1.2;
 const OVERVIEW_TEXT_HEIGHT = 14;
 
 /** Returns where `box` appears, with its centre measured from the view's centre. */
-export function placeBox(box: TextBox, { focus, scale, angleRad }: Placement): TextBox {
+export function transformBox(box: TextBox, { focus, scale, angleRad }: Placement): TextBox {
   return {
     center: rotatePoint({ x: (box.center.x - focus.x) * scale, y: (box.center.y - focus.y) * scale }, angleRad),
     width: box.width * scale,
@@ -35,7 +35,7 @@ export function getPhotoBox({ width, height }: Size): TextBox {
 }
 
 /** Fills the view's width with the photo as far as all of `boxes` stay visible. Without boxes, shows its whole width. */
-export function placeOverview(photo: Size, view: Size, boxes: TextBox[]): Placement {
+export function computeOverviewPlacement(photo: Size, view: Size, boxes: TextBox[]): Placement {
   if (boxes.length === 0) return { focus: getPhotoBox(photo).center, scale: view.width / photo.width, angleRad: 0 };
 
   const bounds = getBoundingRect(boxes.flatMap(getBoxCorners));
@@ -53,7 +53,7 @@ export function placeOverview(photo: Size, view: Size, boxes: TextBox[]): Placem
 }
 
 /** Levels the text of `box` and sets it at the start of a strip `viewWidth` wide. */
-export function placeCrop(box: TextBox, viewWidth: number, maxTextHeight: number): Crop {
+export function computeCrop(box: TextBox, viewWidth: number, maxTextHeight: number): Crop {
   const croppedWidth = box.width + 2 * CROP_END_MARGIN_HEIGHTS * box.height;
   const scale = Math.min(maxTextHeight / box.height, viewWidth / croppedWidth);
   const shift = rotatePoint({ x: (viewWidth / scale - croppedWidth) / 2, y: 0 }, box.angleRad);

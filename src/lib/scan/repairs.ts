@@ -42,7 +42,7 @@ function isLetter(character: string | undefined): boolean {
   return character !== undefined && /[A-Za-z]/.test(character);
 }
 
-function advance(progress: Progress, characterCount: number, { text, cost }: Replacement): Progress {
+function advanceProgress(progress: Progress, characterCount: number, { text, cost }: Replacement): Progress {
   return {
     index: progress.index + characterCount,
     text: progress.text + text,
@@ -73,7 +73,7 @@ function startSlot(search: Search, slotIndex: number, progress: Progress): void 
   if (slot.minimumLength === 0) startSlot(search, slotIndex + 1, progress);
   if (slot.replacements.has(search.source[progress.index])) extendSlot(search, slotIndex, progress, 0, 0);
   for (let index = 0; index < slot.omissions.length; index++) {
-    startSlot(search, slotIndex + 1, advance(progress, 0, slot.omissions[index]));
+    startSlot(search, slotIndex + 1, advanceProgress(progress, 0, slot.omissions[index]));
   }
 }
 
@@ -96,13 +96,19 @@ function extendSlot(search: Search, slotIndex: number, progress: Progress, lengt
   const replacements = slot.replacements.get(source[progress.index]) ?? NO_REPLACEMENTS;
   for (let index = 0; index < replacements.length; index++) {
     const isExact = replacements[index].cost === 0;
-    extendSlot(search, slotIndex, advance(progress, 1, replacements[index]), length + 1, exactCount + Number(isExact));
+    extendSlot(
+      search,
+      slotIndex,
+      advanceProgress(progress, 1, replacements[index]),
+      length + 1,
+      exactCount + Number(isExact),
+    );
   }
   if (replacements.length > 0 || slot.kind !== 'digits' || exactCount === 0) return;
   const interruption = slot.minimumLength >= METRE_DIGIT_COUNT ? INTERRUPTION_IN_METRES : INTERRUPTION;
   if (matchAt(interruption, source, progress.index)) {
     const digit = { text: source[progress.index + 1], cost: COSTS.spacing };
-    extendSlot(search, slotIndex, advance(progress, 2, digit), length + 1, exactCount + 1);
+    extendSlot(search, slotIndex, advanceProgress(progress, 2, digit), length + 1, exactCount + 1);
   }
 }
 
@@ -155,7 +161,7 @@ export function listRepairs(sites: RepairSite[], maximumCost: number): Repair[] 
     startSlot(
       { source, slots, start, maximumCost, repairs },
       0,
-      advance(initial, 0, { text: '', cost: isLabelled ? 0 : baseCost }),
+      advanceProgress(initial, 0, { text: '', cost: isLabelled ? 0 : baseCost }),
     );
   }
   return repairs;

@@ -6,6 +6,7 @@ import {
   joinFigures,
   splitCaption,
 } from '../../lib/glance/snapshot';
+import { DAY_MS } from '../../lib/time/durations';
 import { getGlanceColorSchemes, type GlanceColorSchemes } from '../../theme/glanceTheme';
 
 /** expo-widgets stores these in UserDefaults, which cannot hold null or undefined. */
@@ -25,7 +26,7 @@ export type AppleCardProps = Omit<GlanceCard, 'reading'> & {
 export type TimelineEntry = { date: Date; props: AppleCardProps };
 
 /** WidgetKit spends a reload when a timeline ends, so the last entry is far ahead. */
-const TIMELINE_LENGTH_MS = 7 * 24 * 3_600_000;
+const TIMELINE_LENGTH_MS = 7 * DAY_MS;
 
 /** None is an arrow, which would seem to point at the target. */
 function getSymbolName(snapshot: GlanceSnapshot, card: GlanceCard): AppleCardProps['symbolName'] {

@@ -1,5 +1,6 @@
 import { createLiveActivity, createWidget } from 'expo-widgets';
 
+import { ignoreError } from '../../lib/concurrency/ignoreError';
 import { OLD_FIX_AGE_MS } from '../../lib/location/locationStatus';
 import type { GlanceSurface } from '../../services/glance';
 import { AppleLiveActivity } from './AppleLiveActivity';
@@ -31,7 +32,7 @@ export function createLiveActivitySurface(): GlanceSurface {
   }
 
   // This waits for no snapshot, so it also runs on a background launch and when the database does not open.
-  const launchCleanup = endActivities().catch(() => undefined);
+  const launchCleanup = endActivities().catch(ignoreError);
 
   return {
     updateIntervalMs: LIVE_ACTIVITY_INTERVAL_MS,

@@ -24,13 +24,13 @@ export function createWatchSurface(): GlanceSurface {
 
 /** A mark is a message while the phone is reachable, and queued user info otherwise. */
 export function setWatchMessageHandler(handleMessage: WatchMessageHandler): void {
-  async function acknowledge(message: unknown, send: (reply: Record<string, string>) => void): Promise<void> {
+  async function acknowledgeMessage(message: unknown, send: (reply: Record<string, string>) => void): Promise<void> {
     const acknowledgement = await handleMessage(message).catch(() => null);
     if (acknowledgement) send({ [MESSAGE_KEYS.acknowledgement]: JSON.stringify(acknowledgement) });
   }
 
-  watchEvents.addListener('message', (message, reply) => void acknowledge(message, reply ?? transferUserInfo));
+  watchEvents.addListener('message', (message, reply) => void acknowledgeMessage(message, reply ?? transferUserInfo));
   watchEvents.addListener('user-info', (messages) => {
-    for (const message of messages) void acknowledge(message, transferUserInfo);
+    for (const message of messages) void acknowledgeMessage(message, transferUserInfo);
   });
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { smoothAttitude } from '../../../src/lib/finder/attitudeFilter';
 import { ARROW_SIZE, computeFrame, LABEL_SIZE } from '../../../src/lib/finder/frame';
-import { createLens, isPhoneUpright, placeHorizon, projectDirection } from '../../../src/lib/finder/projection';
+import { createLens, isPhoneUpright, computeHorizonPose, projectDirection } from '../../../src/lib/finder/projection';
 import { computeSightings, type FinderPoint } from '../../../src/lib/finder/sightings';
 import { computeAngleDifferenceDeg, computeDestination, toRadians } from '../../../src/lib/geodesy';
 import {
@@ -67,13 +67,13 @@ describe('createLens', () => {
   });
 });
 
-describe('placeHorizon', () => {
+describe('computeHorizonPose', () => {
   it('raises the horizon when the camera looks down', () => {
-    expect(placeHorizon(holdUpright(0, 60), LENS)).toMatchObject(closeTo(200, 184.53));
+    expect(computeHorizonPose(holdUpright(0, 60), LENS)).toMatchObject(closeTo(200, 184.53));
   });
 
   it('turns the horizon against the roll', () => {
-    expect(placeHorizon(LANDSCAPE, LENS).angleDeg).toBeCloseTo(90);
+    expect(computeHorizonPose(LANDSCAPE, LENS).angleDeg).toBeCloseTo(90);
   });
 });
 

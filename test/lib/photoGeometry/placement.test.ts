@@ -4,9 +4,9 @@ import {
   findNearestBoxIndex,
   getPhotoBox,
   getVisibleRect,
-  placeBox,
-  placeCrop,
-  placeOverview,
+  transformBox,
+  computeCrop,
+  computeOverviewPlacement,
 } from '../../../src/lib/photoGeometry/placement';
 import { getBoxCorners, type TextBox } from '../../../src/lib/photoGeometry/quad';
 import type { Size } from '../../../src/lib/photoGeometry/types';
@@ -30,23 +30,26 @@ function isInsideView(placedBox: TextBox, view: Size): boolean {
   );
 }
 
-describe('placeOverview', () => {
+describe('computeOverviewPlacement', () => {
   const photo = { width: 3000, height: 4000 };
   const view = { width: 300, height: 200 };
 
   it('shows the whole width of the photo when there are no boxes', () => {
-    expect(placeBox(getPhotoBox(photo), placeOverview(photo, view, []))).toMatchObject({ width: 300, height: 400 });
+    expect(transformBox(getPhotoBox(photo), computeOverviewPlacement(photo, view, []))).toMatchObject({
+      width: 300,
+      height: 400,
+    });
   });
 
   it('moves to a box at the top without leaving the photo', () => {
     const box = { center: { x: 1000, y: 300 }, width: 1000, height: 140, angleRad: 0 };
     // At scale 0.1 the box is 100 from the view's left edge and 30 from its top.
-    expect(placeBox(box, placeOverview(photo, view, [box])).center).toEqual({ x: -50, y: -70 });
+    expect(transformBox(box, computeOverviewPlacement(photo, view, [box])).center).toEqual({ x: -50, y: -70 });
   });
 
   it('enlarges small text', () => {
     const box = { center: { x: 1500, y: 2000 }, width: 400, height: 35, angleRad: 0 };
-    expect(placeBox(box, placeOverview(photo, view, [box])).height).toBeCloseTo(14);
+    expect(transformBox(box, computeOverviewPlacement(photo, view, [box])).height).toBeCloseTo(14);
   });
 
   it('keeps every box in view for any aspect ratio of photo and view', () => {
@@ -59,18 +62,18 @@ describe('placeOverview', () => {
           height: photoSize.height * 0.02,
           angleRad: 0,
         }));
-        const placement = placeOverview(photoSize, viewSize, boxes);
-        return boxes.every((box) => isInsideView(placeBox(box, placement), viewSize));
+        const placement = computeOverviewPlacement(photoSize, viewSize, boxes);
+        return boxes.every((box) => isInsideView(transformBox(box, placement), viewSize));
       }),
       SEED,
     );
   });
 });
 
-describe('placeCrop', () => {
+describe('computeCrop', () => {
   it('sets short text at the start of the strip, at the maximum height', () => {
     const box = { center: { x: 500, y: 500 }, width: 200, height: 40, angleRad: 0 };
-    const [topStart, , bottomEnd] = getBoxCorners(placeBox(box, placeCrop(box, 300, 20).placement));
+    const [topStart, , bottomEnd] = getBoxCorners(transformBox(box, computeCrop(box, 300, 20).placement));
     expect([topStart, bottomEnd]).toEqual([
       { x: -126, y: -10 },
       { x: -26, y: 10 },
@@ -79,7 +82,7 @@ describe('placeCrop', () => {
 
   it('levels text at any angle', () => {
     fc.assert(
-      fc.property(boxArbitrary, (box) => placeBox(box, placeCrop(box, 300, 24).placement).angleRad === 0),
+      fc.property(boxArbitrary, (box) => transformBox(box, computeCrop(box, 300, 24).placement).angleRad === 0),
       SEED,
     );
   });
@@ -87,9 +90,9 @@ describe('placeCrop', () => {
   it('shows the text and one more character at each end', () => {
     fc.assert(
       fc.property(boxArbitrary, (box) => {
-        const { placement, viewHeight } = placeCrop(box, 300, 24);
+        const { placement, viewHeight } = computeCrop(box, 300, 24);
         const extendedBox = { ...box, width: box.width + 2 * box.height };
-        return isInsideView(placeBox(extendedBox, placement), { width: 300, height: viewHeight });
+        return isInsideView(transformBox(extendedBox, placement), { width: 300, height: viewHeight });
       }),
       SEED,
     );
