@@ -1,5 +1,6 @@
 import type { i18n } from 'i18next';
 
+import { hasArabicLetters, isolateLeftToRight, joinRightToLeft } from '../lib/bidi';
 import {
   formatPosition,
   getCellSizeM,
@@ -10,6 +11,7 @@ import {
   type PrecisionDigits,
 } from '../lib/coordinates';
 import { WGS84_DATUM, type Datum, type Position } from '../lib/geodesy';
+import { isRightToLeftLanguage } from '../lib/settings';
 import { getDecimalSeparator } from '../lib/units';
 
 type Format = Omit<FormatOptions, 'precisionDigits'>;
@@ -31,9 +33,8 @@ export type CoordinateNames = {
 
 /** Joins the items of a caption and omits the absent ones. */
 export function joinCaption(...items: (string | false | null | undefined)[]): string {
-  const caption = items.filter(Boolean).join(' · ');
-  // Without a right-to-left mark, a number after a Latin name joins that name and is parted from its Arabic unit.
-  return /[\u0621-\u064A]/.test(caption) ? caption.replaceAll(' · ', ' \u200F· ') : caption;
+  const texts = items.filter((item): item is string => Boolean(item));
+  return texts.length > 1 && texts.some(hasArabicLetters) ? joinRightToLeft(texts, ' · ') : texts.join(' · ');
 }
 
 /** Creates the names for the current language. */
@@ -62,7 +63,8 @@ export function createCoordinateNames(i18n: i18n): CoordinateNames {
   function getDatumAccuracy(datum: Datum): string | undefined {
     if (datum === WGS84_DATUM) return undefined;
     if (datum.accuracyM === null) return t('accuracyUnknown');
-    return formatMetres(`±${String(datum.accuracyM).replace('.', decimalSeparator)}`);
+    const value = `±${String(datum.accuracyM).replace('.', decimalSeparator)}`;
+    return formatMetres(isRightToLeftLanguage(i18n.language) ? isolateLeftToRight(value) : value);
   }
 
   function describeDatum(options: Format): string {

@@ -8,9 +8,10 @@ import {
   type NorthOffsets,
   toDisplayBearing,
 } from '../lib/bearing';
+import { isolateLeftToRight } from '../lib/bidi';
 import type { FormatOptions } from '../lib/coordinates';
 import { computeLine, type Position } from '../lib/geodesy';
-import type { NorthReference, Settings } from '../lib/settings';
+import { isRightToLeftLanguage, type NorthReference, type Settings } from '../lib/settings';
 import {
   type DisplayByteSize,
   type DisplayLength,
@@ -65,6 +66,8 @@ export type FormatterOptions = {
   getNowMs: () => number;
 };
 
+const SIGN_PREFIX = /^[±−-]/;
+
 /** Creates the formatters for the current language and settings. Create them again when either changes. */
 export function createFormatters(options: FormatterOptions): Formatters {
   const { i18n, language = i18n.language, settings, formatOptions, getNowMs } = options;
@@ -77,11 +80,13 @@ export function createFormatters(options: FormatterOptions): Formatters {
   const formatNumber: Formatters['formatNumber'] = (value, fractionDigits) =>
     formatDecimal(value, fractionDigits, decimalSeparator);
 
-  const createQuantity = (value: string, unit: string): Quantity => ({
-    text: t('quantity', { value, unit }),
-    value,
-    unit,
-  });
+  /** In right-to-left text a sign, a degree sign or a north letter would otherwise move to the other side of its figure. */
+  const preserveOrder = (text: string): string => (isRightToLeftLanguage(language) ? isolateLeftToRight(text) : text);
+
+  function createQuantity(figure: string, unit: string): Quantity {
+    const value = SIGN_PREFIX.test(figure) ? preserveOrder(figure) : figure;
+    return { text: t('quantity', { value, unit }), value, unit };
+  }
 
   const formatMeasure = ({ value, unit, fractionDigits }: DisplayLength | DisplayByteSize): Quantity =>
     createQuantity(formatNumber(value, fractionDigits), t(`unit.${unit}`));
@@ -90,11 +95,12 @@ export function createFormatters(options: FormatterOptions): Formatters {
   function formatAngleFigure(figure: string, unit = angleUnit): Quantity {
     return unit === 'mil'
       ? createQuantity(figure, t('unit.mil'))
-      : { text: `${figure}°`, value: `${figure}°`, unit: '' };
+      : { text: preserveOrder(`${figure}°`), value: `${figure}°`, unit: '' };
   }
 
   function appendLetter(angle: Quantity, letter: string): Quantity {
-    return createQuantity(angle.value, angle.unit === '' ? letter : `${angle.unit} ${letter}`);
+    const quantity = createQuantity(angle.value, angle.unit === '' ? letter : `${angle.unit} ${letter}`);
+    return { ...quantity, text: preserveOrder(quantity.text) };
   }
 
   function formatAccuracy(accuracyM: number): Quantity {

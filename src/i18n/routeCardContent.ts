@@ -5,7 +5,7 @@ import { formatPosition, resolveFormatOptions, type FormatOptions } from '../lib
 import { convertToPaces } from '../lib/deadReckoning/reckoning';
 import type { RouteCardContent } from '../lib/routeCard';
 import { estimateDurationMs, hasShape, type MeasuredLeg, type Route, type RouteMeasurement } from '../lib/routes';
-import { isRightToLeftLanguage, type Language, type Settings } from '../lib/settings';
+import { isRightToLeftLanguage, type Settings } from '../lib/settings';
 import { getFormatLocale } from '../lib/units/number';
 import { limitPrecision, type Waypoint } from '../lib/waypoints';
 import { createCoordinateNames, joinCaption } from './coordinateNames';
@@ -116,7 +116,7 @@ export function createRouteCardContent(options: RouteCardOptions): RouteCardCont
 
   return {
     language: i18n.language,
-    isRightToLeft: isRightToLeftLanguage(i18n.language as Language),
+    isRightToLeft: isRightToLeftLanguage(i18n.language),
     name: route.name,
     title: t('routes:card.title'),
     reference: describeReference(start),

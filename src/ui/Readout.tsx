@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { createStyles, spacing } from '../theme';
+import { hasArabicLetters } from '../lib/bidi';
+import { createStyles, leftToRight, spacing } from '../theme';
 import { Card } from './Card';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -11,10 +12,12 @@ type ReadoutProps = { label: string; value: string; unit?: string; caption?: str
 export function Readout({ label, value, unit, caption, accessibilityLabel }: ReadoutProps): ReactElement {
   const styles = useStyles();
   const spokenText = [label, value, unit, caption].filter(Boolean).join(' ');
+  // A north letter follows its bearing on the right in every language.
+  const directionStyle = hasArabicLetters(unit ?? '') ? undefined : leftToRight;
   return (
     <Card isPadded={false} accessibilityLabel={accessibilityLabel ?? spokenText} style={styles.tile}>
       <Text variant="label">{label}</Text>
-      <Row gap={spacing.xs} style={styles.figure}>
+      <Row gap={spacing.xs} style={[styles.figure, directionStyle]}>
         <Text variant="readout">{value}</Text>
         {unit ? (
           <Text variant="caption" color="textSecondary">
@@ -33,5 +36,5 @@ export function Readout({ label, value, unit, caption, accessibilityLabel }: Rea
 
 const useStyles = createStyles(() => ({
   tile: { flexGrow: 1, gap: 2, paddingHorizontal: 14, paddingVertical: spacing.md },
-  figure: { alignItems: 'baseline' },
+  figure: { alignItems: 'baseline', alignSelf: 'flex-start', maxWidth: '100%' },
 }));

@@ -91,3 +91,12 @@ it.each([
 ] as const)('formats in %s an offset of %d° as %s', (angleUnit, angleDeg, expected) => {
   expect(createTestFormatters({ angleUnit }).formatEastWestAngle(angleDeg).text).toBe(expected);
 });
+
+it('isolates a bearing and its north letter as left-to-right text in Arabic', () => {
+  const { formatBearing } = createTestFormatters({ northReference: 'true' }, 'ar');
+  expect(formatBearing(104, ORIGIN).text).toBe('\u2066104° T\u2069');
+});
+
+it('isolates a signed figure from its Arabic unit', () => {
+  expect(createTestFormatters({}, 'ar').formatAccuracy(4).text).toBe('\u2066±4\u2069 م');
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { joinCaption } from '../../i18n/coordinateNames';
 import type { Candidate, Mention } from '../../lib/assistant';
+import { isolateLeftToRight } from '../../lib/bidi';
 import { computeDistanceM, type Position } from '../../lib/geodesy';
 import { Button, ListRow, RowGroup, Text } from '../../ui';
 import { useCoordinateNames } from '../coordinates';
@@ -37,7 +38,14 @@ export function CandidateList({ mention, userPosition, onChoose }: CandidateList
       reading.interpretation && t(`coordinateInput:interpretations.${reading.interpretation}`),
       userPosition && formatRangeAndBearing(userPosition, position).text,
     );
-    return <ListRow key={index} title={reading.text} subtitle={subtitle} onPress={() => onChoose(candidate)} />;
+    return (
+      <ListRow
+        key={index}
+        title={isolateLeftToRight(reading.text)}
+        subtitle={subtitle}
+        onPress={() => onChoose(candidate)}
+      />
+    );
   }
 
   return (

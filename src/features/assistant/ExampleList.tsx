@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isolateLeftToRight } from '../../lib/bidi';
 import { listExamples, type ExampleKey } from '../../lib/assistant';
 import { formatPosition } from '../../lib/coordinates';
 import { useAppStore } from '../../store/StoresContext';
@@ -23,7 +24,7 @@ const FALLBACK_GRID = '18S UJ 234 064';
 
 /** Keeps a grid on one line, and left-to-right inside an Arabic sentence. */
 function protectGrid(grid: string): string {
-  return `\u2066${grid.replaceAll(' ', '\u00a0')}\u2069`;
+  return isolateLeftToRight(grid.replaceAll(' ', '\u00a0'));
 }
 
 /** Commands to try, with the user's own grid square and latest waypoint in them. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { isolateLeftToRight } from '../../lib/bidi';
 import { joinCaption } from '../../i18n/coordinateNames';
 import { getStoredPrecision } from '../../lib/conversion';
 import type { CoordinateReading, FormatOptions } from '../../lib/coordinates';
@@ -41,7 +42,7 @@ export function MainResultCard({
           {joinCaption(name, names.describeDatum(options))}
         </Text>
         <GridText position={reading.position} options={options} size="large" style={styles.grid} />
-        {isFinerThanInput && <FieldMessage hint={t('centreOfSquare', { text: `\u2066${reading.text}\u2069` })} />}
+        {isFinerThanInput && <FieldMessage hint={t('centreOfSquare', { text: isolateLeftToRight(reading.text) })} />}
       </View>
       <IconButton
         icon="share-variant-outline"

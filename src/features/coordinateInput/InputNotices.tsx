@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isolateLeftToRight } from '../../lib/bidi';
 import { getReadingDatum } from '../../lib/conversion';
 import { usesOldLettering, type CoordinateReading } from '../../lib/coordinates';
 import { isOutsideDatumArea, type Datum } from '../../lib/geodesy';
@@ -14,7 +15,7 @@ const MAX_SHOWN_REJECTIONS = 3;
 
 function CompletionNotice({ reading }: { reading: CoordinateReading }): ReactElement {
   const { t } = useTranslation('coordinateInput');
-  const title = `\u2066${reading.text}\u2069`;
+  const title = isolateLeftToRight(reading.text);
   const prefix = reading.completedPrefix;
   const warning = useOldReferenceWarning(prefix);
   if (warning !== null) return <Banner tone="warning" title={title} message={warning} />;
@@ -71,7 +72,7 @@ export function InputNotices({ input }: { input: CoordinateInputState }): ReactE
         <Banner
           key={span.start}
           tone="warning"
-          title={t('rejected', { text: `\u2066${text.slice(span.start, span.end)}\u2069` })}
+          title={t('rejected', { text: isolateLeftToRight(text.slice(span.start, span.end)) })}
           message={getErrorMessage(error)}
         />
       ))}

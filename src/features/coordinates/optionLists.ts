@@ -1,6 +1,7 @@
 // The titles and options of the format, precision and datum pickers, for OptionChip, OptionRow and OptionSheet.
 import { useTranslation } from 'react-i18next';
 
+import { isolateLeftToRight } from '../../lib/bidi';
 import { joinCaption } from '../../i18n/coordinateNames';
 import {
   canFormatPosition,
@@ -50,7 +51,7 @@ export function useFormatList(
     if (position && !canFormatPosition(position, choiceOptions)) return t('outsideGrid');
     if (choice.localGrid) return names.describeDatum(choice);
     // U+2066 and U+2069 keep the groups in order within right-to-left text.
-    return t('example', { text: `\u2066${formatPosition(EXAMPLE_POSITION, choiceOptions)}\u2069` });
+    return t('example', { text: isolateLeftToRight(formatPosition(EXAMPLE_POSITION, choiceOptions)) });
   }
 
   return {

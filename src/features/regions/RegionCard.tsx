@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinCaption } from '../../i18n/coordinateNames';
 import type { Region } from '../../lib/regions/types';
 import { iconSizes, spacing } from '../../theme';
 import { Card, Icon, IconButton, Row, Text, Touchable } from '../../ui';
@@ -36,7 +37,7 @@ export function RegionCard({ region }: { region: Region }): ReactElement {
             <RegionStatusPill status={status} />
           </Row>
           <Text variant="caption" color="textSecondary">
-            {details.join(' · ')}
+            {joinCaption(...details)}
           </Text>
         </View>
         <Icon name="chevron-right" size={iconSizes.medium} color="textSecondary" />

@@ -18,7 +18,7 @@ export type Language = keyof typeof LANGUAGE_NAMES;
 
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
-export function isRightToLeftLanguage(language: Language): boolean {
+export function isRightToLeftLanguage(language: string): boolean {
   return language === 'ar';
 }
 
