@@ -25,6 +25,10 @@ async function openTeamScreen({ services }: Device) {
   await pressButton(/^Ridge party/);
 }
 
+// On a slow machine, real timers would dismiss a snackbar or end a query while a screen is still being transformed.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('creates a team and sends its invitation through the share sheet', async () => {
   const { services } = await renderApp();
   await openMoreRow('Team');

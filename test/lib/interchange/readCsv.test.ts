@@ -27,6 +27,7 @@ describe('CSV as spreadsheets save it', () => {
     ['a title above the header', `Search points; June, 2027\n,,\n${CLEAN_CSV}`],
     ['empty rows', CLEAN_CSV.replaceAll('\n', '\n\n,,\n')],
     ['a byte-order mark', `\ufeff${CLEAN_CSV}`],
+    ['well-known text', 'WKT,name\n"POINT (-3.25 51.5)",Café Süd\n"POINT Z (151.2 -33.75 0)",CP 2'],
     ['Korean headers', CLEAN_CSV.replace('Name,Latitude,Longitude', '이름,위도,경도')],
     ['X and Y columns', 'X,Y,Name\n-3.25,51.5,Café Süd\n151.2,-33.75,CP 2'],
   ])('reads %s', async (_title, text) => {
@@ -129,6 +130,7 @@ describe('CSV coordinates', () => {
     ['ambiguousCoordinates', 'Name,Lat,Lon\nA,33.8-,5.2'],
     ['ambiguousCoordinates', 'Name,Lat,Lon\nA,33.8,5.2-'],
     ['ambiguousCoordinates', 'Name,Square,Easting,Northing\nA,18S UJ,234,640'],
+    ['invalidCoordinates', 'Name,WKT\nA,"LINESTRING (1.5 2.5, 3.5 4.5)"'],
     ['ambiguousHemisphere', 'Name,Grid\nA,18S 323487 4306483'],
     ['incompleteGrid', 'Name,Grid\nA,234 064'],
     ['otherDatum', 'Name,Lat,Lon,Datum\nA,38,-77,NAD27'],

@@ -84,6 +84,7 @@ const HEADER_KEYS = {
     'georef',
     'locator',
     'maidenhead',
+    'wkt',
     'coordinates',
     'coordinate',
     'coords',

@@ -26,6 +26,9 @@ const MEANINGFUL_SUFFIX = /[\p{L}\p{N}\p{Pd}\u2212]/u;
 /** The 100 km square of the British grid or of MGRS: "SO" or "30U VC". */
 const GRID_SQUARE = /^(?:\d\d? ?[a-z] ?)?[a-z]{2}$/i;
 const METRE_DIGIT_COUNT = 5;
+/** Well-known text, as Google My Maps and GIS programs write it, with the longitude first. */
+const WKT_GEOMETRY = /^(?:MULTI)?(?:POINT|LINESTRING|POLYGON) ?[ZM]* ?\(/i;
+const WKT_POINT = /^POINT ?Z? ?\((\S+) (\S+)(?: \S+)?\)$/i;
 
 /** A custom datum can be a transformation of any named datum, so only a built-in one can conflict. */
 export function conflictsWithDatum(datumName: string | undefined, datum: Datum = WGS84_DATUM): boolean {
@@ -62,11 +65,16 @@ function parseCells(text: string, options: CsvOptions, format?: PositionFormat):
   return { position: readings[0].position, precisionDigits: getStoredPrecision(readings[0]) };
 }
 
+function readDecimalDegrees(latitude: string, longitude: string, { datum }: CsvOptions): RowPosition | null {
+  const position = readPosition(latitude, longitude);
+  return position && { position: convertFromDatum(position, datum ?? WGS84_DATUM), precisionDigits: 5 };
+}
+
 const readLatitudeLongitude: RowReader = (getCell, options) => {
   const [latitude, longitude] = [getCell('latitude'), getCell('longitude')];
   if (latitude === '' || longitude === '') return { reason: 'missingCoordinates' };
-  const position = readPosition(latitude, longitude);
-  if (position) return { position: convertFromDatum(position, options.datum ?? WGS84_DATUM), precisionDigits: 5 };
+  const rowPosition = readDecimalDegrees(latitude, longitude, options);
+  if (rowPosition) return rowPosition;
   // The grammar would take the sign of "33.8-" for the separator between the axes.
   if (/[\p{Pd}\u2212]$/u.test(latitude)) return { reason: 'ambiguousCoordinates', text: `${latitude}, ${longitude}` };
   // The labels stop the grammar from swapping the axes.
@@ -76,8 +84,13 @@ const readLatitudeLongitude: RowReader = (getCell, options) => {
     : result;
 };
 
-const readGrid: RowReader = (getCell, options) =>
-  getCell('grid') === '' ? { reason: 'missingCoordinates' } : parseCells(getCell('grid'), options);
+const readGrid: RowReader = (getCell, options) => {
+  const text = getCell('grid');
+  if (text === '') return { reason: 'missingCoordinates' };
+  if (!WKT_GEOMETRY.test(text)) return parseCells(text, options);
+  const [, longitude, latitude] = WKT_POINT.exec(text) ?? [];
+  return readDecimalDegrees(latitude, longitude, options) ?? { reason: 'invalidCoordinates', text };
+};
 
 /** No easting is under 1,000 m, so the separator of "413,954" groups thousands. */
 function readMetres(text: string): number | null {
