@@ -48,6 +48,6 @@ export function AlmanacCards({ almanac }: { almanac: Almanac }): ReactElement {
 
 const styles = StyleSheet.create({
   table: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  moon: { paddingTop: spacing.md },
+  moon: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   moonText: { flexGrow: 1, flexBasis: 120, gap: 2 },
 });
