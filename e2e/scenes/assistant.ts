@@ -36,6 +36,7 @@ export const scenes: Scene[] = [
   createScene('grid', { command: 'Where am I?', expectedText: 'Your position' }),
   createScene('bearing', { command: 'Bearing from Cairn to checkpoint one', expectedText: 'Range' }),
   createScene('choice', { command: 'Navigate to post', expectedText: 'Which “post” do you mean?' }),
+  createScene('coordinate-choice', { command: 'Mark 30S 469933 4148228', expectedText: 'do you mean?' }),
   createScene('refused', { command: 'Drop a point 100 m uphill', expectedText: 'Nothing done' }),
   createScene('no-location', {
     simulator: { locationPermission: 'blocked' },
@@ -53,4 +54,26 @@ export const scenes: Scene[] = [
     taps: ['Speak a command'],
     expectedText: 'Open settings',
   }),
+  {
+    name: 'assistant-stop-track',
+    async setUp(app) {
+      await app.evaluate((romer) => romer.runtime.stores.tracks.getState().startRecording('Patrol'));
+      await app.navigate('Assistant');
+      await app.fill('Command', 'Stop recording');
+      await app.tap('Send');
+      await app.waitForText('Stop recording Patrol?');
+    },
+  },
+  {
+    name: 'assistant-old-fix',
+    async setUp(app) {
+      await app.navigate('Assistant');
+      await app.tap('What is my grid?');
+      await app.waitForText('Your position');
+      await app.evaluate(({ simulator }) =>
+        simulator.setState(({ clockOffsetMs }) => ({ gps: 'searching', clockOffsetMs: clockOffsetMs + 240_000 })),
+      );
+      await app.waitForText('Update');
+    },
+  },
 ];

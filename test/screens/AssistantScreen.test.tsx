@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { parseCoordinates } from '../../src/lib/coordinates';
 import { computeDestination, computeLine } from '../../src/lib/geodesy';
 import { createFakeDatabaseFile } from '../fakes/database';
 import { createFakeLocation, FAKE_POSITION } from '../fakes/location';
@@ -85,6 +86,58 @@ it('starts a track after confirmation', async () => {
   await pressButton('Start recording');
   await screen.findByText('Recording a track');
   expect(stores.tracks.getState().activeTrack?.state).toBe('recording');
+});
+
+it('stops a track after confirmation', async () => {
+  const { stores } = await openAssistant({ seed: ({ stores }) => stores.tracks.getState().startRecording('Patrol') });
+  await sendCommand('stop recording');
+  await screen.findByText('Stop recording Patrol?');
+  expect(stores.tracks.getState().activeTrack?.state).toBe('recording');
+  await pressButton('Stop and save');
+  await waitFor(() => expect(stores.tracks.getState().activeTrack).toBeNull());
+});
+
+it('resumes a paused track instead of starting another', async () => {
+  const { stores } = await openAssistant({
+    seed: async ({ stores }) => {
+      await stores.tracks.getState().startRecording('Patrol');
+      await stores.tracks.getState().pauseRecording();
+    },
+  });
+  await sendCommand('start a track');
+  await screen.findByText('Resume recording Patrol?');
+  await pressButton('Resume');
+  await screen.findByText('Recording a track');
+  expect(stores.tracks.getState().activeTrack).toMatchObject({ name: 'Patrol', state: 'recording' });
+});
+
+it('asks which reading of a coordinate is meant, then saves the chosen one', async () => {
+  const { stores } = await openAssistant({ seed: undefined });
+  await sendCommand('mark 30S 469933 4148228');
+  await screen.findByText(/^Which “.+” do you mean\?$/);
+  await pressButton(/Letter read as hemisphere/);
+  await pressButton('Save');
+  await screen.findByText('WP 001 saved');
+  expect(stores.waypoints.getState().waypoints[0].position.latitude).toBeLessThan(0);
+});
+
+it('gives the age of a stale fix', async () => {
+  const { services } = await openAssistant();
+  await act(() => services.clock.advanceMs(240_000));
+  await sendCommand('where am I');
+  expect(await screen.findByText('Based on your position 4 min ago.')).toBeVisible();
+});
+
+it('answers from the latest fix on Update', async () => {
+  const location = createFakeLocation();
+  const { services } = await openAssistant({ services: { location } });
+  await act(() => services.clock.advanceMs(240_000));
+  await sendCommand('where am I');
+  const [{ position }] = parseCoordinates('30U VC 69933 48328').matches;
+  await act(() => location.emitFix({ position, timeMs: services.clock.getNowMs() }));
+  await pressButton('Update');
+  expect(await screen.findByText('30U VC 69933 48328')).toBeVisible();
+  expect(screen.queryByText(/^Based on your position/)).toBeNull();
 });
 
 it('answers in the units that the question names', async () => {
