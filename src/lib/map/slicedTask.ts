@@ -1,3 +1,5 @@
+import { waitForEventLoop } from '../concurrency/waitForEventLoop';
+
 /** A computation that yields wherever it can be paused, and returns a `Result`. */
 export type SlicedTask<Result> = Generator<void, Result, void>;
 
@@ -19,6 +21,6 @@ export async function runInSlices<Result>(task: SlicedTask<Result>, signal?: Abo
       const step = task.next();
       if (step.done) return step.value;
     } while (performance.now() < deadlineMs);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForEventLoop();
   }
 }
