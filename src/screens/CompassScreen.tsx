@@ -22,7 +22,8 @@ export function CompassScreen(): ReactElement {
   const lock = useBearingLock(frame);
   const hasSensor = useOrientationStatus() !== 'unavailable';
   // Where both do not fit, the card comes first: it has its own arrow, and warns of an old position.
-  const isGuidanceFirst = useIsCompact() || !hasSensor;
+  const isGuidanceFirst = useIsCompact();
+  const dial = hasSensor && <GuidedCompassDial frame={frame} lockedTrueBearingDeg={lock.trueBearingDeg} />;
 
   return (
     <Screen
@@ -31,13 +32,11 @@ export function CompassScreen(): ReactElement {
     >
       <CompassControls frame={frame} />
       <CompassNotices />
-      {isGuidanceFirst && <GuidanceCard />}
+      {!isGuidanceFirst && dial}
+      <GuidanceCard />
+      {isGuidanceFirst && dial}
       {hasSensor ? (
-        <>
-          <GuidedCompassDial frame={frame} lockedTrueBearingDeg={lock.trueBearingDeg} />
-          {!isGuidanceFirst && <GuidanceCard />}
-          <BearingLockControls frame={frame} lock={lock} />
-        </>
+        <BearingLockControls frame={frame} lock={lock} />
       ) : (
         <EmptyState icon="compass-off-outline" title={t('noSensor.title')} message={t('noSensor.message')} />
       )}

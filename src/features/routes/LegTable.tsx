@@ -50,14 +50,14 @@ export function LegTableHeader({ start, unit }: { start: Waypoint; unit: LengthU
     [t('time'), t('units:unit.min')],
   ];
   const figures = headings.map(([heading, unitName]) => (
-    <>
-      <Text variant="label" {...FIGURE_TEXT_PROPS}>
+    <View key={heading} style={styles.figureHeading}>
+      <Text variant="label" {...FIGURE_TEXT_PROPS} style={styles.figureLabel}>
         {heading}
       </Text>
       <Text variant="tab" color="textSecondary" {...FIGURE_TEXT_PROPS}>
         {unitName}
       </Text>
-    </>
+    </View>
   ));
 
   return (
@@ -149,5 +149,8 @@ export function LegRow({ leg, legNumber, isLast, format }: LegRowProps): ReactEl
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
+  // A long heading shrinks to fill its column, and would touch the one before it.
+  figureHeading: { paddingStart: spacing.xs },
+  figureLabel: { letterSpacing: 0 },
   nameHeading: { marginStart: STOP_BADGE_SIZE + spacing.sm },
 });

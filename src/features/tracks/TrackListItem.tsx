@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { joinCaption } from '../../i18n/coordinateNames';
 import type { Position } from '../../lib/geodesy';
 import { buildTrackLines } from '../../lib/tracks/outline';
 import type { Track } from '../../lib/tracks/types';
 import { useStores } from '../../store/StoresContext';
-import { ListRow, Row, Text } from '../../ui';
+import { spacing } from '../../theme';
+import { ListRow, Text } from '../../ui';
 import { PathThumbnail } from '../routes/PathThumbnail';
 import { useFormatters } from '../units/useFormatters';
 
@@ -51,12 +52,12 @@ export function TrackListItem({ track }: { track: Track }): ReactElement {
       leading={<TrackThumbnail key={track.id} track={track} />}
       subtitle={
         <>
-          <Row isWrapping style={styles.figures}>
+          <View style={styles.figures}>
             <Text variant="captionStrong">{figures}</Text>
             <Text variant="caption" color="textSecondary">
               {climb}
             </Text>
-          </Row>
+          </View>
           <Text variant="caption" color="textSecondary">
             {date}
           </Text>
@@ -67,4 +68,4 @@ export function TrackListItem({ track }: { track: Track }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ figures: { rowGap: 0 } });
+const styles = StyleSheet.create({ figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });
