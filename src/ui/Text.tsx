@@ -2,6 +2,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
+import { hasArabicLetters, isolateText } from '../lib/bidi';
 import {
   isMonospaceVariant,
   MAX_FONT_SCALES,
@@ -29,7 +30,13 @@ function getDirectionStyle(variant: TextVariant, align: TextProps['align']): Tex
   return style;
 }
 
-export function Text({ variant = 'body', color, align, style, ...textProps }: TextProps): ReactElement {
+/** A right-to-left paragraph would reorder the figures and punctuation of a name, a grid or a file name. */
+function isolateForeignText(children: ReactNode): ReactNode {
+  const isForeignText = typeof children === 'string' && isRightToLeft() && !hasArabicLetters(children);
+  return isForeignText ? isolateText(children) : children;
+}
+
+export function Text({ variant = 'body', color, align, style, children, ...textProps }: TextProps): ReactElement {
   const { colors } = useAppTheme();
   const maxFontScale = useContext(MaxFontScaleContext);
   const colorName = color ?? (variant === 'label' ? 'textSecondary' : 'text');
@@ -43,6 +50,8 @@ export function Text({ variant = 'body', color, align, style, ...textProps }: Te
         style,
       ]}
       {...textProps}
-    />
+    >
+      {isMonospaceVariant(variant) ? children : isolateForeignText(children)}
+    </PaperText>
   );
 }

@@ -97,6 +97,7 @@ it('isolates a bearing and its north letter as left-to-right text in Arabic', ()
   expect(formatBearing(104, ORIGIN).text).toBe('\u2066104° T\u2069');
 });
 
-it('isolates a signed figure from its Arabic unit', () => {
+it('isolates a signed figure from its Arabic unit', async () => {
+  await i18n.loadLanguages('ar');
   expect(createTestFormatters({}, 'ar').formatAccuracy(4).text).toBe('\u2066±4\u2069 م');
 });

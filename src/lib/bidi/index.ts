@@ -15,8 +15,12 @@ export function isolateLeftToRight(text: string): string {
   return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }
 
+/** Gives `text` the direction of its first letter, or left to right when it has none. */
+export function isolateText(text: string): string {
+  return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+}
+
 /** Lays out `items` from right to left. Each item keeps its own direction and exchanges no digits with its neighbours. */
 export function joinRightToLeft(items: readonly string[], separator: string): string {
-  const isolatedItems = items.map((item) => FIRST_STRONG_ISOLATE + item + POP_DIRECTIONAL_ISOLATE);
-  return RIGHT_TO_LEFT_MARK + isolatedItems.join(separator);
+  return RIGHT_TO_LEFT_MARK + items.map(isolateText).join(separator);
 }
