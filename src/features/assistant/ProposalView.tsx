@@ -14,13 +14,18 @@ import { FixWarning } from './FixWarning';
 import { ProposalMap } from './ProposalMap';
 import { useReplyText } from './useReplyText';
 
-export type ProposalViewProps = { proposal: Proposal; snapshot: FixSnapshot | null; onRefresh: () => void };
+export type ProposalViewProps = {
+  proposal: Proposal;
+  snapshot: FixSnapshot | null;
+  referenceAgeMs?: number | null;
+  onRefresh: () => void;
+};
 
 const SHEET_MAP_HEIGHT = 200;
 const SCREEN_MAP_HEIGHT = 300;
 
 /** What a command refers to: its grid, how that was reached, range and bearing, and a map. */
-export function ProposalView({ proposal, snapshot, onRefresh }: ProposalViewProps): ReactElement {
+export function ProposalView({ proposal, snapshot, referenceAgeMs, onRefresh }: ProposalViewProps): ReactElement {
   const { t } = useTranslation('assistant');
   const isInSheet = useContext(IsInSheetContext);
   const names = useCoordinateNames();
@@ -35,7 +40,7 @@ export function ProposalView({ proposal, snapshot, onRefresh }: ProposalViewProp
   const bearing = measurement && formatDisplayBearing(measurement.bearing);
   const isTargetUser = !command.target.mention && !offset;
   const completedPrefix = (offset?.origin ?? target).reading?.completedPrefix;
-  const oldReferenceWarning = useOldReferenceWarning(completedPrefix);
+  const oldReferenceWarning = useOldReferenceWarning(completedPrefix, referenceAgeMs ?? null);
   const accuracyM = isTargetUser ? snapshot?.fix.accuracyM : undefined;
   const originCaption =
     command.intent === 'measure' && command.origin.mention && origin

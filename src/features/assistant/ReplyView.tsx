@@ -14,10 +14,14 @@ import { useReplyText } from './useReplyText';
 
 type ReplyViewProps = { exchange: Exchange; assistant: Assistant; onCancel: () => void };
 
-export function ReplyView({ exchange: { reply, snapshot }, assistant, onCancel }: ReplyViewProps): ReactElement {
+export function ReplyView({
+  exchange: { request, reply, snapshot },
+  assistant,
+  onCancel,
+}: ReplyViewProps): ReactElement {
   const { t } = useTranslation('assistant');
   const { getMessage } = useReplyText();
-  const fixProps = { snapshot, onRefresh: assistant.refresh };
+  const fixProps = { snapshot, referenceAgeMs: request.referenceAgeMs, onRefresh: assistant.refresh };
 
   switch (reply.kind) {
     case 'problem':

@@ -5,7 +5,13 @@ import type { LocationStatus } from '../../lib/location/locationStatus';
 /** The fix at the time of a command. A proposal does not move with the user while it waits for confirmation. */
 export type FixSnapshot = { fix: Fix; status: LocationStatus };
 
-export type Request = { text: string; interpretation: Interpretation; choices: ReadonlyMap<Mention, Candidate> };
+export type Request = {
+  text: string;
+  interpretation: Interpretation;
+  /** The age of the fix that `text` was read with. Null without a fix. */
+  referenceAgeMs: number | null;
+  choices: ReadonlyMap<Mention, Candidate>;
+};
 
 export type TrackAction = 'startTrack' | 'resumeTrack' | 'stopTrack';
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { resolveCommand, type Candidate, type Mention } from '../../lib/assistant';
-import { getLocationStatus, hasPosition, limitFixPrecision } from '../../lib/location/locationStatus';
+import { getFixAgeMs, getLocationStatus, hasPosition, limitFixPrecision } from '../../lib/location/locationStatus';
 import { useServices } from '../../services/ServicesContext';
 import { useSetting, useStores } from '../../store/StoresContext';
 import { useLocationWatch } from '../location/useLocation';
@@ -72,6 +72,12 @@ export function useAssistant(): Assistant {
     return reply;
   }
 
+  function submitText(text: string): Reply {
+    const { fix } = location.getState();
+    const referenceAgeMs = fix && getFixAgeMs(fix, clock.getNowMs());
+    return answerRequest({ text, interpretation: parseText(text), referenceAgeMs, choices: new Map() });
+  }
+
   function refresh(): void {
     if (exchange) answerRequest(exchange.request);
   }
@@ -85,7 +91,7 @@ export function useAssistant(): Assistant {
 
   return {
     exchange,
-    submit: (text) => answerRequest({ text, interpretation: parseText(text), choices: new Map() }),
+    submit: submitText,
     choose: (mention, candidate) => {
       if (!exchange) return;
       answerRequest({ ...exchange.request, choices: new Map(exchange.request.choices).set(mention, candidate) });

@@ -5,8 +5,10 @@ import { isolateLeftToRight } from '../../lib/bidi';
 import { getReadingDatum } from '../../lib/conversion';
 import { usesOldLettering, type CoordinateReading } from '../../lib/coordinates';
 import { isOutsideDatumArea, type Datum } from '../../lib/geodesy';
+import { OLD_REFERENCE_AGE_MS } from '../../lib/location/locationStatus';
 import { Banner, OptionSheet } from '../../ui';
 import { useCoordinateNames, useDatumList } from '../coordinates';
+import { useFixAgeMs } from '../location/useFixAge';
 import { useOldReferenceWarning } from '../location/useOldReferenceWarning';
 import type { CoordinateInputState } from './useCoordinateInput';
 import { useParseErrorMessage } from './useParseErrorMessage';
@@ -17,7 +19,7 @@ function CompletionNotice({ reading }: { reading: CoordinateReading }): ReactEle
   const { t } = useTranslation('coordinateInput');
   const title = isolateLeftToRight(reading.text);
   const prefix = reading.completedPrefix;
-  const warning = useOldReferenceWarning(prefix);
+  const warning = useOldReferenceWarning(prefix, useFixAgeMs(OLD_REFERENCE_AGE_MS));
   if (warning !== null) return <Banner tone="warning" title={title} message={warning} />;
   return <Banner icon="crosshairs-gps" title={title} message={t('completed', { prefix })} />;
 }

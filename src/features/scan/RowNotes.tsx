@@ -13,7 +13,7 @@ import { useReferencePosition } from '../location/useLocation';
 import { useOldReferenceWarning } from '../location/useOldReferenceWarning';
 import { useFormatters } from '../units/useFormatters';
 
-type RowNotesProps = { row: ValidScanRow; flags: DistanceFlags; datum: Datum };
+type RowNotesProps = { row: ValidScanRow; flags: DistanceFlags; datum: Datum; referenceAgeMs: number | null };
 
 /** O and 0 look alike in the note too, so it says which is the letter. */
 function classifyRepair(
@@ -26,13 +26,13 @@ function classifyRepair(
 }
 
 /** A reading's format, precision and range, and then each reason to doubt it. */
-export function RowNotes({ row, flags, datum }: RowNotesProps): ReactElement {
+export function RowNotes({ row, flags, datum, referenceAgeMs }: RowNotesProps): ReactElement {
   const { t } = useTranslation(['scan', 'coordinateInput', 'coordinates']);
   const names = useCoordinateNames();
   const formatters = useFormatters();
   const userPosition = useReferencePosition();
   const { reading } = row;
-  const oldReferenceWarning = useOldReferenceWarning(reading.completedPrefix);
+  const oldReferenceWarning = useOldReferenceWarning(reading.completedPrefix, referenceAgeMs);
 
   function describeMark(mark: CharacterMark): string[] {
     const character = row.text[mark.index];

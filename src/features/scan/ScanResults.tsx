@@ -148,6 +148,7 @@ export function ScanResults({
               {...item}
               captures={captures}
               datum={datum}
+              referenceAgeMs={review.referenceAgeMs}
               onSelect={(isSelected) => selectRow(item.row.id, isSelected)}
               onEdit={() => editRow(item.row.id)}
               onChooseReading={(reading) => chooseReading(item.row.id, reading)}

@@ -20,6 +20,7 @@ import type { ListedRow } from './useListedRows';
 type ScanRowCardProps = ListedRow & {
   captures: Capture[];
   datum: Datum;
+  referenceAgeMs: number | null;
   onSelect: (isSelected: boolean) => void;
   onEdit: () => void;
   onChooseReading: (reading: CoordinateReading) => void;
@@ -33,6 +34,7 @@ export function ScanRowCard({
   tone,
   captures,
   datum,
+  referenceAgeMs,
   onSelect,
   onEdit,
   onChooseReading,
@@ -68,7 +70,7 @@ export function ScanRowCard({
           />
         )}
       </Row>
-      {isValidRow(row) && <RowNotes row={row} flags={flags} datum={datum} />}
+      {isValidRow(row) && <RowNotes row={row} flags={flags} datum={datum} referenceAgeMs={referenceAgeMs} />}
       {row.error && (
         <Text variant="captionStrong" color="error">
           {getErrorMessage(row.error)}

@@ -11,6 +11,8 @@ export type ReviewOptions = { datum: Datum; localGrid?: LocalGrid; referencePosi
 /** The confirmation list of one scan, and what it was read from. */
 export type Review = {
   options: ReviewOptions;
+  /** The age of the fix behind `options.referencePosition` when the review adopted it. */
+  referenceAgeMs: number | null;
   captures: RecognizedLine[][];
   rows: ScanRow[];
   /** The datum that the page names. */
@@ -19,8 +21,10 @@ export type Review = {
   isDatumChosen: boolean;
 };
 
+type ReviewUpdate = { isFinal: boolean; referencePosition?: Position; referenceAgeMs?: number | null };
+
 export function createReview(options: ReviewOptions): Review {
-  return { options, captures: [], rows: [], isDatumChosen: false };
+  return { options, referenceAgeMs: null, captures: [], rows: [], isDatumChosen: false };
 }
 
 /**
@@ -31,7 +35,7 @@ export function createReview(options: ReviewOptions): Review {
 export function updateReview(
   review: Review,
   captures: RecognizedLine[][],
-  { isFinal, referencePosition }: { isFinal: boolean; referencePosition?: Position },
+  { isFinal, referencePosition, referenceAgeMs = null }: ReviewUpdate,
 ): Review {
   const options = { ...review.options, referencePosition: review.options.referencePosition ?? referencePosition };
   const analysis = analyzeCaptures(captures, options);
@@ -40,6 +44,7 @@ export function updateReview(
   return {
     ...review,
     options,
+    referenceAgeMs: review.options.referencePosition ? review.referenceAgeMs : referenceAgeMs,
     captures,
     rows: isPreselected ? setRowsSelected(rows, [rows[0].id], true) : rows,
     pageDatumName: analysis.datumName ?? review.pageDatumName,
