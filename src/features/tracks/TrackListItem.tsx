@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { joinCaption } from '../../i18n/coordinateNames';
+import { ignoreError } from '../../lib/concurrency/ignoreError';
 import type { Position } from '../../lib/geodesy';
 import { buildTrackLines } from '../../lib/tracks/outline';
 import type { Track } from '../../lib/tracks/types';
+import { getFormatLocale } from '../../lib/units/number';
 import { useStores } from '../../store/StoresContext';
 import { spacing } from '../../theme';
 import { ListRow, Text } from '../../ui';
@@ -23,10 +25,7 @@ function TrackThumbnail({ track }: { track: Track }): ReactElement {
     tracks
       .getState()
       .readThinnedOutline(track, THUMBNAIL_VERTEX_COUNT)
-      .then(
-        (outline) => setLines(buildTrackLines(outline).segments),
-        () => undefined,
-      );
+      .then((outline) => setLines(buildTrackLines(outline).segments), ignoreError);
   }, [tracks, track]);
   return <PathThumbnail lines={lines} />;
 }
@@ -40,7 +39,7 @@ export function TrackListItem({ track }: { track: Track }): ReactElement {
     track.durationMs > 0 && formatDuration(track.durationMs).text,
   );
   const climb = t('climbValue', { climb: formatAltitude(track.climbM).text });
-  const date = new Date(track.startedAt).toLocaleDateString(i18n.language, {
+  const date = new Date(track.startedAt).toLocaleDateString(getFormatLocale(i18n.language), {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
