@@ -34,6 +34,10 @@ async function chooseOption(row: RegExp, option: RegExp) {
   fireEvent.press(await screen.findByRole('radio', { name: option }));
 }
 
+// Real timers would dismiss a snackbar on a slow machine, and update the list outside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('import and export', () => {
   it('acceptance check 10: five waypoints exported as GPX and deleted are restored by importing the file', async () => {
     const { stores, services } = await renderApp({
