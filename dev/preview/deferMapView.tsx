@@ -26,6 +26,8 @@ export function deferMapView({ MapView, ...service }: MapViewService): MapViewSe
     const mapRef = useRef<MapViewHandle>(null);
     const cameraRef = useRef(initialCamera);
     const [shownMap, setShownMap] = useState<ShownMap | null>(null);
+    // A map below the fold is not created until it is scrolled to, so tests must not wait for it.
+    const [isOutOfView, setIsOutOfView] = useState(false);
     const isAllowed = useStore(areMapsAllowed);
     const isPending = shownMap?.baseStyle !== baseStyle;
 
@@ -40,14 +42,16 @@ export function deferMapView({ MapView, ...service }: MapViewService): MapViewSe
     useEffect(() => {
       if (!isAllowed || !isPending || !containerRef.current) return;
       const observer = new IntersectionObserver((entries) => {
-        if (entries.at(-1)?.isIntersecting) setShownMap({ baseStyle, initialCamera: cameraRef.current });
+        const isInView = entries.at(-1)?.isIntersecting;
+        setIsOutOfView(!isInView);
+        if (isInView) setShownMap({ baseStyle, initialCamera: cameraRef.current });
       });
       observer.observe(containerRef.current);
       return () => observer.disconnect();
     }, [isAllowed, isPending, baseStyle]);
 
     return (
-      <div ref={containerRef} data-map-pending={isPending} style={{ position: 'absolute', inset: 0 }}>
+      <div ref={containerRef} data-map-pending={isPending && !isOutOfView} style={{ position: 'absolute', inset: 0 }}>
         {shownMap && <MapView {...props} {...shownMap} ref={mapRef} />}
       </div>
     );
