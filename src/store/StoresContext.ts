@@ -17,7 +17,9 @@ export function useAppStore<Name extends keyof Stores, Value>(
   name: Name,
   select: (state: ExtractState<Stores[Name]>) => Value,
 ): Value {
-  return useStore(useStores()[name] as unknown as StoreApi<ExtractState<Stores[Name]>>, select);
+  type Store = StoreApi<ExtractState<Stores[Name]>>;
+  // TypeScript cannot relate the indexed store to its own state type while `Name` is generic.
+  return useStore<Store, Value>(useStores()[name] as unknown as Store, select);
 }
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
