@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_QR_WAYPOINT_COUNT } from '../../lib/qr/waypointPayload';
 import type { Waypoint } from '../../lib/waypoints';
-import type { SheetAction } from '../../ui';
+import type { Action, SheetAction } from '../../ui';
 import { WaypointPickerSheet } from '../waypoints/WaypointPickerSheet';
 
 /** Returns a function that builds the action that shows the code of `waypoints`. */
-export function useShowQrAction(): (waypoints: readonly Waypoint[]) => SheetAction {
+export function useShowQrAction(): (waypoints: readonly Waypoint[]) => Required<Action> {
   const { t } = useTranslation('qr');
   const navigation = useNavigation();
   return (waypoints) => ({
