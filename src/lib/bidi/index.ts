@@ -15,9 +15,9 @@ export function isolateLeftToRight(text: string): string {
   return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }
 
-/** Gives `text` the direction of its first letter, or left to right when it has none. */
+/** Gives each line of `text` the direction of its first letter, or left to right when it has none. */
 export function isolateText(text: string): string {
-  return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+  return text.replace(/.+/g, (line) => FIRST_STRONG_ISOLATE + line + POP_DIRECTIONAL_ISOLATE);
 }
 
 /** Lays out `items` from right to left. Each item keeps its own direction and exchanges no digits with its neighbours. */
