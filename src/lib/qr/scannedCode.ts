@@ -16,6 +16,8 @@ export type ScannedCode =
 /** Android's form of a labelled position: `geo:0,0?q=51.88,-3.43(Label)`. */
 const GEO_LINK_LABEL = /^geo:[^(]*\((.+)\)/i;
 
+const NO_COORDINATE_ERRORS: ParseError['code'][] = ['noCoordinates', 'linkWithoutCoordinates'];
+
 function findGeoLinkLabel(text: string): string | undefined {
   try {
     return nameSchema.safeParse(GEO_LINK_LABEL.exec(decodeURIComponent(text.replaceAll('+', ' ')))?.[1]).data;
@@ -43,6 +45,6 @@ export function readScannedCode(rawText: string, referencePosition?: Position): 
   if (/^[[{]/.test(text)) return readJsonCode(text);
   const { matches, error } = parseCoordinates(text, { referencePosition });
   if (matches.length > 0) return { kind: 'coordinate', text, name: findGeoLinkLabel(text) };
-  if (error && error.code !== 'noCoordinates') return { kind: 'invalidCoordinate', error };
+  if (error && !NO_COORDINATE_ERRORS.includes(error.code)) return { kind: 'invalidCoordinate', error };
   return { kind: 'refused', error: 'noPosition' };
 }
