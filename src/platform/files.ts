@@ -15,6 +15,10 @@ async function writeAtomically(uri: string, content: Uint8Array | string): Promi
   createParentDirectory(temporaryFile);
   try {
     temporaryFile.write(content);
+    // Android ignores the byte count of its single write call, which is short when the disk fills up.
+    if (typeof content !== 'string' && temporaryFile.size !== content.length) {
+      throw new Error(`Wrote ${temporaryFile.size} of ${content.length} bytes to ${uri}`);
+    }
     temporaryFile.moveSync(new File(uri), { overwrite: true });
   } catch (error) {
     deleteIfPresent(new File(`${uri}.partial`));
@@ -32,6 +36,16 @@ async function readRange(uri: string, offset: number, length: number): Promise<U
   }
 }
 
+/** On a full iOS disk, `File.write` with `append` raises an Objective-C exception, whereas a handle throws an error. */
+async function appendText(uri: string, text: string): Promise<void> {
+  const handle = new File(uri).open(FileMode.Append);
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
+}
+
 export function createFilesService(): FilesService {
   return {
     getDataUri: (relativePath) => Paths.join(Paths.document, relativePath),
@@ -42,7 +56,7 @@ export function createFilesService(): FilesService {
     },
     readBytes: (uri) => new File(uri).bytes(),
     readRange,
-    append: async (uri, text) => new File(uri).write(text, { append: true }),
+    append: appendText,
     write: writeAtomically,
     copy: async (sourceUri, destinationUri) => {
       const destination = new File(destinationUri);

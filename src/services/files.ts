@@ -14,7 +14,7 @@ export type FilesService = {
   readRange: (uri: string, offset: number, length: number) => Promise<Uint8Array>;
   /** Appends UTF-8 text to an existing file. */
   append: (uri: string, text: string) => Promise<void>;
-  /** Creates or replaces a file atomically, with its parent directories. A string is written as UTF-8. */
+  /** Creates or replaces a file, with its parent directories, and never leaves it partly written. Text is UTF-8. */
   write: (uri: string, content: Uint8Array | string) => Promise<void>;
   /** Creates the parent directories of `destinationUri` and replaces an existing file. */
   copy: (sourceUri: string, destinationUri: string) => Promise<void>;
