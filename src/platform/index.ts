@@ -53,7 +53,7 @@ export function createPlatformServices(): Services {
     location: createLocationService(),
     orientation: createOrientationService(),
     tileSource: createTileSource({ appVersion: system.appVersion }),
-    documents: createDocumentsService(),
+    documents: createDocumentsService(files),
     backgroundLocation: createBackgroundLocationService(),
     notifications: createNotificationService(),
     speech: createSpeechService(),
