@@ -21,7 +21,9 @@ function setAppearance(barsStyle: SystemBarsStyle, backgroundColor: string): voi
   StatusBar.setHidden(isHidden);
   if (Platform.OS === 'android') {
     NavigationBar.setStyle(contentStyle);
-    NavigationBar.setHidden(isHidden);
+    // The library skips a repeated value, but a new activity in a running process starts with the bar visible.
+    NavigationBar.setHidden(false);
+    if (isHidden) NavigationBar.setHidden(true);
   }
   setBackgroundColorAsync(backgroundColor).catch(ignoreError);
 }
