@@ -19,11 +19,27 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     privacyManifests: {
       NSPrivacyTracking: false,
-      // The app's own defaults, and those that it shares with its widgets. CocoaPods adds each library's entries.
+      // expo-sqlite and expo-document-picker have no manifest of their own, so the app declares each category in use.
       NSPrivacyAccessedAPITypes: [
         {
+          // The app's own defaults, and those that it shares with its widgets.
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
           NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+        {
+          // The metadata of the app's own files, and of those that the user picks.
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
+          NSPrivacyAccessedAPITypeReasons: ['C617.1', '3B52.1'],
+        },
+        {
+          // Free space is checked before a download or a restore, and shown with the offline maps.
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
+          NSPrivacyAccessedAPITypeReasons: ['E174.1', '85F4.1'],
+        },
+        {
+          // React Native measures elapsed time.
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
+          NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
         },
       ],
     },

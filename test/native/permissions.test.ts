@@ -78,4 +78,16 @@ describe('iOS privacy manifest', () => {
       NSPrivacyCollectedDataTypes: [],
     });
   });
+
+  it.each([
+    ['FileTimestamp', ['C617.1', '3B52.1']],
+    ['DiskSpace', ['E174.1', '85F4.1']],
+    ['SystemBootTime', ['35F9.1']],
+  ])('declares the reasons for using the %s APIs', async (category, reasons) => {
+    const manifest = (await getNativeProject()).readPlist('ios/Romer/PrivacyInfo.xcprivacy');
+    expect(manifest.NSPrivacyAccessedAPITypes).toContainEqual({
+      NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+      NSPrivacyAccessedAPITypeReasons: reasons,
+    });
+  });
 });
