@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { hasArabicLetters } from '../lib/bidi';
 import { createStyles, leftToRight, spacing } from '../theme';
 import { Card } from './Card';
+import { isForeignText } from './direction';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -13,7 +13,7 @@ export function Readout({ label, value, unit, caption, accessibilityLabel }: Rea
   const styles = useStyles();
   const spokenText = [label, value, unit, caption].filter(Boolean).join(' ');
   // A north letter follows its bearing on the right in every language.
-  const directionStyle = hasArabicLetters(unit ?? '') ? undefined : leftToRight;
+  const directionStyle = unit && isForeignText(unit) ? leftToRight : undefined;
   return (
     <Card isPadded={false} accessibilityLabel={accessibilityLabel ?? spokenText} style={styles.tile}>
       <Text variant="label">{label}</Text>

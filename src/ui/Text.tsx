@@ -2,7 +2,6 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
-import { hasArabicLetters, isolateText } from '../lib/bidi';
 import {
   isMonospaceVariant,
   MAX_FONT_SCALES,
@@ -11,7 +10,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../theme';
-import { getCoordinateDirectionStyle, isRightToLeft } from './direction';
+import { getCoordinateDirectionStyle, isForeignText, isolateLines, isRightToLeft } from './direction';
 import { MaxFontScaleContext } from './TextScaleLimit';
 
 export type TextProps = NativeTextProps & {
@@ -30,16 +29,11 @@ function getDirectionStyle(variant: TextVariant, align: TextProps['align']): Tex
   return style;
 }
 
-/** A right-to-left paragraph would reorder the figures and punctuation of a name, a grid or a file name. */
-function isolateForeignText(children: ReactNode): ReactNode {
-  const isForeignText = typeof children === 'string' && isRightToLeft() && !hasArabicLetters(children);
-  return isForeignText ? isolateText(children) : children;
-}
-
 export function Text({ variant = 'body', color, align, style, children, ...textProps }: TextProps): ReactElement {
   const { colors } = useAppTheme();
   const maxFontScale = useContext(MaxFontScaleContext);
   const colorName = color ?? (variant === 'label' ? 'textSecondary' : 'text');
+  const needsIsolation = typeof children === 'string' && !isMonospaceVariant(variant) && isForeignText(children);
   return (
     <PaperText
       maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant] ?? Infinity, maxFontScale)}
@@ -51,7 +45,7 @@ export function Text({ variant = 'body', color, align, style, children, ...textP
       ]}
       {...textProps}
     >
-      {isMonospaceVariant(variant) ? children : isolateForeignText(children)}
+      {needsIsolation ? isolateLines(children) : children}
     </PaperText>
   );
 }

@@ -15,12 +15,9 @@ export function isolateLeftToRight(text: string): string {
   return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }
 
-/** Gives each line of `text` the direction of its first letter, or left to right when it has none. */
-export function isolateText(text: string): string {
-  return text.replace(/.+/g, (line) => FIRST_STRONG_ISOLATE + line + POP_DIRECTIONAL_ISOLATE);
-}
-
 /** Lays out `items` from right to left. Each item keeps its own direction and exchanges no digits with its neighbours. */
 export function joinRightToLeft(items: readonly string[], separator: string): string {
-  return RIGHT_TO_LEFT_MARK + items.map(isolateText).join(separator);
+  return (
+    RIGHT_TO_LEFT_MARK + items.map((item) => FIRST_STRONG_ISOLATE + item + POP_DIRECTIONAL_ISOLATE).join(separator)
+  );
 }
