@@ -1,6 +1,7 @@
 import type { Datum, LocalGrid, Position } from '../../geodesy/types';
 import { clamp } from '../../math/clamp';
 import type { DecodeResult, PositionFormat, PrecisionDigits } from '../types';
+import type { OrderHeading } from './pairContext';
 import type { CoordinateReading, Interpretation, ParseError } from './types';
 
 /**
@@ -24,6 +25,8 @@ export type ReaderContext = {
   localGrid?: LocalGrid;
   /** The positions that complete a partial grid, best first. */
   origins: Position[];
+  /** The headings of `text`, cached on first use. */
+  orderHeadings?: OrderHeading[];
 };
 
 /** Reads one notation at exactly `start`. */

@@ -7,7 +7,7 @@ import type { Candidate, Reader, ReaderContext } from './candidate';
 import { readGeoref, readMaidenhead } from './graticuleReaders';
 import { HEMISPHERE_WORDS } from './hemispheres';
 import { ANGLE_FORMATS, getLabelledFormats, isAnnounced } from './labels';
-import { readLatitudeLongitude } from './latitudeLongitudeReader';
+import { readLatitudeLongitude, readQuadrantAndPair } from './latitudeLongitudeReader';
 import { LINK_OPENING, readLink } from './linkReader';
 import { METRIC_AXIS_WORD } from './metricPair';
 import { readMgrs, readMgrsWithFiveAsBand, readPolarMgrs } from './mgrsReader';
@@ -39,6 +39,7 @@ const NOTATIONS: Notation[] = [
   { read: readBareGrid, formats: ['mgrs', 'usng'], openings: ['number'] },
   { read: readMetricGrid, formats: ['utm', 'local', 'bng'], openings: ['number', 'keyword'] },
   { read: readLatitudeLongitude, formats: ANGLE_FORMATS, openings: ['number', 'keyword'] },
+  { read: readQuadrantAndPair, formats: ANGLE_FORMATS, openings: ['letters'] },
 ];
 
 function listNotations(...openings: Opening[]): Notation[] {

@@ -7,7 +7,7 @@ import { judgePair, readAnglePair, type AnglePair } from './anglePair';
 import { addInterpretation, createCandidate, createRefusal, getPrecisionDigits } from './candidate';
 import type { Attempt, Candidate, ReaderContext } from './candidate';
 import { getCertainDirection, isLatitudeDirection, listDirectionPairs, type Direction } from './hemispheres';
-import { findForeignLetterEnd, getOrderHint, readQuadrant } from './pairContext';
+import { findForeignLetterEnd, getOrderHint, readLeadingQuadrant, readQuadrant } from './pairContext';
 import { isNearAny } from './proximity';
 
 type DirectedAngle = { angle: Angle; direction: Direction };
@@ -93,15 +93,27 @@ function listHemisphereAttempts(pair: AnglePair, context: ReaderContext): Attemp
 
 /** An unlabelled pair has its latitude first; the other order is offered where its context or position suggests it. */
 function listSignedAttempts(pair: AnglePair, context: ReaderContext, start: number): Attempt[] {
-  const hint = getOrderHint(context.text, start, pair.second.end);
+  const hint = getOrderHint(context, start, pair.second.end);
   if (hint === 'longitudeFirst') return listAttempts(pair, ['E', 'N'], context);
 
   const isNear = ({ result }: Attempt): boolean => !!result.position && isNearAny(result.position, context.origins);
   const attempts = listAttempts(pair, ['N', 'E'], context);
   if (hint === 'none' && (context.origins.length === 0 || attempts.some(isNear))) return attempts;
   const swappedAttempts = addInterpretation(listAttempts(pair, ['E', 'N'], context), 'longitudeFirst');
-  if (hint === 'xFirst') return [...swappedAttempts, ...attempts];
+  if (hint === 'xFirst' || hint === 'earlierHeading') return [...swappedAttempts, ...attempts];
   return [...attempts, ...(hint === 'array' ? swappedAttempts : swappedAttempts.filter(isNear))];
+}
+
+/** The readings with `directions` as the hemispheres, without those whose text is in `others`. */
+function listQuadrantAttempts(
+  pair: AnglePair,
+  directions: Direction[],
+  others: { text: string }[],
+  context: ReaderContext,
+): Attempt[] {
+  const attempts = listAttempts(pair, directions, context);
+  const newAttempts = attempts.filter(({ text }) => !others.some((other) => other.text === text));
+  return addInterpretation(newAttempts, 'hemisphere');
 }
 
 /** Adds the reading of the letters after the pair: "33.8, 70.6 SW" is also 33.8°S 70.6°W. */
@@ -113,10 +125,10 @@ function readTrailingLetters(pair: AnglePair, attempts: Attempt[], context: Read
   const quadrant = readQuadrant(context.text, pair.second.end);
   if (!quadrant) return undefined;
   const directions = pair.first.axis === 'longitude' ? [...quadrant.directions].reverse() : quadrant.directions;
-  const quadrantAttempts = listAttempts(pair, directions, context).filter(
-    ({ text }) => !attempts.some((attempt) => attempt.text === text),
-  );
-  return createCandidate(quadrant.end, evidence, [...addInterpretation(quadrantAttempts, 'hemisphere'), ...attempts]);
+  return createCandidate(quadrant.end, evidence, [
+    ...listQuadrantAttempts(pair, directions, attempts, context),
+    ...attempts,
+  ]);
 }
 
 function getWrittenDirection({ hemisphere, axis }: AngleComponent, fallback: Direction): Direction {
@@ -147,4 +159,21 @@ export function readLatitudeLongitude(context: ReaderContext, start: number): Ca
   const canHaveLetters = undirected.length === 2 && second.sign === 'none';
   const letteredCandidate = canHaveLetters ? readTrailingLetters(pair, attempts, context) : undefined;
   return letteredCandidate ?? createCandidate(second.end, evidence, attempts);
+}
+
+/** Reads an unsigned pair after two letters: "SW 33.8, 70.6" is 33.8°S 70.6°W or 33.8°N 70.6°E. */
+export function readQuadrantAndPair(context: ReaderContext, start: number): Candidate | undefined {
+  const quadrant = readLeadingQuadrant(context.text, start);
+  if (!quadrant) return undefined;
+  const pair = readAnglePair(context.text, quadrant.end);
+  if (!pair || [pair.first, pair.second].some(({ hemisphere, sign }) => hemisphere || sign !== 'none'))
+    return undefined;
+  // Before whole numbers, as in "SW 12 34", the letters are the square of a grid.
+  if (pair.first.angle.decimalCount === 0 && pair.first.angle.style !== 'marks') return undefined;
+  const candidate = readLatitudeLongitude(context, quadrant.end);
+  if (!candidate || candidate.error) return undefined;
+
+  const attempts = listQuadrantAttempts(pair, quadrant.directions, candidate.readings, context);
+  const readings = attempts.length > 0 ? createCandidate(candidate.end, candidate.evidence, attempts).readings : [];
+  return { ...candidate, readings: [...readings, ...candidate.readings] };
 }

@@ -43,3 +43,45 @@ describe('an X,Y heading', () => {
     expect(listReadings('X,Y: 151.2153, -33.8568')).toEqual(['-33.8568, 151.2153']);
   });
 });
+
+describe('two direction letters before a pair of angles', () => {
+  it.each([
+    ['SW 33.8, 70.6', ['-33.8, -70.6', '33.8, 70.6']],
+    ['(S/W) 33.8568, 70.6483', ['-33.8568, -70.6483', '33.8568, 70.6483']],
+    ['SW 33.8568, 70.6483 NE', ['-33.8568, -70.6483', '33.8568, 70.6483']],
+    ['Camp, nw: 38.8895 77.0353', ['38.8895, -77.0353', '38.8895, 77.0353']],
+  ])('offers %s with and without them as hemispheres', (input, expected) => {
+    expect(listReadings(input)).toEqual(expected);
+  });
+
+  it.each([
+    ['NE 47.2692, 11.4041', '47.2692, 11.4041'],
+    ['SW 38.8895, -77.0353', '38.8895, -77.0353'],
+    ['SW 47.2692N 11.4041E', '47.2692°N 11.4041°E'],
+  ])('gives %s one reading', (input, expected) => expect(listReadings(input)).toEqual([expected]));
+
+  it('does not read the partial grid "NW 12 34" as angles', () => {
+    expect(listReadings('NW 12 34')).not.toContain('12, -34');
+  });
+});
+
+describe('a later row under a heading', () => {
+  it.each([
+    'X,Y\n11.3933,47.2683\n11.4041,47.2692',
+    'lon,lat\n11.3933,47.2683\n11.4041,47.2692',
+    'Name;Longitude;Latitude\nHut;11.4041;47.2692',
+  ])('offers the last row of %j in both orders, longitude first', (input) => {
+    expect(listReadings(input).slice(-2)).toEqual(['47.2692, 11.4041', '11.4041, 47.2692']);
+  });
+
+  it('returns to latitude first under a second heading', () => {
+    expect(listReadings('lon,lat\n11.3933,47.2683\nlat,lon\n47.2692,11.4041')).toEqual([
+      '47.2683, 11.3933',
+      '47.2692, 11.4041',
+    ]);
+  });
+
+  it('does not take the MGRS square XY for a heading', () => {
+    expect(listReadings('Square XY is closed.\n47.2692, 11.4041')).toEqual(['47.2692, 11.4041']);
+  });
+});
