@@ -1,5 +1,7 @@
-import { isFollowedBy, selectPhrases, type Phrase, type Sentence } from './phrase';
+import { findNeighbour, isFollowedBy, selectPhrases, type Phrase, type PhraseKind, type Sentence } from './phrase';
 import { hasConcept } from './tokens';
+
+const DIRECTION_KINDS: PhraseKind[] = ['angle', 'number', 'bearing', 'north', 'compassPoint'];
 
 /** In "waypoint point five km" the second noun is a decimal point without its zero. */
 function hasRepeatedNoun(phrases: Phrase[]): boolean {
@@ -24,7 +26,29 @@ function hasNorthAsLabel(phrases: Phrase[]): boolean {
   );
 }
 
+/** "To fifty metres" may be a misheard "two fifty metres". A figure of another length does not combine with a digit. */
+function hasMisheardDigit({ tokens }: Sentence, phrases: Phrase[]): boolean {
+  return selectPhrases(phrases, 'length', 'angle', 'number').some(
+    ({ startIndex }) =>
+      hasConcept(tokens[startIndex - 1], 'digitHomophone') && /^\d\d$/.test(tokens[startIndex].figure?.digits ?? ''),
+  );
+}
+
+/** "Along Cairn" names neither a destination nor an origin. */
+function hasAlongWithoutDirection({ tokens }: Sentence, phrases: Phrase[]): boolean {
+  return selectPhrases(phrases, 'at').some((adposition) => {
+    const noun = findNeighbour(phrases, adposition, 1, ['filler']);
+    return hasConcept(tokens[adposition.startIndex], 'along') && !(noun && DIRECTION_KINDS.includes(noun.kind));
+  });
+}
+
 /** Whether `phrases` gives a word a meaning that its neighbours make doubtful. */
 export function isAmbiguousReading(sentence: Sentence, phrases: Phrase[]): boolean {
-  return hasRepeatedNoun(phrases) || hasBareDecimalPoint(sentence, phrases) || hasNorthAsLabel(phrases);
+  return (
+    hasRepeatedNoun(phrases) ||
+    hasBareDecimalPoint(sentence, phrases) ||
+    hasNorthAsLabel(phrases) ||
+    hasMisheardDigit(sentence, phrases) ||
+    hasAlongWithoutDirection(sentence, phrases)
+  );
 }

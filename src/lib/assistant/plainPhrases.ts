@@ -1,8 +1,11 @@
 import type { Phrase, PhraseContent, Sentence } from './phrase';
 import { hasConcept, type Token } from './tokens';
+import type { Concept } from './vocabulary/types';
 
 const PRECISIONS = [1, 2, 3, 4, 5] as const;
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
+/** These qualify a word and are no phrase by themselves. */
+const MARKER_CONCEPTS: Concept[] = ['decimalPoint', 'digitHomophone', 'along'];
 
 /** Reads "1 200" as one number in the languages that write it so, unless the first part can end a new name. */
 function readGroupedValue({ text, tokens, lexicon }: Sentence, index: number): number | undefined {
@@ -52,7 +55,7 @@ function listCompassPoints(tokens: Token[], startIndex: number): Phrase[] {
 function listTokenMeanings(token: Token): PhraseContent[] {
   if (token.isQuoted) return [{ kind: 'quotation' }];
   const contents: PhraseContent[] = (token.concepts ?? [])
-    .filter((concept) => concept !== 'decimalPoint')
+    .filter((concept) => !MARKER_CONCEPTS.includes(concept))
     .map((concept) => ({ kind: concept === 'and' || concept === 'article' ? 'filler' : concept }));
   // "Grid" is a north wherever it can be one.
   if (token.north) contents.unshift({ kind: 'north', north: token.north });

@@ -80,6 +80,13 @@ describe('safety', () => {
     'drop a point named Cache 100 north',
     'mark for hundred metres north',
     'drop a point to hundred metres north',
+    'drop a point to fifty metres north',
+    'drop a point to 50 m north',
+    'go to fifty metres north',
+    'mark for twenty five metres east',
+    'mark 100 m to seventy degrees',
+    'walk along Cairn',
+    'drop a point 100 m north along Cairn',
     'mark point five km north',
     'drop a point 100 m North Gate',
     'drop a point 100 m from OP North',
@@ -116,6 +123,7 @@ describe('numbers', () => {
 describe('offsets', () => {
   it.each([
     ['mark 100 m at zero eight hundred mils', 'create 100 m 800 mil from me'],
+    ['mark 400 m along a bearing of 60 degrees', 'create 400 m 60 deg from me'],
     ['mark 400 m 060 M', 'create 400 m 60 default magnetic from me'],
     ['mark a point five km north', 'create 5 km 0 deg from me'],
     ['walk 200 m east and drop a pin', 'create 200 m 90 deg from me'],

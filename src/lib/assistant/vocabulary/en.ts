@@ -28,6 +28,7 @@ export const vocabulary: Vocabulary = {
     here: "here, right here, this (spot|place), where (i am|i'm|we are|we're) (|standing), where (i|we) stand",
     to: '(|back) to, (|back) toward(|s), for, until',
     at: 'at, on, in, along',
+    along: 'along',
     from: 'from, between',
     of: 'of',
     named: 'named, called, as, (call|name|label) it, (|with (|the)) name, labelled, labeled',
@@ -35,6 +36,7 @@ export const vocabulary: Vocabulary = {
     decimalPoint: 'point, decimal',
     figures: 'figure(|s), digit(|s)',
     article: 'a, an',
+    digitHomophone: 'to, for',
     negation: `no, not, don't, dont, never, never mind, nevermind, cancel, can't, cannot, won't, shouldn't, didn't, without, avoid,
       forget, abort, disregard, belay, negative`,
     // Speech recognition can write "two hundred" as "to hundred", which must not become 100.

@@ -32,10 +32,14 @@ export type Concept =
   | 'from'
   | 'of'
   | 'named'
+  // An `at` word that can introduce only a direction.
+  | 'along'
   // Parts of numbers. `article` stands for 1 before a unit.
   | 'and'
   | 'decimalPoint'
   | 'article'
+  // A word that speech recognition writes for a digit, as "to" for "two".
+  | 'digitHomophone'
   // As in "six figure grid".
   | 'figures'
   | 'negation'
