@@ -1,5 +1,5 @@
 import { getMemberFileName, MAX_TEAM_FILE_BYTES } from '../../src/lib/team';
-import { resolveStops } from '../../src/lib/routes';
+import { applyStopEdit, resolveStops, reverseStops } from '../../src/lib/routes';
 import { startRuntime } from '../support/startRuntime';
 import { captureOwnFile, POSITION, startTeam, syncInOrder, TEAM, type Device } from '../support/teams';
 
@@ -139,6 +139,25 @@ describe('deletion', () => {
     await stores.teams.getState().restoreWaypoints(TEAM.id, [shelterId]);
     const restoredStops = resolveStops(stores.routes.getState().routes[0], stores.waypoints.getState().waypointsById);
     expect(restoredStops.map(({ waypoint }) => waypoint.name)).toEqual(['Start', 'Shelter', 'End']);
+  });
+
+  it('can be restored into a route that was edited before a restart', async () => {
+    const [alex, sam] = await startSharing();
+    const drafts = ['Start', 'Ford', 'End'].map((name) => ({ name, position: POSITION }));
+    const [start, ford, end] = await sam.getWaypoints().createWaypoints(drafts);
+    const shelterId = sam.findWaypoint('Shelter').id;
+    const storedStops = [start.id, shelterId, ford.id, end.id].map((waypointId) => ({ waypointId, shape: null }));
+    const route = await sam.stores.routes.getState().saveRoute({ name: 'Sweep', stops: storedStops });
+    await deleteWaypoint(alex, 'Shelter');
+    await syncInOrder(alex, sam);
+    const initialStops = resolveStops(route, sam.getWaypoints().waypointsById);
+    const stops = applyStopEdit({ storedStops, initialStops, editedStops: reverseStops(initialStops) });
+    await sam.stores.routes.getState().saveRoute({ ...route, stops });
+
+    const { stores } = await startRuntime({ services: sam.services });
+    await stores.teams.getState().restoreWaypoints(TEAM.id, [shelterId]);
+    const restoredStops = resolveStops(stores.routes.getState().routes[0], stores.waypoints.getState().waypointsById);
+    expect(restoredStops.map(({ waypoint }) => waypoint.name)).toEqual(['End', 'Ford', 'Shelter', 'Start']);
   });
 
   it('is reversed for the whole team by a restore', async () => {

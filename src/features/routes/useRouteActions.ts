@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MIN_STOP_COUNT, reverseStops, toRouteStops, type ResolvedStop, type Route } from '../../lib/routes';
+import { applyStopEdit, MIN_STOP_COUNT, reverseStops, type ResolvedStop, type Route } from '../../lib/routes';
 import { useStores } from '../../store/StoresContext';
 import { useSnackbar, type SheetAction } from '../../ui';
 import { useExportAction } from '../interchange/useExportAction';
@@ -29,7 +29,8 @@ export function useRouteActions(route: Route, stops: readonly ResolvedStop[]): R
   }
 
   async function handleReverse(): Promise<void> {
-    const isSaved = await reportWrite(saveRoute({ ...route, stops: toRouteStops(reverseStops(stops)) }));
+    const edit = { storedStops: route.stops, initialStops: stops, editedStops: reverseStops(stops) };
+    const isSaved = await reportWrite(saveRoute({ ...route, stops: applyStopEdit(edit) }));
     if (isSaved) showSnackbar({ message: t('reversed'), onUndo: restoreRoute });
   }
 

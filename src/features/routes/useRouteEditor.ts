@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MIN_STOP_COUNT, toRouteStops, type Route } from '../../lib/routes';
+import { applyStopEdit, MIN_STOP_COUNT, toRouteStops, type Route, type RouteStop } from '../../lib/routes';
 import { findNameError, getNextWaypointName } from '../../lib/waypoints';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useServices } from '../../services/ServicesContext';
@@ -33,9 +33,14 @@ export function useRouteEditor(route: Route | undefined, waypointIds: readonly s
   const [name, setName] = useState(initialName);
   const [status, setStatus] = useState<'editing' | 'refused' | 'saving'>('editing');
   const nameError = useNameError(name, status === 'refused');
-  const { stops, areStopsEdited } = stopList;
+  const { stops, initialStops, areStopsEdited } = stopList;
   const isSaving = status === 'saving';
   const { closeScreen } = useLeaveGuard({ isEdited: areStopsEdited || name !== initialName, isSaving });
+
+  function buildRouteStops(): RouteStop[] {
+    if (!route) return toRouteStops(stops);
+    return areStopsEdited ? applyStopEdit({ storedStops: route.stops, initialStops, editedStops: stops }) : route.stops;
+  }
 
   async function saveRoute(): Promise<void> {
     if (findNameError(name) !== null || stops.length < MIN_STOP_COUNT) {
@@ -44,8 +49,7 @@ export function useRouteEditor(route: Route | undefined, waypointIds: readonly s
       return;
     }
     setStatus('saving');
-    // Unedited stops are kept as stored, with those of deleted waypoints that may yet be restored.
-    const draft = { ...route, name, stops: route && !areStopsEdited ? route.stops : toRouteStops(stops) };
+    const draft = { ...route, name, stops: buildRouteStops() };
     const newWaypoints = new Set(stops.filter((stop) => stop.isNew).map((stop) => stop.waypoint));
     try {
       const { id: routeId } = await routes.getState().saveRoute(draft, [...newWaypoints]);

@@ -18,6 +18,7 @@ export type EditorStop = ResolvedStop & { key: string; isNew: boolean };
 
 export type StopList = {
   stops: EditorStop[];
+  initialStops: EditorStop[];
   areStopsEdited: boolean;
   /** Keeps its identity between renders. */
   addWaypoints: (waypoints: readonly Waypoint[]) => void;
@@ -69,6 +70,7 @@ export function useStopList(storedStops: RouteStop[]): StopList {
 
   return {
     stops,
+    initialStops,
     areStopsEdited:
       stops.length !== initialStops.length || stops.some((stop, index) => stop.key !== initialStops[index].key),
     addWaypoints,

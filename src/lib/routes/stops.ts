@@ -10,9 +10,9 @@ export type RoutePoint = { position: Position; waypointId?: string };
 
 /** Skips the stops of deleted waypoints. */
 export function resolveStops(route: Pick<Route, 'stops'>, waypointsById: WaypointsById): ResolvedStop[] {
-  return route.stops.flatMap(({ waypointId, shape }) => {
+  return route.stops.flatMap(({ waypointId, shape }, storedIndex) => {
     const waypoint = waypointsById.get(waypointId);
-    return waypoint ? { waypoint, shape } : [];
+    return waypoint ? { waypoint, shape, storedIndex } : [];
   });
 }
 
@@ -46,15 +46,16 @@ export function listVertices(stops: readonly ResolvedStop[]): { position: Positi
   ]);
 }
 
+/** `fromWaypointId` is the start of the reversed leg. */
+export function reverseShape({ positions }: LegShape, fromWaypointId: string): LegShape {
+  return { fromWaypointId, positions: [...positions].reverse() };
+}
+
 export function reverseStops<Stop extends ResolvedStop>(stops: readonly Stop[]): Stop[] {
   return stops
     .map((stop, index) => {
       const nextShape = getLegShape(stops, index + 1);
-      const shape = nextShape && {
-        fromWaypointId: stops[index + 1].waypoint.id,
-        positions: [...nextShape.positions].reverse(),
-      };
-      return { ...stop, shape };
+      return { ...stop, shape: nextShape && reverseShape(nextShape, stops[index + 1].waypoint.id) };
     })
     .reverse();
 }
@@ -76,6 +77,13 @@ export function buildStops(points: readonly RoutePoint[]): RouteStop[] {
     positions = [];
   }
   return stops;
+}
+
+export function hasSameStopOrder(first: Pick<Route, 'stops'>, second: Pick<Route, 'stops'>): boolean {
+  return (
+    first.stops.length === second.stops.length &&
+    first.stops.every(({ waypointId }, index) => waypointId === second.stops[index].waypointId)
+  );
 }
 
 /** The routes that used one of `deletedIds` and have fewer than two stops in `waypointsById`. */

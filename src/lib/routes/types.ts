@@ -20,8 +20,8 @@ export type Route = {
   createdAt: number;
 };
 
-/** A stop whose waypoint exists. */
-export type ResolvedStop = { waypoint: Waypoint; shape: LegShape | null };
+/** A stop whose waypoint exists. `storedIndex` is its index in `Route.stops`; a stop added by an edit has none. */
+export type ResolvedStop = { waypoint: Waypoint; shape: LegShape | null; storedIndex?: number };
 
 /** `path` runs from the position of `from` to that of `to`, through the shape if the leg has one. */
 export type Leg = { from: Waypoint; to: Waypoint; path: Position[] };
