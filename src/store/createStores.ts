@@ -62,7 +62,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
   const map = createMapStore(dependencies);
   const routes = createRouteStore({ ...dependencies, waypoints });
   const regions = createRegionStore({ ...dependencies, map, settings });
-  const guidance = createGuidanceStore({ ...dependencies, locationStore: location, waypoints });
+  const guidance = createGuidanceStore({ ...dependencies, locationStore: location, waypoints, routes });
   const tracks = createTrackStore({ ...dependencies, locationStore: location });
   const background = createBackgroundStore({
     ...dependencies,

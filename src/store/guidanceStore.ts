@@ -13,9 +13,11 @@ import type {
   GuidanceReading,
 } from '../lib/guidance/types';
 import { getFixAgeMs, STALE_FIX_AGE_MS } from '../lib/location/locationStatus';
+import { hasSameStopOrder } from '../lib/routes';
 import type { StoreDependencies } from './dependencies';
 import type { LocationStore } from './locationStore';
 import { createTaskQueue } from '../lib/concurrency/taskQueue';
+import type { RouteState, RouteStore } from './routeStore';
 import type { WaypointStore } from './waypointStore';
 
 export type GuidanceState = {
@@ -40,6 +42,7 @@ export type GuidanceStore = StoreApi<GuidanceState>;
 type Dependencies = Pick<StoreDependencies, 'database' | 'clock'> & {
   locationStore: LocationStore;
   waypoints: WaypointStore;
+  routes: RouteStore;
 };
 
 const NO_GUIDANCE = { plan: null, progress: createProgress(0, null), reading: null, alert: null };
@@ -63,7 +66,13 @@ function isWriteDue(stored: GuidanceProgress, progress: GuidanceProgress): boole
   );
 }
 
-export function createGuidanceStore({ database, clock, locationStore, waypoints }: Dependencies): GuidanceStore {
+export function createGuidanceStore({
+  database,
+  clock,
+  locationStore,
+  waypoints,
+  routes,
+}: Dependencies): GuidanceStore {
   return createStore<GuidanceState>((set, get) => {
     const enqueueTask = createTaskQueue();
     let storedProgress = NO_GUIDANCE.progress;
@@ -130,7 +139,20 @@ export function createGuidanceStore({ database, clock, locationStore, waypoints 
       set(NO_GUIDANCE);
     }
 
+    /** The plan would lead along the old order, and the progress does not tell which point of the new one is next. */
+    function stopAfterRouteEdit(current: RouteState, previous: RouteState): void {
+      const { plan } = get();
+      if (plan?.kind !== 'route') return;
+      const [route, previousRoute] = [current, previous].map((state) =>
+        state.routes.find(({ id }) => id === plan.sourceId),
+      );
+      if (!route || !previousRoute || hasSameStopOrder(route, previousRoute)) return;
+      set(NO_GUIDANCE);
+      enqueueTask(stop).catch(ignoreError);
+    }
+
     waypoints.subscribe(followWaypointEdits);
+    routes.subscribe(stopAfterRouteEdit);
     locationStore.subscribe(({ fix }, previous) => {
       const { plan, progress } = get();
       if (plan !== null && fix !== previous.fix) followFix(plan, progress);

@@ -5,6 +5,7 @@ import { createFix } from '../fakes/location';
 import { walkInBackground } from '../support/backgroundWalk';
 import { WALK_START } from '../support/simulatedWalk';
 import { startRuntime } from '../support/startRuntime';
+import { createTestWaypoint } from '../support/waypoints';
 
 const goNorth = (distanceM: number) => computeDestination(WALK_START, 0, distanceM);
 
@@ -73,4 +74,44 @@ it('does not report leaving the route on the way to a point that the user skippe
   await stores.guidance.getState().selectPoint(2);
   await walkInBackground(services, [{ restS: 60 }]);
   expect(stores.guidance.getState().progress.isOffRoute).toBe(false);
+});
+
+describe('along a stored route', () => {
+  async function startStoredRoute() {
+    const runtime = await startRuntime();
+    const points = [100, 500].map((distanceM) =>
+      createTestWaypoint(`${distanceM} m`, { position: goNorth(distanceM) }),
+    );
+    const stops = points.map(({ id }) => ({ waypointId: id, shape: null }));
+    const { saveRoute, deleteRoute } = runtime.stores.routes.getState();
+    const route = await saveRoute({ name: 'Ridge', stops }, points);
+    await runtime.stores.guidance.getState().start(createRoutePlan({ ...route, points }));
+    return { ...runtime, route, reversedStops: [...stops].reverse(), saveRoute, deleteRoute };
+  }
+
+  it('stops when the route is reordered', async () => {
+    const { stores, route, reversedStops, saveRoute } = await startStoredRoute();
+    await saveRoute({ ...route, stops: reversedStops });
+    expect(stores.guidance.getState().plan).toBeNull();
+  });
+
+  it('does not resume the old order after a restart', async () => {
+    const { services, stores, route, reversedStops, saveRoute } = await startStoredRoute();
+    await saveRoute({ ...route, stops: reversedStops });
+    await stores.guidance.getState().waitForWrites();
+    const restarted = await startRuntime({ services: { databaseFile: services.databaseFile } });
+    expect(restarted.stores.guidance.getState().plan).toBeNull();
+  });
+
+  it('continues when the route is renamed', async () => {
+    const { stores, route, saveRoute } = await startStoredRoute();
+    await saveRoute({ ...route, name: 'Valley' });
+    expect(stores.guidance.getState().plan?.sourceId).toBe(route.id);
+  });
+
+  it('continues when the route is deleted', async () => {
+    const { stores, route, deleteRoute } = await startStoredRoute();
+    await deleteRoute(route.id);
+    expect(stores.guidance.getState().plan?.sourceId).toBe(route.id);
+  });
 });
