@@ -124,6 +124,17 @@ describe('editor', () => {
     expect(getStoredStopNames(runtime)).toEqual(['Aid post', 'Summit', 'CP 1']);
   });
 
+  it('keeps the stop of a deleted waypoint for its restoration', async () => {
+    const runtime = await openRoute();
+    const { deleteWaypoints, restoreWaypoints } = runtime.stores.waypoints.getState();
+    await act(() => deleteWaypoints(['CP 1']));
+    await pressButton('Edit');
+    await pressButton('Reverse');
+    await pressButton('Save');
+    await act(() => restoreWaypoints(['CP 1']));
+    expect(getStoredStopNames(runtime)).toEqual(['Summit', 'CP 1', 'Aid post']);
+  });
+
   it('reverses the route', async () => {
     const runtime = await openEditor();
     await pressButton('Reverse');
