@@ -126,3 +126,9 @@ button {
 [role='dialog'] > div {
   overflow: clip !important;
 }
+
+/* React Native for Web ignores selectionColor, and the browser's own highlight is white on blue. */
+::selection {
+  color: currentcolor;
+  background-color: color-mix(in srgb, currentcolor 35%, transparent);
+}
