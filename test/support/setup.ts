@@ -1,7 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
-// A screen's modules are transformed on first use, which can take seconds with a cold cache.
-configure({ asyncUtilTimeout: process.env.CI ? 120_000 : 20_000 });
+// A screen's modules are transformed on first use, which can take a minute with a cold cache.
+configure({ asyncUtilTimeout: 120_000 });
 
 jest.mock(
   'react-native-safe-area-context',
