@@ -77,7 +77,7 @@ test('a new user imports a CalTopo file, downloads its area, marks a find offlin
   await test.step('hand it on by team sync', async () => {
     for (const name of ['More', /^Team/, 'Create team']) await app.tap(name);
     await app.fill('Team name', 'Search team B');
-    await app.fill('Your name or call sign', 'Sam');
+    await app.fill('Your name or call sign', 'Sierra');
     for (const name of ['Create team', 'Choose cloud folder', 'Share waypoints', 'Choose waypoints', /^Red jacket/]) {
       await app.tap(name);
     }

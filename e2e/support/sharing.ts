@@ -14,7 +14,7 @@ export async function openSampleTeam(app: AppDriver, options: TeamOptions = {}):
   const teamId = await app.evaluate(
     async (romer, sample) => {
       const teams = romer.runtime.stores.teams.getState();
-      const { id } = await teams.createTeam('Search team B', 'Sam Price');
+      const { id } = await teams.createTeam('Search team B', 'Sierra 2');
       await teams.shareWaypoints(id, sample.waypointIds);
       if (sample.hasDirectory) await teams.setDirectory(id, await romer.services.directories.pickDirectory());
       for (const action of sample.teammateActions) {

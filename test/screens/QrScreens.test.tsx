@@ -118,8 +118,8 @@ describe('scanning a code', () => {
 
   it('joins the team of an invitation', async () => {
     await scanCode(readSharingFixture('invitation-v1'));
-    fireEvent.changeText(screen.getByLabelText('Your name or call sign'), 'Sam');
+    fireEvent.changeText(screen.getByLabelText('Your name or call sign'), 'Sierra');
     await pressButton('Join team');
-    expect(await screen.findByText('Sam (you)')).toBeVisible();
+    expect(await screen.findByText('Sierra (you)')).toBeVisible();
   });
 });

@@ -15,7 +15,7 @@ async function openDocument({ files, documents }: FakeServices, text: string) {
 }
 
 async function joinAsSam() {
-  fireEvent.changeText(await screen.findByLabelText('Your name or call sign'), 'Sam');
+  fireEvent.changeText(await screen.findByLabelText('Your name or call sign'), 'Sierra');
   await pressButton('Join team');
 }
 
@@ -34,22 +34,24 @@ it('creates a team and sends its invitation through the share sheet', async () =
   await openMoreRow('Team');
   await pressButton('Create team');
   fireEvent.changeText(screen.getByLabelText('Team name'), 'Ridge party');
-  fireEvent.changeText(screen.getByLabelText('Your name or call sign'), 'Alex');
+  fireEvent.changeText(screen.getByLabelText('Your name or call sign'), 'Alpha');
   await pressButton('Create team');
   await pressButton('Invite');
   await pressButton('Send invitation');
 
   const text = new TextDecoder().decode(await services.files.readBytes(services.share.sharedFiles[0].uri));
-  expect(parseTeamDocument(text)).toMatchObject({ invitation: { team: { name: 'Ridge party' }, inviterName: 'Alex' } });
+  expect(parseTeamDocument(text)).toMatchObject({
+    invitation: { team: { name: 'Ridge party' }, inviterName: 'Alpha' },
+  });
 });
 
 it('joins from an invitation only after confirmation', async () => {
   const { services, stores } = await renderApp();
   await openDocument(services, readSharingFixture('invitation-v1'));
-  expect(await screen.findByText('Alex invites you to this team.')).toBeVisible();
+  expect(await screen.findByText('Alpha invites you to this team.')).toBeVisible();
   expect(stores.teams.getState().teams).toEqual([]);
   await joinAsSam();
-  expect(await screen.findByText('Sam (you)')).toBeVisible();
+  expect(await screen.findByText('Sierra (you)')).toBeVisible();
 });
 
 it('lists the members of a received file with their waypoints and sync time', async () => {
@@ -67,30 +69,30 @@ it('names the cause when a file is half-written', async () => {
 });
 
 it('explains that automatic sync is unavailable without cloud storage, and still sends the file', async () => {
-  const [alex] = await startTeam(['Alex'], { hasDirectory: false });
-  await openTeamScreen(alex);
+  const [alpha] = await startTeam(['Alpha'], { hasDirectory: false });
+  await openTeamScreen(alpha);
   expect(screen.getByText('Automatic sync is unavailable')).toBeVisible();
   await pressButton('Send my file');
-  expect(alex.services.share.sharedFiles).toHaveLength(1);
+  expect(alpha.services.share.sharedFiles).toHaveLength(1);
 });
 
 it('asks for the directory again when access to it has ended', async () => {
-  const [alex] = await startTeam(['Alex']);
-  jest.spyOn(alex.services.directories, 'listFiles').mockRejectedValue(new Error('Access is denied.'));
-  await renderApp({ services: alex.services });
+  const [alpha] = await startTeam(['Alpha']);
+  jest.spyOn(alpha.services.directories, 'listFiles').mockRejectedValue(new Error('Access is denied.'));
+  await renderApp({ services: alpha.services });
   expect(await screen.findByText('Ridge party is not syncing')).toBeVisible();
   await pressButton('Review');
   expect(await screen.findByText(/The cloud folder cannot be opened/)).toBeVisible();
 });
 
 it("reports a teammate's deletion on return to the foreground and restores the waypoint", async () => {
-  const [alex, sam] = await startTeam(['Alex', 'Sam']);
-  await alex.shareNewWaypoint('Shelter');
-  await syncInOrder(alex, sam);
-  await renderApp({ services: sam.services });
-  await alex.getWaypoints().deleteWaypoints([alex.findWaypoint('Shelter').id]);
-  await alex.syncTeam();
-  await act(async () => sam.services.appState.setInForeground(true));
+  const [alpha, sierra] = await startTeam(['Alpha', 'Sierra']);
+  await alpha.shareNewWaypoint('Shelter');
+  await syncInOrder(alpha, sierra);
+  await renderApp({ services: sierra.services });
+  await alpha.getWaypoints().deleteWaypoints([alpha.findWaypoint('Shelter').id]);
+  await alpha.syncTeam();
+  await act(async () => sierra.services.appState.setInForeground(true));
 
   expect(await screen.findByText('A teammate deleted Shelter')).toBeVisible();
   await pressButton('Review');
@@ -99,21 +101,21 @@ it("reports a teammate's deletion on return to the foreground and restores the w
 });
 
 it('shares a waypoint from its menu', async () => {
-  const [alex] = await startTeam(['Alex']);
-  await alex.getWaypoints().createWaypoint({ name: 'Ford', position: POSITION });
-  await renderApp({ services: alex.services });
+  const [alpha] = await startTeam(['Alpha']);
+  await alpha.getWaypoints().createWaypoint({ name: 'Ford', position: POSITION });
+  await renderApp({ services: alpha.services });
   await openMoreRow('Waypoints');
   await pressButton(/^Ford/);
   await pressButton('More actions');
   await pressButton('Share with team');
   await pressButton('Ridge party');
-  expect(await screen.findByText('Ridge party · Alex')).toBeVisible();
+  expect(await screen.findByText('Ridge party · Alpha')).toBeVisible();
 });
 
 it('says that deleting a shared waypoint affects the whole team', async () => {
-  const [alex] = await startTeam(['Alex']);
-  await alex.shareNewWaypoint('Ford');
-  await openTeamScreen(alex);
+  const [alpha] = await startTeam(['Alpha']);
+  await alpha.shareNewWaypoint('Ford');
+  await openTeamScreen(alpha);
   await pressButton(/^Ford/);
   await pressButton('More actions');
   await pressButton('Delete');
@@ -121,8 +123,8 @@ it('says that deleting a shared waypoint affects the whole team', async () => {
 });
 
 it('leaves a team', async () => {
-  const [alex] = await startTeam(['Alex']);
-  await openTeamScreen(alex);
+  const [alpha] = await startTeam(['Alpha']);
+  await openTeamScreen(alpha);
   await pressButton('More actions');
   await pressButton('Leave team');
   await pressButton('Leave and keep their waypoints');

@@ -1,14 +1,14 @@
 import { loadStores } from '../../src/store/createStores';
 import { startDevice, startTeam, syncInOrder, type Device } from '../support/teams';
 
-/** Alex has shared "Shelter" and "Ford" with Sam, and has then made a backup. */
+/** Alpha has shared "Shelter" and "Ford" with Sierra, and has then made a backup. */
 async function startWithBackup() {
-  const [alex, sam] = await startTeam(['Alex', 'Sam']);
-  await alex.shareNewWaypoint('Shelter');
-  await alex.shareNewWaypoint('Ford');
-  await syncInOrder(alex, sam, alex);
-  await alex.stores.backup.getState().shareBackup();
-  return [alex, sam];
+  const [alpha, sierra] = await startTeam(['Alpha', 'Sierra']);
+  await alpha.shareNewWaypoint('Shelter');
+  await alpha.shareNewWaypoint('Ford');
+  await syncInOrder(alpha, sierra, alpha);
+  await alpha.stores.backup.getState().shareBackup();
+  return [alpha, sierra];
 }
 
 async function restoreOnNewPhone({ services }: Device) {
@@ -21,32 +21,32 @@ async function restoreOnNewPhone({ services }: Device) {
 
 describe('a phone restored from the backup of a team member', () => {
   it('continues as the same member', async () => {
-    const [alex, sam] = await startWithBackup();
-    await syncInOrder(await restoreOnNewPhone(alex), sam);
-    expect(sam.getTeams().teams[0].members.map(({ name }) => name)).toEqual(['Sam', 'Alex']);
+    const [alpha, sierra] = await startWithBackup();
+    await syncInOrder(await restoreOnNewPhone(alpha), sierra);
+    expect(sierra.getTeams().teams[0].members.map(({ name }) => name)).toEqual(['Sierra', 'Alpha']);
   });
 
   it('undoes no addition, edit or deletion made after the backup', async () => {
-    const [alex, sam] = await startWithBackup();
-    await alex.shareNewWaypoint('Cairn');
-    await alex.editNote('Shelter', 'Flooded');
-    await sam.getWaypoints().deleteWaypoints([sam.findWaypoint('Ford').id]);
-    await syncInOrder(alex, sam);
+    const [alpha, sierra] = await startWithBackup();
+    await alpha.shareNewWaypoint('Cairn');
+    await alpha.editNote('Shelter', 'Flooded');
+    await sierra.getWaypoints().deleteWaypoints([sierra.findWaypoint('Ford').id]);
+    await syncInOrder(alpha, sierra);
 
-    const newPhone = await restoreOnNewPhone(alex);
-    await syncInOrder(newPhone, sam);
+    const newPhone = await restoreOnNewPhone(alpha);
+    await syncInOrder(newPhone, sierra);
     const expected = [{ name: 'Cairn' }, { name: 'Shelter', note: 'Flooded' }];
-    expect([newPhone.listSharedContent(), sam.listSharedContent()]).toMatchObject([expected, expected]);
+    expect([newPhone.listSharedContent(), sierra.listSharedContent()]).toMatchObject([expected, expected]);
   });
 
   it('loses no edit of the old phone when it overwrites their common file', async () => {
-    const [alex, sam] = await startWithBackup();
-    const newPhone = await restoreOnNewPhone(alex);
-    await alex.editNote('Shelter', 'Flooded');
-    await alex.syncTeam();
+    const [alpha, sierra] = await startWithBackup();
+    const newPhone = await restoreOnNewPhone(alpha);
+    await alpha.editNote('Shelter', 'Flooded');
+    await alpha.syncTeam();
     // The provider has not yet delivered the old phone's file.
     jest.spyOn(newPhone.services.directories, 'listFiles').mockResolvedValueOnce([]);
-    await syncInOrder(newPhone, alex, sam);
-    expect(sam.findWaypoint('Shelter').note).toBe('Flooded');
+    await syncInOrder(newPhone, alpha, sierra);
+    expect(sierra.findWaypoint('Shelter').note).toBe('Flooded');
   });
 });

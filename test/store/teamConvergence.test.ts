@@ -48,7 +48,7 @@ it('converges on three devices whatever the order of their edits and syncs', asy
   const finalOrder = fc.shuffledSubarray([0, 1, 2], { minLength: 3 });
 
   const property = fc.asyncProperty(scenario, finalOrder, async (steps, deviceIndices) => {
-    const devices = await startTeam(['Alex', 'Sam', 'Kim']);
+    const devices = await startTeam(['Alpha', 'Sierra', 'Kilo']);
     await devices[0].shareNewWaypoint('Shelter');
     await syncInOrder(...devices);
     const sentFiles: TeamFile[] = [];

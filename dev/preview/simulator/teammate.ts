@@ -16,7 +16,7 @@ import type { Runtime } from '../../../src/shell/runtime';
 import { createPreviewDirectories } from '../standIns/directories';
 import { reportDeviceEvent, simulator } from './simulator';
 
-const MEMBER = { id: 'simulated-teammate', name: 'Alex Morgan' };
+const MEMBER = { id: 'simulated-teammate', name: 'Alpha 1' };
 const INVITING_TEAM = { id: 'b1e55ed0-simulated-team', name: 'Ridge party' };
 const FINDS = [
   { name: 'Boot print', symbolCode: 'unknown-unit' },
@@ -54,7 +54,7 @@ function editRecords(records: TeamRecord[], action: TeammateAction, updatedAt: n
   return records.map((record) => (record === target ? createNextVersion(record, edit) : record));
 }
 
-/** Alex knows all that the app knows, and also what only Alex's previous file holds. */
+/** Alpha knows all that the app knows, and also what only Alpha's previous file holds. */
 async function buildFile(runtime: Runtime, team: TeamIdentity, uri: string, action: TeammateAction): Promise<TeamFile> {
   const { files, clock } = runtime.services;
   const { entries } = await readReplica(runtime.database, team.id);

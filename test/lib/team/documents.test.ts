@@ -8,14 +8,14 @@ describe('parseTeamDocument', () => {
   it('opens a version 1 invitation', () => {
     expect(parseTeamDocument(readSharingFixture('invitation-v1'))).toEqual({
       kind: 'invitation',
-      invitation: { team: TEAM, inviterName: 'Alex', directoryName: 'Rescue team' },
+      invitation: { team: TEAM, inviterName: 'Alpha', directoryName: 'Rescue team' },
     });
   });
 
   it('opens a version 1 team file', () => {
     const content = { name: 'Shelter', position: { latitude: 51.8840165, longitude: -3.4368374 }, precisionDigits: 4 };
     expect(parseTeamDocument(readSharingFixture('team-v1'))).toMatchObject({
-      file: { team: TEAM, members: [{ name: 'Alex' }], records: [{ content }, { id: 'old-ford', content: null }] },
+      file: { team: TEAM, members: [{ name: 'Alpha' }], records: [{ content }, { id: 'old-ford', content: null }] },
     });
   });
 
@@ -33,7 +33,7 @@ describe('parseTeamDocument', () => {
     ['a newer version', '"version":1', '"version":2', 'newerVersion'],
     ['an invalid latitude', '51.8840165', '518.840165', 'damaged'],
     ['a path in an id', TEAM.id, '../other', 'damaged'],
-    ['an author who is no member', '"authorId":"alex"', '"authorId":"sam"', 'damaged'],
+    ['an author who is no member', '"authorId":"alpha"', '"authorId":"sierra"', 'damaged'],
     ['another format', 'romer-team', 'geojson', 'notTeamDocument'],
   ])('refuses %s', (_, original, replacement, error) => {
     expect(parseTeamDocument(fileText.replace(original, replacement))).toEqual({ kind: 'refused', error });
@@ -47,11 +47,11 @@ describe('parseTeamDocument', () => {
 
 describe('isMemberFileCandidate', () => {
   it.each([
-    ['romer-team-7c1d5e0a-alex.json', null, true],
-    ['romer-team-7c1d5e0a-alex (conflicted copy).json', null, true],
+    ['romer-team-7c1d5e0a-alpha.json', null, true],
+    ['romer-team-7c1d5e0a-alpha (conflicted copy).json', null, true],
     ['document-id-4711', 'application/json', true],
     ['document-id-4712', 'image/jpeg', false],
-    ['romer-team-00000000-sam.json', 'application/json', false],
+    ['romer-team-00000000-sierra.json', 'application/json', false],
   ])('for %s of type %s is %s', (name, mimeType, expected) => {
     expect(isMemberFileCandidate({ name, mimeType }, TEAM.id)).toBe(expected);
   });

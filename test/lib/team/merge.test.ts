@@ -16,15 +16,23 @@ const NOW_MS = Date.UTC(2027, 5, 14);
 const YEAR_MS = 365 * 86_400_000;
 const CONTENT = getSharedContent(createTestWaypoint('Shelter'));
 const CONTEXT = { nowMs: NOW_MS, createId: () => 'new-id' };
-const team = buildTeam({ id: 'team', name: 'Ridge party' }, 'sam', 'Sam', NOW_MS);
+const team = buildTeam({ id: 'team', name: 'Ridge party' }, 'sierra', 'Sierra', NOW_MS);
 const EMPTY_REPLICA: Replica = { team, entries: [], waypoints: [], deletedWaypoints: [], keptWaypoints: [] };
 
 function createRecord(fields: Partial<TeamRecord> = {}): TeamRecord {
-  return { id: 'record', ownerId: 'alex', editorId: 'alex', epoch: 0, updatedAt: NOW_MS, content: CONTENT, ...fields };
+  return {
+    id: 'record',
+    ownerId: 'alpha',
+    editorId: 'alpha',
+    epoch: 0,
+    updatedAt: NOW_MS,
+    content: CONTENT,
+    ...fields,
+  };
 }
 
 function createFile(records: TeamRecord[], teamId = team.id): TeamFile {
-  return { team: { id: teamId, name: team.name }, authorId: 'alex', members: [], records };
+  return { team: { id: teamId, name: team.name }, authorId: 'alpha', members: [], records };
 }
 
 describe('compareVersions', () => {
@@ -40,7 +48,7 @@ describe('compareVersions', () => {
 });
 
 describe('createNextVersion', () => {
-  const edit = { editorId: 'sam', updatedAt: NOW_MS, content: CONTENT };
+  const edit = { editorId: 'sierra', updatedAt: NOW_MS, content: CONTENT };
 
   it('dates an edit just after a version from a clock that is slightly ahead', () => {
     const previous = createRecord({ updatedAt: NOW_MS + 30_000 });
@@ -83,7 +91,7 @@ describe('planMerge', () => {
 
 describe('mergeMembers', () => {
   it('orders entries by sequence number and not by time', () => {
-    const older = { id: 'alex', name: 'Alex', sequence: 1, syncedAt: NOW_MS + YEAR_MS, hasLeft: false };
+    const older = { id: 'alpha', name: 'Alpha', sequence: 1, syncedAt: NOW_MS + YEAR_MS, hasLeft: false };
     const newer = { ...older, sequence: 2, syncedAt: NOW_MS };
     expect(mergeMembers([newer], [older])).toEqual([newer]);
   });
