@@ -14,7 +14,7 @@ async function openDocument({ files, documents }: FakeServices, text: string) {
   await pressButton('Open invitation file');
 }
 
-async function joinAsSam() {
+async function joinAsSierra() {
   fireEvent.changeText(await screen.findByLabelText('Your name or call sign'), 'Sierra');
   await pressButton('Join team');
 }
@@ -50,14 +50,14 @@ it('joins from an invitation only after confirmation', async () => {
   await openDocument(services, readSharingFixture('invitation-v1'));
   expect(await screen.findByText('Alpha invites you to this team.')).toBeVisible();
   expect(stores.teams.getState().teams).toEqual([]);
-  await joinAsSam();
+  await joinAsSierra();
   expect(await screen.findByText('Sierra (you)')).toBeVisible();
 });
 
 it('lists the members of a received file with their waypoints and sync time', async () => {
   const { services } = await renderApp();
   await openDocument(services, readSharingFixture('team-v1'));
-  await joinAsSam();
+  await joinAsSierra();
   expect(await screen.findByText(/^1 waypoint · Synced 10\smin ago/)).toBeVisible();
   expect(screen.getByRole('button', { name: /^Shelter/ })).toBeVisible();
 });
