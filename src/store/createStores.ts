@@ -64,7 +64,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
   const regions = createRegionStore({ ...dependencies, map, settings });
   const guidance = createGuidanceStore({ ...dependencies, locationStore: location, waypoints, routes });
   const tracks = createTrackStore({ ...dependencies, locationStore: location });
-  const background = createBackgroundStore({
+  const backgroundDependencies = {
     ...dependencies,
     locationStore: location,
     guidance,
@@ -72,20 +72,13 @@ export function createStores(dependencies: StoreDependencies): Stores {
     waypoints,
     settings,
     referenceSystems,
-  });
+  };
+  const background = createBackgroundStore(backgroundDependencies);
   const teams = createTeamStore({ ...dependencies, waypoints, folders });
   const interchange = createInterchangeStore({ ...dependencies, waypoints, routes, tracks });
   const backup = createBackupStore(dependencies);
   const reckoning = createReckoningStore(dependencies);
-  const glance = createGlanceStore({
-    ...dependencies,
-    locationStore: location,
-    guidance,
-    tracks,
-    waypoints,
-    settings,
-    referenceSystems,
-  });
+  const glance = createGlanceStore(backgroundDependencies);
   return {
     settings,
     photos,
