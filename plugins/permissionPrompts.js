@@ -21,7 +21,7 @@ const englishPrompts = require('../src/i18n/locales/en/permissions.json');
 
 const translatedLocales = readdirSync(LOCALES_DIRECTORY)
   .filter((fileName) => fileName.endsWith('.json'))
-  .map((fileName) => [parse(fileName).name, require(join(LOCALES_DIRECTORY, fileName)).permissions ?? englishPrompts])
+  .map((fileName) => [parse(fileName).name, require(join(LOCALES_DIRECTORY, fileName)).permissions])
   .map(([language, prompts]) => [language, toLocale(prompts)]);
 
 exports.PERMISSION_PROMPTS = englishPrompts;
